@@ -1,0 +1,9 @@
+import { useTranslation } from 'react-i18next';
+
+import { resolveLanguage, type Language } from './languages';
+
+/** Returns the interface language, and renders again when it changes. */
+export function useLanguage(): Language {
+  const { i18n } = useTranslation();
+  return resolveLanguage([i18n.language]);
+}
