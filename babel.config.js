@@ -1,6 +1,10 @@
 module.exports = function configureBabel(api) {
-  api.cache(true);
+  // Jest's equivalent of Metro's inline requires: a test evaluates only the modules that it uses.
+  const lazyImports = api.env('test') ? () => true : undefined;
   return {
-    presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+    presets: [
+      ['babel-preset-expo', { jsxImportSource: 'nativewind', lazyImports }],
+      'nativewind/babel',
+    ],
   };
 };
