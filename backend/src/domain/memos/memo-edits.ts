@@ -1,0 +1,265 @@
+import { addDays, getDatePart, getTimePart, MIN_LOCAL_DATE, toEpochDay } from '../local-date.ts';
+import { rewindStartDate } from '../recurrence.ts';
+import { convertLocalToInstant } from '../time-zone.ts';
+import type { MemoChanges, MemoInput, MemoSchedule, MemoScope } from './memo-input.ts';
+import type { Memo, MemoException, MemoRevision, MemoSegment } from './memo-records.ts';
+import { findSegment, getOccurrenceDetails, isSeries } from './memo-series.ts';
+
+/** The part of a series that an edit or deletion applies to. */
+export interface MemoTarget {
+  scope: MemoScope;
+  /** The occurrence from which the user started. `null` is the first. */
+  occurrenceDate: string | null;
+}
+
+export interface MemoEdit extends MemoTarget {
+  /** `changes.schedule.startLocal` is the new start of the target occurrence, in every scope. */
+  changes: MemoChanges;
+}
+
+type SegmentChanges = Omit<MemoChanges, 'photoId' | 'private'>;
+
+/** Takes the schedule fields out of `source`, and resets those that its repeat does not use. */
+export function pickSchedule(source: MemoSchedule): MemoSchedule {
+  const { startLocal, zone, isAllDay, repeat } = source;
+  return {
+    startLocal: isAllDay ? `${getDatePart(startLocal)}T00:00` : startLocal,
+    zone,
+    isAllDay,
+    repeat,
+    repeatInterval: repeat === 'none' ? 1 : source.repeatInterval,
+    repeatWeekdays: repeat === 'weekly' ? source.repeatWeekdays : [],
+    repeatEndDate: repeat === 'none' ? null : source.repeatEndDate,
+    isLunar: repeat === 'yearly' && source.isLunar,
+  };
+}
+
+export function buildMemo(
+  input: MemoInput,
+  identity: Pick<Memo, 'id' | 'authorId' | 'createdAt'>,
+): Memo {
+  const schedule = pickSchedule(input);
+  return {
+    ...input,
+    ...schedule,
+    ...identity,
+    startAt: convertLocalToInstant(schedule.startLocal, schedule.zone),
+    originalDate: getDatePart(schedule.startLocal),
+    status: 'open',
+    revisions: [],
+    exceptions: [],
+    deletedDates: [],
+    deletedFromDates: [],
+  };
+}
+
+/** The editor's values for one occurrence. */
+export function getMemoInput(memo: Memo, occurrenceDate: string | null): MemoInput {
+  const details = getOccurrenceDetails(memo, occurrenceDate ?? memo.originalDate);
+  return { ...details, photoId: memo.photoId, private: memo.private };
+}
+
+/** `input` in the shape of `MemoChanges`, with every field present. */
+export function toFieldValues(input: MemoInput): Required<MemoChanges> {
+  const { title, kind, place, notes, assigneePersonId, reminderOffsets, alarmStyle } = input;
+  return {
+    title,
+    kind,
+    place,
+    notes,
+    assigneePersonId,
+    reminderOffsets,
+    alarmStyle,
+    photoId: input.photoId,
+    private: input.private,
+    schedule: pickSchedule(input),
+  };
+}
+
+export function isSameValue(left: unknown, right: unknown): boolean {
+  return JSON.stringify(left) === JSON.stringify(right);
+}
+
+/** The fields of `edited` that differ from `original`. */
+export function diffMemoInput(original: MemoInput, edited: MemoInput): MemoChanges {
+  const originalValues: Record<string, unknown> = toFieldValues(original);
+  return Object.fromEntries(
+    Object.entries(toFieldValues(edited)).filter(
+      ([field, value]) => !isSameValue(value, originalValues[field]),
+    ),
+  );
+}
+
+function hasSamePeriod(left: MemoSchedule, right: MemoSchedule): boolean {
+  return (
+    left.repeat === right.repeat &&
+    left.repeatInterval === right.repeatInterval &&
+    left.isLunar === right.isLunar
+  );
+}
+
+function withStartDate(schedule: MemoSchedule, date: string): MemoSchedule {
+  return { ...schedule, startLocal: `${date}T${getTimePart(schedule.startLocal)}` };
+}
+
+/**
+ * Turns the new schedule of one occurrence into that of its series. While date and period stay,
+ * the series keeps its start date, so that "monthly on the 31st" survives an edit made in February.
+ */
+function rebaseSchedule(memo: Memo, scope: MemoScope, date: string, schedule: MemoSchedule) {
+  const segment = findSegment(memo, date);
+  const requestedDate = getDatePart(schedule.startLocal);
+  if (schedule.repeat === 'none' || !isSeries(memo)) {
+    const originalDate = schedule.repeat === 'none' ? date : requestedDate;
+    return { schedule: { ...schedule, originalDate }, fromDate: date };
+  }
+  const displayedDate = getOccurrenceDetails(memo, date).startLocal;
+  const shiftDays = toEpochDay(requestedDate) - toEpochDay(displayedDate);
+  const shiftedDate = shiftDays === 0 ? date : requestedDate;
+  const keepsStartDate = shiftDays === 0 && hasSamePeriod(segment, schedule);
+  let startDate = keepsStartDate ? getDatePart(segment.startLocal) : shiftedDate;
+  if (scope === 'all') {
+    const earliestDate = addDays(memo.originalDate, toEpochDay(shiftedDate) - toEpochDay(date));
+    startDate = rewindStartDate(withStartDate(schedule, startDate), earliestDate);
+  }
+  return {
+    schedule: { ...withStartDate(schedule, startDate), originalDate: startDate },
+    fromDate: shiftedDate < date ? shiftedDate : date,
+  };
+}
+
+function editOccurrence(memo: Memo, date: string, { schedule, ...content }: SegmentChanges): Memo {
+  const previous = memo.exceptions.find((entry) => entry.occurrenceDate === date);
+  const start = schedule && {
+    startLocal: schedule.startLocal,
+    zone: schedule.zone,
+    isAllDay: schedule.isAllDay,
+  };
+  const overrides = { ...previous?.overrides, ...content, ...start };
+  const otherExceptions = memo.exceptions.filter((entry) => entry !== previous);
+  return { ...memo, exceptions: [...otherExceptions, { occurrenceDate: date, overrides }] };
+}
+
+/** The occurrence from which a wider edit started must show that edit. Others keep their own. */
+function clearOverrides(memo: Memo, date: string, changes: SegmentChanges): MemoException[] {
+  const fields = Object.keys(changes).concat(
+    changes.schedule ? ['startLocal', 'zone', 'isAllDay'] : [],
+  );
+  return memo.exceptions.flatMap((exception) => {
+    if (exception.occurrenceDate !== date) return exception;
+    const kept = Object.entries(exception.overrides).filter(([field]) => !fields.includes(field));
+    return kept.length > 0 ? { occurrenceDate: date, overrides: Object.fromEntries(kept) } : [];
+  });
+}
+
+/** Adds a revision at `fromDate` that continues the segment in force there. */
+function splitSeries(memo: Memo, fromDate: string): MemoRevision[] {
+  const segment = findSegment(memo, fromDate);
+  const {
+    schedule,
+    photoId: _photoId,
+    private: _private,
+    ...content
+  } = toFieldValues({
+    ...memo,
+    ...segment,
+  });
+  return [
+    ...memo.revisions.filter((revision) => revision.fromDate < fromDate),
+    { ...content, ...schedule, originalDate: segment.originalDate, fromDate },
+    ...memo.revisions.filter((revision) => revision.fromDate > fromDate),
+  ];
+}
+
+function editSegments(memo: Memo, scope: MemoScope, date: string, changes: SegmentChanges): Memo {
+  const { schedule, ...content } = changes;
+  const rebased = schedule && rebaseSchedule(memo, scope, date, schedule);
+  const patch: Partial<MemoSegment> = { ...content, ...rebased?.schedule };
+  const exceptions = clearOverrides(memo, date, changes);
+  if (scope === 'all') {
+    const edited = { ...memo, ...patch, exceptions };
+    if (schedule?.repeat === 'none') {
+      return { ...edited, revisions: [], deletedDates: [], deletedFromDates: [] };
+    }
+    return { ...edited, revisions: memo.revisions.map((revision) => ({ ...revision, ...patch })) };
+  }
+  const fromDate = rebased?.fromDate ?? date;
+  const revisions = splitSeries(memo, fromDate).map((revision) =>
+    revision.fromDate >= fromDate ? { ...revision, ...patch } : revision,
+  );
+  return { ...memo, exceptions, revisions };
+}
+
+/** A private memo can have no assignee but its author, in any part of the series. */
+function clearOtherAssignees(memo: Memo, authorPersonId: string | null): Memo {
+  const clearAssignee = <Source extends { assigneePersonId?: string | null }>(source: Source) =>
+    source.assigneePersonId && source.assigneePersonId !== authorPersonId
+      ? { ...source, assigneePersonId: null }
+      : source;
+  return {
+    ...clearAssignee(memo),
+    revisions: memo.revisions.map(clearAssignee),
+    exceptions: memo.exceptions.map((entry) => ({
+      ...entry,
+      overrides: clearAssignee(entry.overrides),
+    })),
+  };
+}
+
+/** A memo that is not a series has one scope, and "following" from the first date is "all". */
+export function resolveScope(memo: Memo, { scope, occurrenceDate }: MemoTarget): MemoScope {
+  if (occurrenceDate === null || !isSeries(memo)) return 'all';
+  const isFirst = occurrenceDate <= memo.originalDate && findSegment(memo, occurrenceDate) === memo;
+  return scope === 'following' && isFirst ? 'all' : scope;
+}
+
+/** The server stores this result, and the phone shows it while the request is pending. */
+export function applyMemoEdit(memo: Memo, edit: MemoEdit, authorPersonId: string | null): Memo {
+  const { photoId = memo.photoId, private: isPrivate = memo.private, ...changes } = edit.changes;
+  if (changes.schedule) changes.schedule = pickSchedule(changes.schedule);
+  const scope = resolveScope(memo, edit);
+  const date = (isSeries(memo) ? edit.occurrenceDate : null) ?? memo.originalDate;
+
+  let edited: Memo = { ...memo, photoId, private: isPrivate };
+  if (Object.keys(changes).length > 0) {
+    edited =
+      scope === 'this'
+        ? editOccurrence(edited, date, changes)
+        : editSegments(edited, scope, date, changes);
+  }
+  if (isPrivate) edited = clearOtherAssignees(edited, authorPersonId);
+  return {
+    ...edited,
+    startAt: convertLocalToInstant(edited.startLocal, edited.zone),
+    status: isSeries(edited) ? 'open' : edited.status,
+  };
+}
+
+function getDeletionMarker(memo: Memo, target: MemoTarget) {
+  const scope = resolveScope(memo, target);
+  return {
+    list: scope === 'this' ? ('deletedDates' as const) : ('deletedFromDates' as const),
+    date: (scope === 'all' ? null : target.occurrenceDate) ?? MIN_LOCAL_DATE,
+  };
+}
+
+/**
+ * Returns `null` when the whole record goes. A series with completions is ended in place of that,
+ * so they stay listed; deleting all of an ended series removes them too.
+ */
+export function applyMemoDeletion(
+  memo: Memo,
+  target: MemoTarget,
+  hasCompletions: boolean,
+): Memo | null {
+  const { list, date } = getDeletionMarker(memo, target);
+  const isMarked = memo[list].includes(date);
+  if (date === MIN_LOCAL_DATE && (isMarked || !hasCompletions || !isSeries(memo))) return null;
+  return isMarked ? memo : { ...memo, [list]: [...memo[list], date] };
+}
+
+/** Undoes an `applyMemoDeletion` of the same target that kept the record. */
+export function applyMemoRestoration(memo: Memo, target: MemoTarget): Memo {
+  const { list, date } = getDeletionMarker(memo, target);
+  return { ...memo, [list]: memo[list].filter((entry) => entry !== date) };
+}

@@ -1,0 +1,11 @@
+/** solarlunar's `exports` map hides its own declaration file. */
+declare module 'solarlunar' {
+  const solarLunar: {
+    lYearDays(year: number): number;
+    /** The month that the year's leap month follows, or 0. */
+    leapMonth(year: number): number;
+    leapDays(year: number): number;
+    monthDays(year: number, month: number): number;
+  };
+  export default solarLunar;
+}
