@@ -1,0 +1,83 @@
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { Image } from 'expo-image';
+
+import { AttachmentMissingError, type Files, type MediaVariant } from './files';
+
+// Paths are derived on every use, since iOS moves the app's container on each update.
+const getAttachmentRoot = () => new Directory(Paths.document, 'attachments');
+const getAttachmentDirectory = (mediaId: string) => new Directory(getAttachmentRoot(), mediaId);
+const getTemporaryDirectory = () => new Directory(Paths.cache, 'shared');
+
+function createFile(directory: Directory, fileName: string): File {
+  directory.create({ intermediates: true, idempotent: true });
+  return new File(directory, fileName);
+}
+
+function deleteDirectory(directory: Directory): void {
+  if (directory.exists) directory.delete();
+}
+
+function findAttachment(mediaId: string, variant: MediaVariant): File | undefined {
+  const directory = getAttachmentDirectory(mediaId);
+  if (!directory.exists) return undefined;
+  return directory
+    .list()
+    .find((entry): entry is File => entry instanceof File && entry.name.startsWith(variant));
+}
+
+export const phoneFiles: Files = {
+  async saveAttachment(mediaId, variant, sourceUri) {
+    const source = new File(sourceUri);
+    // iOS players choose a demuxer by the extension.
+    const file = createFile(getAttachmentDirectory(mediaId), `${variant}${source.extension}`);
+    await source.copy(file);
+    return { byteCount: file.size, checksum: file.md5 ?? mediaId };
+  },
+
+  async findAttachmentUri(mediaId, variant) {
+    return findAttachment(mediaId, variant)?.uri ?? null;
+  },
+
+  async uploadAttachment(mediaId, { url, spaceId, onProgress, ...options }) {
+    const file = findAttachment(mediaId, 'original');
+    if (!file) throw new AttachmentMissingError(mediaId);
+    // A native upload streams one file, so the small thumbnail travels as a text field.
+    const thumbnail = await findAttachment(mediaId, 'thumbnail')?.base64();
+    return file.upload(url, {
+      ...options,
+      uploadType: UploadType.MULTIPART,
+      fieldName: 'file',
+      parameters: { id: mediaId, spaceId, ...(thumbnail && { thumbnail }) },
+      onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / Math.max(totalBytes, 1)),
+    });
+  },
+
+  async deleteAttachment(mediaId) {
+    deleteDirectory(getAttachmentDirectory(mediaId));
+  },
+
+  async downloadFile({ uri, headers }, fileName) {
+    const file = createFile(getTemporaryDirectory(), fileName);
+    await File.downloadFileAsync(uri, file, { headers, idempotent: true });
+    return file.uri;
+  },
+
+  async writeTextFile(fileName, text) {
+    const file = createFile(getTemporaryDirectory(), fileName);
+    file.write(text);
+    return file.uri;
+  },
+
+  // Native players send headers and stream with range requests.
+  getPlaybackSource: async (source) => source,
+
+  async deleteAllFiles() {
+    deleteDirectory(getAttachmentRoot());
+    // The picker and the camera leave their copies in the cache directory.
+    const captureDirectories = ['ImagePicker', 'ImageManipulator', 'Camera'].map(
+      (name) => new Directory(Paths.cache, name),
+    );
+    [getTemporaryDirectory(), ...captureDirectories].forEach(deleteDirectory);
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  },
+};
