@@ -49,6 +49,14 @@ export interface Occurrence {
   startAt: string;
 }
 
+interface ResolvedRange {
+  startMs: number;
+  endMs: number;
+  dates: DateRange;
+}
+
+const MIN_EPOCH_DAY = toEpochDay(MIN_LOCAL_DATE);
+const MAX_EPOCH_DAY = toEpochDay(MAX_LOCAL_DATE);
 /** The longest period of each frequency, so that dividing by it never overshoots an index. */
 const MAX_PERIOD_DAYS = { daily: 1, weekly: 7, monthly: 31, yearly: 366 };
 /** A lunar date drifts by up to a leap month against the Gregorian year. */
@@ -114,28 +122,46 @@ export function* iterateOccurrenceDates(rule: RecurrenceRule, range: DateRange):
   }
 }
 
-/** The local dates, in any zone, on which an instant of `range` can fall. */
-export function getCoveringDateRange({ rangeStart, rangeEnd }: InstantRange): DateRange {
-  const getClampedDate = (instant: Instant, marginDays: number) => {
-    const epochDay = Math.floor(toEpochMs(instant) / DAY_MS) + marginDays;
-    if (Number.isNaN(epochDay)) throw new RangeError(`instant ${String(instant)} is invalid`);
-    const minEpochDay = toEpochDay(MIN_LOCAL_DATE);
-    return fromEpochDay(Math.min(Math.max(epochDay, minEpochDay), toEpochDay(MAX_LOCAL_DATE)));
+function getClampedDate(epochDay: number): string {
+  return fromEpochDay(Math.min(Math.max(epochDay, MIN_EPOCH_DAY), MAX_EPOCH_DAY));
+}
+
+/** Callers expand thousands of rules over one range, so the last result is kept. */
+let lastResolvedRange: (InstantRange & ResolvedRange) | undefined;
+
+function resolveRange({ rangeStart, rangeEnd }: InstantRange): ResolvedRange {
+  const start = rangeStart instanceof Date ? rangeStart.getTime() : rangeStart;
+  const end = rangeEnd instanceof Date ? rangeEnd.getTime() : rangeEnd;
+  if (lastResolvedRange?.rangeStart === start && lastResolvedRange.rangeEnd === end) {
+    return lastResolvedRange;
+  }
+  const startMs = toEpochMs(start);
+  const endMs = toEpochMs(end);
+  if (Number.isNaN(startMs + endMs)) {
+    throw new RangeError(`rangeStart ${start} or rangeEnd ${end} is not an instant`);
+  }
+  const dates = {
+    firstDate: getClampedDate(Math.floor(startMs / DAY_MS) - 1),
+    lastDate: getClampedDate(Math.floor(endMs / DAY_MS) + 1),
   };
-  return { firstDate: getClampedDate(rangeStart, -1), lastDate: getClampedDate(rangeEnd, 1) };
+  lastResolvedRange = { rangeStart: start, rangeEnd: end, startMs, endMs, dates };
+  return lastResolvedRange;
+}
+
+/** The local dates, in any zone, on which an instant of `range` can fall. */
+export function getCoveringDateRange(range: InstantRange): Readonly<DateRange> {
+  return resolveRange(range).dates;
 }
 
 /** The occurrences that start in `range`, ascending, at a fixed wall-clock time in `rule.zone`. */
 export function listOccurrences(rule: RecurrenceRule, range: InstantRange): Occurrence[] {
-  const rangeStartMs = toEpochMs(range.rangeStart);
-  const rangeEndMs = toEpochMs(range.rangeEnd);
-  const time = getTimePart(rule.startLocal);
+  const { startMs, endMs, dates } = resolveRange(range);
   const occurrences: Occurrence[] = [];
-  for (const date of iterateOccurrenceDates(rule, getCoveringDateRange(range))) {
-    const startLocal = `${date}T${time}`;
-    const startMs = convertLocalToEpochMs(startLocal, rule.zone);
-    if (startMs >= rangeStartMs && startMs < rangeEndMs) {
-      occurrences.push({ startLocal, startAt: new Date(startMs).toISOString() });
+  for (const date of iterateOccurrenceDates(rule, dates)) {
+    const startLocal = `${date}T${getTimePart(rule.startLocal)}`;
+    const epochMs = convertLocalToEpochMs(startLocal, rule.zone);
+    if (epochMs >= startMs && epochMs < endMs) {
+      occurrences.push({ startLocal, startAt: new Date(epochMs).toISOString() });
     }
   }
   return occurrences;
