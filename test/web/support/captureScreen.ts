@@ -22,7 +22,8 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   // A phone has no pointer, so nothing may show its hover state.
   await page.mouse.move(0, 0);
   await page.waitForFunction(
-    () => document.fonts.status === 'loaded' && [...document.images].every((image) => image.complete),
+    () =>
+      document.fonts.status === 'loaded' && [...document.images].every((image) => image.complete),
   );
   const featureName = path.basename(test.info().file, '.screens.ts');
   const directory = path.join(SCREENSHOT_DIRECTORY, featureName);
