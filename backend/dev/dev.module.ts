@@ -1,0 +1,30 @@
+import { Module, type DynamicModule } from '@nestjs/common';
+
+import { AdaptersModule } from '../src/adapters/adapters.module.ts';
+import { Mailer } from '../src/adapters/mailer.ts';
+import { AppModule } from '../src/app.module.ts';
+import { AuthModule } from '../src/auth/auth.module.ts';
+import type { ServerConfig } from '../src/config/server-config.ts';
+import { SpacesModule } from '../src/spaces/spaces.module.ts';
+import { DemoSeeder } from './demo/demo-seeder.ts';
+import { DevController } from './dev.controller.ts';
+import { RecordingMailer } from './recording-mailer.ts';
+
+/** The production app, with mail printed to the console and the routes under /dev. */
+@Module({
+  imports: [AuthModule, SpacesModule],
+  controllers: [DevController],
+  providers: [DemoSeeder],
+})
+export class DevModule {
+  static register(config: ServerConfig): DynamicModule {
+    const mailer = new RecordingMailer(({ to, subject }) =>
+      console.log(`Mail to ${to}: ${subject}`),
+    );
+    const adaptersModule = AdaptersModule.register(config, [
+      { provide: RecordingMailer, useValue: mailer },
+      { provide: Mailer, useValue: mailer },
+    ]);
+    return { module: DevModule, imports: [AppModule.register(adaptersModule)] };
+  }
+}

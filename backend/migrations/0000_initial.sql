@@ -1,0 +1,146 @@
+CREATE TABLE "email_code" (
+	"email_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" smallint NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "identity" (
+	"provider" text NOT NULL,
+	"subject" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "identity_provider_subject_pk" PRIMARY KEY("provider","subject")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limit" (
+	"key_hash" text PRIMARY KEY NOT NULL,
+	"request_count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "session" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"previous_token_hash" text,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "used_nonce" (
+	"nonce_hash" text PRIMARY KEY NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "app_user" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" text NOT NULL,
+	"email" text NOT NULL,
+	"display_name" text NOT NULL,
+	"birth_year" smallint NOT NULL,
+	"language" text NOT NULL,
+	"theme" text DEFAULT 'modern' NOT NULL,
+	"time_zone" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "app_user_accountId_unique" UNIQUE("account_id"),
+	CONSTRAINT "app_user_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "audit_log" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"space_id" uuid NOT NULL,
+	"actor_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"target_id" text,
+	"details" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "membership" (
+	"space_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"person_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"status" text NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "membership_space_id_user_id_pk" PRIMARY KEY("space_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "space" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"cover_preset" smallint NOT NULL,
+	"creator_id" uuid NOT NULL,
+	"currency" text NOT NULL,
+	"plan" text DEFAULT 'free' NOT NULL,
+	"plan_expires_at" timestamp (3) with time zone,
+	"storage_used_bytes" bigint DEFAULT 0 NOT NULL,
+	"invite_code" text NOT NULL,
+	"version" bigint DEFAULT 0 NOT NULL,
+	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "space_inviteCode_unique" UNIQUE("invite_code")
+);
+--> statement-breakpoint
+CREATE TABLE "applied_mutation" (
+	"space_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"idempotency_key" text NOT NULL,
+	"record_id" text NOT NULL,
+	"version" bigint NOT NULL,
+	CONSTRAINT "applied_mutation_space_id_user_id_idempotency_key_pk" PRIMARY KEY("space_id","user_id","idempotency_key")
+);
+--> statement-breakpoint
+CREATE TABLE "record_change" (
+	"space_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"record_id" text NOT NULL,
+	"version" bigint NOT NULL,
+	"parent_id" text,
+	"audience" uuid[],
+	"past_audience" uuid[],
+	"record" jsonb,
+	CONSTRAINT "record_change_space_id_type_record_id_pk" PRIMARY KEY("space_id","type","record_id")
+);
+--> statement-breakpoint
+CREATE TABLE "person" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"space_id" uuid NOT NULL,
+	"user_id" uuid,
+	"name" text NOT NULL,
+	"gender" text DEFAULT 'unknown' NOT NULL,
+	"color_index" smallint NOT NULL,
+	"birth_month" smallint,
+	"birth_day" smallint,
+	"is_lunar_birthday" boolean DEFAULT false NOT NULL,
+	"is_deceased" boolean DEFAULT false NOT NULL,
+	"is_placeholder" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "relation" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"space_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"from_person_id" uuid NOT NULL,
+	"to_person_id" uuid NOT NULL,
+	"is_former" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "identity" ADD CONSTRAINT "identity_user_id_app_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."app_user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session" ADD CONSTRAINT "session_user_id_app_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."app_user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "membership" ADD CONSTRAINT "membership_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applied_mutation" ADD CONSTRAINT "applied_mutation_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "record_change" ADD CONSTRAINT "record_change_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "person" ADD CONSTRAINT "person_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "relation" ADD CONSTRAINT "relation_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "relation" ADD CONSTRAINT "relation_from_person_id_person_id_fk" FOREIGN KEY ("from_person_id") REFERENCES "public"."person"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "relation" ADD CONSTRAINT "relation_to_person_id_person_id_fk" FOREIGN KEY ("to_person_id") REFERENCES "public"."person"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "identity_user_id_index" ON "identity" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "session_user_id_index" ON "session" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "audit_log_space_id_created_at_index" ON "audit_log" USING btree ("space_id","created_at");--> statement-breakpoint
+CREATE INDEX "membership_user_id_index" ON "membership" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "record_change_space_id_version_index" ON "record_change" USING btree ("space_id","version");--> statement-breakpoint
+CREATE INDEX "record_change_space_id_type_version_index" ON "record_change" USING btree ("space_id","type","version");--> statement-breakpoint
+CREATE INDEX "record_change_space_id_parent_id_index" ON "record_change" USING btree ("space_id","parent_id") WHERE "record_change"."parent_id" is not null;--> statement-breakpoint
+CREATE INDEX "person_space_id_index" ON "person" USING btree ("space_id");--> statement-breakpoint
+CREATE INDEX "relation_space_id_index" ON "relation" USING btree ("space_id");

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+import { StartupError } from '../errors/startup-error.ts';
+
+const clientIdsSchema = z
+  .string()
+  .default('')
+  .transform((text) => text.split(/[\s,]+/).filter(Boolean));
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.url({
+    protocol: /^postgres(ql)?$/,
+    error: 'must be a PostgreSQL address, such as postgres://user:password@localhost/kinyard',
+  }),
+  JWT_SECRET: z
+    .string('must be set; generate one with `openssl rand -base64 48`')
+    .refine(
+      (secret) => secret.length >= 32 && new Set(secret).size >= 10,
+      'must be at least 32 random characters; generate one with `openssl rand -base64 48`',
+    ),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: 'must be the http(s) address that phones reach' })
+    .transform((url) => url.replace(/\/+$/, '')),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    error: 'must be an SMTP address, such as smtps://user:password@mail.example.com',
+  }),
+  MAIL_FROM: z.string('must be the sender address of mail').includes('@', 'must contain @'),
+  MEDIA_DIRECTORY: z.string('must be a writable directory for uploads'),
+  PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(3000),
+  APPLE_CLIENT_IDS: clientIdsSchema,
+  GOOGLE_CLIENT_IDS: clientIdsSchema,
+  OPERATOR_EMAIL: z.email('must be an email address').optional(),
+  TRUSTED_PROXY: z.string().optional(),
+});
+
+export type Settings = z.infer<typeof environmentSchema>;
+
+/** The validated environment. An empty variable counts as unset. */
+export class ServerConfig {
+  readonly settings: Settings;
+
+  constructor(environment: NodeJS.ProcessEnv) {
+    const variables = Object.entries(environment).filter(([, value]) => value);
+    const result = environmentSchema.safeParse(Object.fromEntries(variables));
+    if (!result.success) {
+      const lines = result.error.issues.map(
+        (issue) => `  ${issue.path.join('.')} ${issue.message}`,
+      );
+      throw new StartupError(['Invalid configuration:', ...lines].join('\n'));
+    }
+    this.settings = result.data;
+  }
+}

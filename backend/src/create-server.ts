@@ -1,0 +1,48 @@
+import 'reflect-metadata';
+
+import {
+  StandardSchemaSerializerInterceptor,
+  type DynamicModule,
+  type LogLevel,
+} from '@nestjs/common';
+import { NestFactory, Reflector } from '@nestjs/core';
+import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import { WsAdapter } from '@nestjs/platform-ws';
+
+import type { ServerConfig } from './config/server-config.ts';
+import { HttpErrorFilter } from './errors/http-error.filter.ts';
+import { validationPipe } from './http/validation-pipe.ts';
+import { JobRunner } from './jobs/job-runner.ts';
+
+const MAX_JSON_BYTES = 256_000;
+const LOG_LEVELS: LogLevel[] = ['fatal', 'error', 'warn'];
+
+export async function createServer(
+  rootModule: DynamicModule,
+  { settings }: ServerConfig,
+): Promise<NestFastifyApplication> {
+  const adapter = new FastifyAdapter({
+    bodyLimit: MAX_JSON_BYTES,
+    trustProxy: settings.TRUSTED_PROXY ?? false,
+  });
+  const app = await NestFactory.create<NestFastifyApplication>(rootModule, adapter, {
+    logger: LOG_LEVELS,
+    abortOnError: false,
+  });
+  app.useWebSocketAdapter(new WsAdapter(app, { maxPayload: MAX_JSON_BYTES }));
+  app.useGlobalPipes(validationPipe);
+  app.useGlobalInterceptors(new StandardSchemaSerializerInterceptor(app.get(Reflector)));
+  app.useGlobalFilters(new HttpErrorFilter());
+  return app;
+}
+
+/** Serves requests and runs jobs until the process is signalled. */
+export async function startServer(
+  app: NestFastifyApplication,
+  { settings }: ServerConfig,
+): Promise<void> {
+  app.enableShutdownHooks();
+  await app.listen(settings.PORT, '0.0.0.0');
+  await app.get(JobRunner).startWorkers();
+  console.log(`Kinyard server listening on ${await app.getUrl()}`);
+}

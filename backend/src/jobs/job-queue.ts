@@ -1,0 +1,32 @@
+import { sql } from 'drizzle-orm';
+import type { z } from 'zod';
+
+import type { Executor } from '../db/database.ts';
+
+export interface JobType<Payload> {
+  name: string;
+  /** A payload holds IDs, never user content. */
+  payloadSchema: z.ZodType<Payload>;
+}
+
+interface JobOptions {
+  runAt?: Date;
+  /** A second job with the same key replaces the first. */
+  jobKey?: string;
+}
+
+/** Called with a write's transaction, the job exists only if that write commits. */
+export async function enqueueJob<Payload>(
+  db: Executor,
+  type: JobType<Payload>,
+  payload: Payload,
+  { runAt = new Date(), jobKey }: JobOptions = {},
+): Promise<void> {
+  await db.execute(sql`
+    select from graphile_worker.add_job(${type.name}, ${JSON.stringify(payload)}::json,
+      run_at := ${runAt.toISOString()}::timestamptz, job_key := ${jobKey ?? null})`);
+}
+
+export async function cancelJob(db: Executor, jobKey: string): Promise<void> {
+  await db.execute(sql`select from graphile_worker.remove_job(${jobKey})`);
+}

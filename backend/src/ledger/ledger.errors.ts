@@ -1,0 +1,2 @@
+/** HTTP status by error code. */
+export const LEDGER_ERROR_STATUSES = {} as const;

@@ -1,0 +1,2 @@
+/** HTTP status by error code. */
+export const MEDIA_ERROR_STATUSES = {} as const;

@@ -1,0 +1,77 @@
+import { sql, type SQL } from 'drizzle-orm';
+
+import type { Executor } from '../db/database.ts';
+import { createNotifyExpression } from '../events/server-events.ts';
+import type { Audience } from './changes.repository.ts';
+import type { RecordType } from './record-types.ts';
+
+export interface NewChange {
+  type: RecordType;
+  recordId: string;
+  version: number;
+  parentId: string | null;
+  audience: Audience;
+  record: object | null;
+}
+
+/** The union of two audience expressions, where null means every member. */
+function mergeAudiences(first: SQL, second: SQL): SQL {
+  return sql`case when ${first} is null or ${second} is null then null
+    else array(select distinct unnest(${first} || ${second})) end`;
+}
+
+export async function upsertChanges(
+  db: Executor,
+  spaceId: string,
+  changes: NewChange[],
+): Promise<void> {
+  await db.execute(sql`
+    insert into record_change as stored
+      (space_id, type, record_id, version, parent_id, audience, past_audience, record)
+    select ${spaceId}, type, "recordId", version, "parentId", audience, audience, record
+    from jsonb_to_recordset(${JSON.stringify(changes)}) as change(
+      type text, "recordId" text, version bigint, "parentId" text, audience uuid[], record jsonb)
+    on conflict (space_id, type, record_id) do update set
+      version = excluded.version,
+      parent_id = excluded.parent_id,
+      audience = excluded.audience,
+      past_audience = ${mergeAudiences(sql`stored.past_audience`, sql`excluded.audience`)},
+      record = excluded.record`);
+}
+
+/**
+ * Gives each live dependent of `parentId` the `audience` expression and, where that differs from its
+ * current one, a version above `version`. Returns the number of records changed.
+ */
+export async function updateDependentAudiences(
+  db: Executor,
+  { spaceId, parentId, version }: { spaceId: string; parentId: string; version: number },
+  audience: SQL,
+): Promise<number> {
+  const result = await db.execute(sql`
+    update record_change as stored set
+      version = ${version}::bigint + dependent.row_index,
+      audience = dependent.audience,
+      past_audience = ${mergeAudiences(sql`stored.past_audience`, sql`dependent.audience`)}
+    from (
+      select type, record_id, ${audience} as audience, row_number() over (order by version) as row_index
+      from record_change
+      where space_id = ${spaceId} and parent_id = ${parentId} and record is not null
+        and audience is distinct from ${audience}
+    ) as dependent
+    where stored.space_id = ${spaceId} and stored.type = dependent.type
+      and stored.record_id = dependent.record_id`);
+  return result.rowCount ?? 0;
+}
+
+/** Stores the space's new version, and tells every server on commit. */
+export async function advanceSpaceVersion(
+  db: Executor,
+  spaceId: string,
+  fromVersion: number,
+  toVersion: number,
+): Promise<void> {
+  await db.execute(sql`
+    update space set version = ${toVersion} where id = ${spaceId}
+    returning ${createNotifyExpression({ type: 'spaceChanged', spaceId, fromVersion, toVersion })}`);
+}

@@ -1,0 +1,116 @@
+import {
+  and,
+  asc,
+  desc,
+  eq,
+  gt,
+  isNotNull,
+  lt,
+  lte,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
+
+import type { Executor } from '../db/database.ts';
+import { recordChanges } from '../db/schema/sync.ts';
+import type { Change, RecordOf, RecordType } from './record-types.ts';
+
+/** The users who may read a record; null means every member of the space. */
+export type Audience = readonly string[] | null;
+
+export type ChangeRow = typeof recordChanges.$inferSelect;
+
+export function isInAudience(audience: Audience, userId: string): boolean {
+  return audience === null || audience.includes(userId);
+}
+
+function includesUser(audienceColumn: SQLWrapper, userId: string): SQL {
+  return sql`(${audienceColumn} is null or ${userId}::uuid = any(${audienceColumn}))`;
+}
+
+/** The visibility rule, as a condition on `record_change`. Membership is checked separately. */
+export function isVisibleTo(userId: string): SQL {
+  return sql`(${isNotNull(recordChanges.record)} and ${includesUser(recordChanges.audience, userId)})`;
+}
+
+/** A user outside the row's audience receives a tombstone. */
+export function toChange(row: ChangeRow, userId: string): Change {
+  const record = isInAudience(row.audience, userId) ? row.record : null;
+  return { type: row.type, id: row.recordId, version: row.version, record } as Change;
+}
+
+interface VersionRange {
+  spaceId: string;
+  afterVersion: number;
+  throughVersion: number;
+  limit: number;
+}
+
+/** Lists changes oldest first. With `userId`, only those of records that this user could ever read. */
+export function listChangeRows(
+  db: Executor,
+  range: VersionRange,
+  userId?: string,
+): Promise<ChangeRow[]> {
+  return db
+    .select()
+    .from(recordChanges)
+    .where(
+      and(
+        eq(recordChanges.spaceId, range.spaceId),
+        gt(recordChanges.version, range.afterVersion),
+        lte(recordChanges.version, range.throughVersion),
+        userId === undefined ? undefined : includesUser(recordChanges.pastAudience, userId),
+      ),
+    )
+    .orderBy(asc(recordChanges.version))
+    .limit(range.limit);
+}
+
+interface Reader {
+  spaceId: string;
+  userId: string;
+}
+
+/** Lists the records of one type that a user can read, most recently changed first. */
+export async function listVisibleChanges(
+  db: Executor,
+  { spaceId, userId }: Reader,
+  page: { type: RecordType; beforeVersion: number; limit: number },
+): Promise<Change[]> {
+  const rows = await db
+    .select()
+    .from(recordChanges)
+    .where(
+      and(
+        eq(recordChanges.spaceId, spaceId),
+        eq(recordChanges.type, page.type),
+        lt(recordChanges.version, page.beforeVersion),
+        isVisibleTo(userId),
+      ),
+    )
+    .orderBy(desc(recordChanges.version))
+    .limit(page.limit);
+  return rows.map((row) => toChange(row, userId));
+}
+
+export async function findVisibleRecord<Type extends RecordType>(
+  db: Executor,
+  { spaceId, userId }: Reader,
+  type: Type,
+  recordId: string,
+): Promise<RecordOf<Type> | undefined> {
+  const [row] = await db
+    .select({ record: recordChanges.record })
+    .from(recordChanges)
+    .where(
+      and(
+        eq(recordChanges.spaceId, spaceId),
+        eq(recordChanges.type, type),
+        eq(recordChanges.recordId, recordId),
+        isVisibleTo(userId),
+      ),
+    );
+  return row?.record as RecordOf<Type> | undefined;
+}
