@@ -1,10 +1,12 @@
-import { getKindByKey, type KindKey, type MemoKind } from './memoKinds';
+import type { MemoKindKey } from '@domain/memos/memo-kinds';
+
+import { getKindByKey, type MemoKind } from './memoKinds';
 
 /**
  * Words that indicate a kind, in all three languages, because families mix them. The first entry
  * that matches applies, so a specific kind precedes a general one: 牙医 before 医院.
  */
-const KEYWORDS: [KindKey, string][] = [
+const KEYWORDS: [MemoKindKey, string][] = [
   ['gift', 'gift|present|礼物|禮物|红包|紅包'],
   ['dentist', 'dentist|dental|braces|牙医|牙醫|牙科|看牙|洗牙'],
   ['vaccination', 'vaccine|vaccination|jab|flu shot|疫苗|打针|打針'],

@@ -1,9 +1,9 @@
 import { matchesKindQuery, suggestKind } from './kindKeywords';
-import { getKind, getKindByKey, MEMO_KINDS } from './memoKinds';
+import { getKind, getKindByKey, KIND_GROUPS, listGroupKinds } from './memoKinds';
 
-describe('MEMO_KINDS', () => {
+describe('memo kinds', () => {
   it('has 39 kinds with distinct icons', () => {
-    expect(new Set(MEMO_KINDS.map((kind) => kind.icon)).size).toBe(39);
+    expect(new Set(KIND_GROUPS.flatMap(listGroupKinds).map((kind) => kind.icon)).size).toBe(39);
   });
 
   it('keeps the stored number of the first kind in each group', () => {

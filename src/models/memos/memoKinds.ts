@@ -1,69 +1,70 @@
-export const KIND_GROUPS = ['everyday', 'health', 'children', 'family', 'travel', 'admin'] as const;
-
-export type KindGroup = (typeof KIND_GROUPS)[number];
+import {
+  getMemoKindKey,
+  getMemoKindNumber,
+  MEMO_KIND_GROUPS,
+  type MemoKindGroup,
+  type MemoKindKey,
+} from '@domain/memos/memo-kinds';
 
 /** Indexes into the theme's six accent colours. */
 const [TEAL, BLUE, ROSE, AMBER, VIOLET, GREEN] = [0, 1, 2, 3, 4, 5];
 
-/** A memo stores its kind as the 1-based position in this list, so the order is fixed. */
-const KIND_ROWS = [
-  ['everyday', 'general', 'bookmark-outline', TEAL],
-  ['everyday', 'shopping', 'cart-outline', GREEN],
-  ['everyday', 'cooking', 'flame-outline', AMBER],
-  ['everyday', 'cleaning', 'sparkles-outline', TEAL],
-  ['everyday', 'laundry', 'shirt-outline', BLUE],
-  ['everyday', 'delivery', 'cube-outline', AMBER],
-  ['everyday', 'homeRepair', 'hammer-outline', VIOLET],
-  ['everyday', 'petCare', 'paw-outline', AMBER],
-  ['everyday', 'gardening', 'leaf-outline', GREEN],
-  ['health', 'medicine', 'medkit-outline', ROSE],
-  ['health', 'doctor', 'pulse-outline', ROSE],
-  ['health', 'dentist', 'medical-outline', TEAL],
-  ['health', 'checkUp', 'clipboard-outline', BLUE],
-  ['health', 'vaccination', 'bandage-outline', VIOLET],
-  ['health', 'hospitalVisit', 'bed-outline', ROSE],
-  ['health', 'exercise', 'barbell-outline', GREEN],
-  ['health', 'elderCare', 'heart-outline', ROSE],
-  ['children', 'schoolRun', 'school-outline', BLUE],
-  ['children', 'homework', 'book-outline', VIOLET],
-  ['children', 'exam', 'pencil-outline', AMBER],
-  ['children', 'parentsMeeting', 'easel-outline', BLUE],
-  ['children', 'lesson', 'musical-notes-outline', TEAL],
-  ['children', 'childcare', 'balloon-outline', ROSE],
-  ['family', 'familyMeal', 'restaurant-outline', AMBER],
-  ['family', 'visit', 'home-outline', GREEN],
-  ['family', 'call', 'call-outline', TEAL],
-  ['family', 'birthday', 'happy-outline', AMBER],
-  ['family', 'anniversary', 'wine-outline', ROSE],
-  ['family', 'wedding', 'diamond-outline', VIOLET],
-  ['family', 'festival', 'moon-outline', ROSE],
-  ['family', 'memorial', 'flower-outline', BLUE],
-  ['family', 'gift', 'gift-outline', VIOLET],
-  ['travel', 'trip', 'map-outline', GREEN],
-  ['travel', 'flightOrTrain', 'airplane-outline', BLUE],
-  ['travel', 'outing', 'sunny-outline', AMBER],
-  ['travel', 'carService', 'car-outline', TEAL],
-  ['admin', 'bill', 'receipt-outline', AMBER],
-  ['admin', 'documentRenewal', 'id-card-outline', VIOLET],
-  ['admin', 'work', 'briefcase-outline', BLUE],
-] as const;
+const KIND_STYLES = {
+  general: ['bookmark-outline', TEAL],
+  shopping: ['cart-outline', GREEN],
+  cooking: ['flame-outline', AMBER],
+  cleaning: ['sparkles-outline', TEAL],
+  laundry: ['shirt-outline', BLUE],
+  delivery: ['cube-outline', AMBER],
+  homeRepair: ['hammer-outline', VIOLET],
+  petCare: ['paw-outline', AMBER],
+  gardening: ['leaf-outline', GREEN],
+  medicine: ['medkit-outline', ROSE],
+  doctor: ['pulse-outline', ROSE],
+  dentist: ['medical-outline', TEAL],
+  checkUp: ['clipboard-outline', BLUE],
+  vaccination: ['bandage-outline', VIOLET],
+  hospitalVisit: ['bed-outline', ROSE],
+  exercise: ['barbell-outline', GREEN],
+  elderCare: ['heart-outline', ROSE],
+  schoolRun: ['school-outline', BLUE],
+  homework: ['book-outline', VIOLET],
+  exam: ['pencil-outline', AMBER],
+  parentsMeeting: ['easel-outline', BLUE],
+  lesson: ['musical-notes-outline', TEAL],
+  childcare: ['balloon-outline', ROSE],
+  familyMeal: ['restaurant-outline', AMBER],
+  visit: ['home-outline', GREEN],
+  call: ['call-outline', TEAL],
+  birthday: ['happy-outline', AMBER],
+  anniversary: ['wine-outline', ROSE],
+  wedding: ['diamond-outline', VIOLET],
+  festival: ['moon-outline', ROSE],
+  memorial: ['flower-outline', BLUE],
+  gift: ['gift-outline', VIOLET],
+  trip: ['map-outline', GREEN],
+  flightOrTrain: ['airplane-outline', BLUE],
+  outing: ['sunny-outline', AMBER],
+  carService: ['car-outline', TEAL],
+  bill: ['receipt-outline', AMBER],
+  documentRenewal: ['id-card-outline', VIOLET],
+  work: ['briefcase-outline', BLUE],
+} as const satisfies Record<MemoKindKey, readonly [icon: string, colorIndex: number]>;
 
-export type KindKey = (typeof KIND_ROWS)[number][1];
+export const KIND_GROUPS = Object.keys(MEMO_KIND_GROUPS) as MemoKindGroup[];
 
-function createKind([group, key, icon, colorIndex]: (typeof KIND_ROWS)[number], index: number) {
-  return { id: index + 1, group, key, icon, colorIndex };
+export function getKindByKey(key: MemoKindKey) {
+  const [icon, colorIndex] = KIND_STYLES[key];
+  return { id: getMemoKindNumber(key), key, icon, colorIndex };
 }
 
-export type MemoKind = ReturnType<typeof createKind>;
+export type MemoKind = ReturnType<typeof getKindByKey>;
 
-export const MEMO_KINDS: readonly MemoKind[] = KIND_ROWS.map(createKind);
-export const GENERAL_KIND = createKind(KIND_ROWS[0], 0);
-
-/** An `id` that a later release added falls back to the general kind. */
+/** `id` is the number that a memo stores in `kind`. */
 export function getKind(id: number): MemoKind {
-  return MEMO_KINDS[id - 1] ?? GENERAL_KIND;
+  return getKindByKey(getMemoKindKey(id));
 }
 
-export function getKindByKey(key: KindKey): MemoKind {
-  return MEMO_KINDS.find((kind) => kind.key === key) ?? GENERAL_KIND;
+export function listGroupKinds(group: MemoKindGroup): MemoKind[] {
+  return MEMO_KIND_GROUPS[group].map(getKindByKey);
 }

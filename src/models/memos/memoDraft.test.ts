@@ -1,0 +1,36 @@
+import { createMemoDraft, getDefaultStart } from './memoDraft';
+
+const NOW_LOCAL = '2027-01-12T09:45';
+const ZONE = 'Europe/London';
+
+describe('createMemoDraft', () => {
+  it('starts at the next full hour with a reminder on time', () => {
+    expect(createMemoDraft({}, NOW_LOCAL, ZONE)).toMatchObject({
+      startLocal: '2027-01-12T10:00',
+      zone: ZONE,
+      reminderOffsets: [0],
+    });
+  });
+
+  it('starts on the next day when opened after 23:00', () => {
+    expect(createMemoDraft({}, '2027-01-31T23:10', ZONE).startLocal).toBe('2027-02-01T00:00');
+  });
+
+  it('moves title text past 100 characters to the notes without splitting an emoji', () => {
+    const draft = createMemoDraft({ title: `${'🥟'.repeat(100)}for Sunday` }, NOW_LOCAL, ZONE);
+
+    expect(draft).toMatchObject({ title: '🥟'.repeat(100), notes: 'for Sunday' });
+  });
+
+  it('ignores a prefilled start that does not exist', () => {
+    const draft = createMemoDraft({ startLocal: '2027-02-30T10:00' }, NOW_LOCAL, ZONE);
+
+    expect(draft.startLocal).toBe('2027-01-12T10:00');
+  });
+});
+
+describe('getDefaultStart', () => {
+  it('uses 09:00 on a day other than today', () => {
+    expect(getDefaultStart('2027-01-20', NOW_LOCAL)).toBe('2027-01-20T09:00');
+  });
+});
