@@ -6,6 +6,8 @@ declare module 'solarlunar' {
     leapMonth(year: number): number;
     leapDays(year: number): number;
     monthDays(year: number, month: number): number;
+    /** The day of the Gregorian month on which solar term 1 to 24 falls. */
+    getTerm(year: number, termNumber: number): number;
   };
   export default solarLunar;
 }

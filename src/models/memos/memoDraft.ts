@@ -1,4 +1,10 @@
-import { addDays, getDatePart, getTimePart, isValidLocalDateTime, padNumber } from '@domain/local-date';
+import {
+  addDays,
+  getDatePart,
+  getTimePart,
+  isValidLocalDateTime,
+  padNumber,
+} from '@domain/local-date';
 import { MAX_TITLE_LENGTH, type MemoInput } from '@domain/memos/memo-input';
 
 import { suggestKind } from './kindKeywords';
@@ -37,7 +43,10 @@ export function getDefaultKind(title: string): number {
 /** The editor's values for a new memo. Title text past the limit moves to the notes. */
 export function createMemoDraft(prefill: MemoPrefill, nowLocal: string, zone: string): MemoInput {
   const titleCharacters = [...(prefill.title ?? '')];
-  const title = titleCharacters.slice(0, MAX_TITLE_LENGTH).join('').replace(/\s*\n\s*/g, ' ');
+  const title = titleCharacters
+    .slice(0, MAX_TITLE_LENGTH)
+    .join('')
+    .replace(/\s*\n\s*/g, ' ');
   const overflowText = titleCharacters.slice(MAX_TITLE_LENGTH).join('');
   const { startLocal = '' } = prefill;
   return {

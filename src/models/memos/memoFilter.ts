@@ -42,6 +42,9 @@ export function canMatchFrom(memo: Memo, firstDate: string, predicate: MemoPredi
       ({ occurrenceDate, overrides }) =>
         getDatePart(overrides.startLocal ?? occurrenceDate) >= firstDate,
     )
-    .map(({ occurrenceDate, overrides }) => ({ ...findSegment(memo, occurrenceDate), ...overrides }));
+    .map(({ occurrenceDate, overrides }) => ({
+      ...findSegment(memo, occurrenceDate),
+      ...overrides,
+    }));
   return [...segments, ...exceptions].some((variant) => predicate(memo, variant.assigneePersonId));
 }

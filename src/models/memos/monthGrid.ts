@@ -16,7 +16,10 @@ export function getMonthStart(date: string): string {
 
 /** The seven weekdays (0 is Sunday) in display order. */
 export function listWeekdays(firstWeekday: number): number[] {
-  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => (firstWeekday + index) % DAYS_PER_WEEK);
+  return Array.from(
+    { length: DAYS_PER_WEEK },
+    (_, index) => (firstWeekday + index) % DAYS_PER_WEEK,
+  );
 }
 
 /** The rows of the month that contains `date`. A cell outside the month is null. */
