@@ -1,0 +1,78 @@
+import type { FamilyGraph } from '@domain/tree/family-graph';
+import { getMean } from './geometry';
+import type { Unit } from './rowOrder';
+
+const SWEEP_COUNT = 8;
+
+/** A unit with no relative in the adjacent row yields to those that have one. */
+const UNANCHORED_WEIGHT = 0.001;
+
+interface Target {
+  value: number;
+  weight: number;
+}
+
+/**
+ * Isotonic regression by pooling adjacent violators: returns the non-decreasing sequence that is
+ * nearest to `targets` in weighted least squares.
+ */
+function fitNonDecreasing(targets: Target[]): number[] {
+  const pools: (Target & { count: number })[] = [];
+  for (const target of targets) {
+    let pool = { ...target, count: 1 };
+    for (let last = pools.at(-1); last && last.value > pool.value; last = pools.at(-1)) {
+      pools.pop();
+      const weight = last.weight + pool.weight;
+      const value = (last.value * last.weight + pool.value * pool.weight) / weight;
+      pool = { value, weight, count: last.count + pool.count };
+    }
+    pools.push(pool);
+  }
+  return pools.flatMap(({ value, count }) => Array<number>(count).fill(value));
+}
+
+/**
+ * Returns each person's column, which may be fractional. Rows keep their order and stay within the
+ * widest row, which keeps the tree narrow; within that, children centre under their parents.
+ */
+export function assignColumns(graph: FamilyGraph, rows: Unit[][]): Map<string, number> {
+  const columnCount = Math.max(...rows.map((row) => row.flat().length));
+  const columns = new Map<string, number>();
+  const getColumn = (personId: string) => columns.get(personId) ?? 0;
+  const getOffsetFromParents = (childId: string) =>
+    getColumn(childId) - getMean(graph.listParentIds(childId).map(getColumn));
+
+  const listShiftsToParents = (personId: string) =>
+    graph.listParentIds(personId).length > 0 ? [-getOffsetFromParents(personId)] : [];
+  const listShiftsToChildren = (personId: string) =>
+    graph.listChildIds(personId).map(getOffsetFromParents);
+
+  // A person's column is their index in the row plus the free space to their left. Units cannot
+  // overlap as long as that free space never decreases from left to right.
+  const positionRow = (row: Unit[], listShifts: (personId: string) => number[]) => {
+    const personIds = row.flat();
+    const indexes = new Map(personIds.map((id, index) => [id, index]));
+    const getFreeSpace = (id: string) => getColumn(id) - (indexes.get(id) ?? 0);
+    const targets = row.map((unit) => {
+      const shifts = unit.flatMap(listShifts);
+      const freeSpace = getMean(unit.map(getFreeSpace));
+      return shifts.length > 0
+        ? { value: freeSpace + getMean(shifts), weight: 1 }
+        : { value: freeSpace, weight: UNANCHORED_WEIGHT };
+    });
+    fitNonDecreasing(targets).forEach((freeSpace, unitIndex) => {
+      const boundedSpace = Math.min(Math.max(freeSpace, 0), columnCount - personIds.length);
+      row[unitIndex]?.forEach((id) => columns.set(id, (indexes.get(id) ?? 0) + boundedSpace));
+    });
+  };
+
+  for (const personIds of rows.map((row) => row.flat())) {
+    personIds.forEach((id, index) => columns.set(id, index + (columnCount - personIds.length) / 2));
+  }
+  const bottomUpRows = [...rows].reverse();
+  for (let sweep = 0; sweep < SWEEP_COUNT; sweep++) {
+    bottomUpRows.forEach((row) => positionRow(row, listShiftsToChildren));
+    rows.forEach((row) => positionRow(row, listShiftsToParents));
+  }
+  return columns;
+}

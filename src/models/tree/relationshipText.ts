@@ -1,0 +1,17 @@
+import { getRelationshipPath, type Relationship } from '@domain/tree/relationship';
+import { getAddressTerm, getGenericTerm, type TermLanguage } from './addressTerm';
+
+/** Returns the term for a relationship as a label: "Daughter", "外婆". */
+export function formatRelationship(relationship: Relationship, language: TermLanguage): string {
+  const path = getRelationshipPath(relationship);
+  if (path.length === 0) return getGenericTerm(language);
+  return getAddressTerm({ viewerGender: 'unknown', path }, language);
+}
+
+/** Returns the term for use inside a sentence: "You are Mei's daughter". */
+export function formatRelationshipInSentence(
+  relationship: Relationship,
+  language: TermLanguage,
+): string {
+  return formatRelationship(relationship, language).toLowerCase();
+}
