@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from './Button';
+import { Illustration, type IllustrationName } from './Illustration';
+import type { LabelledAction } from './labelledAction';
+import { Text } from './Text';
+
+interface Props {
+  illustration: IllustrationName;
+  title: string;
+  message?: string;
+  /** Content between the message and the button, such as suggestion chips. */
+  children?: ReactNode;
+  action?: LabelledAction;
+  secondaryAction?: LabelledAction;
+  /** A smaller drawing and title, for part of a screen. */
+  isCompact?: boolean;
+  className?: string;
+}
+
+/** A drawing, one sentence and one action. It centres itself in the space that it is given. */
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  children,
+  action,
+  secondaryAction,
+  isCompact = false,
+  className = '',
+}: Props) {
+  return (
+    <View
+      className={`grow items-center justify-center gap-4 px-4 ${isCompact ? 'py-5' : 'pb-16 pt-8'} ${className}`}
+    >
+      <Illustration name={illustration} size={isCompact ? 104 : 164} />
+      <View className="max-w-full gap-1.5">
+        <Text role="heading" variant={isCompact ? 'barTitle' : 'heroTitle'} className="text-center">
+          {title}
+        </Text>
+        {Boolean(message) && (
+          <Text variant={isCompact ? 'callout' : 'body'} tone="muted" className="text-center">
+            {message}
+          </Text>
+        )}
+      </View>
+      {children}
+      {(action ?? secondaryAction) && (
+        <View className="w-full max-w-80 gap-2">
+          {action && <Button {...action} size={isCompact ? 'small' : 'large'} className={isCompact ? 'self-center' : ''} />}
+          {secondaryAction && <Button {...secondaryAction} variant="plain" />}
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from './Icon';
+import { RowContent, type RowContentProps } from './RowContent';
+import { Touchable } from './Touchable';
+
+interface Props extends RowContentProps {
+  onPress?: () => void;
+  onLongPress?: () => void;
+  /** True by default for a pressable row that is not destructive, checkable or has `trailing`. */
+  hasChevron?: boolean;
+  /** Makes the row a radio (or, by `role`, a checkbox) that shows a check mark when true. */
+  isChecked?: boolean;
+  role?: 'button' | 'radio' | 'checkbox' | 'link';
+  /** Content at the end. It is outside the row's touch target, so it can hold its own buttons. */
+  trailing?: ReactNode;
+  isDisabled?: boolean;
+  accessibilityLabel?: string;
+}
+
+/** A row of a `CardGroup` or `CardGroupItem`. */
+export function ListRow({
+  onPress,
+  onLongPress,
+  isChecked,
+  role = isChecked === undefined ? 'button' : 'radio',
+  trailing,
+  hasChevron,
+  isDisabled,
+  accessibilityLabel,
+  ...contentProps
+}: Props) {
+  const opensScreen =
+    Boolean(onPress) && isChecked === undefined && !contentProps.isDestructive && !trailing;
+  const viewProps = {
+    'aria-label': accessibilityLabel,
+    className: `min-h-[50px] flex-1 flex-row items-center gap-3 py-2.5 pl-3.5 ${trailing ? 'pr-2' : 'pr-3.5'}`,
+    children: (
+      <>
+        <RowContent {...contentProps} />
+        {isChecked && <Icon name="checkmark" tone="primary" />}
+        {(hasChevron ?? opensScreen) && <Icon name="chevron-forward" size={16} tone="muted" />}
+      </>
+    ),
+  };
+  return (
+    <View className="flex-row items-center">
+      {onPress || onLongPress ? (
+        <Touchable
+          role={role}
+          aria-checked={isChecked}
+          onPress={onPress}
+          onLongPress={onLongPress}
+          isDisabled={isDisabled}
+          {...viewProps}
+        />
+      ) : (
+        <View {...viewProps} />
+      )}
+      {Boolean(trailing) && <View className="flex-row items-center gap-2 pr-3.5">{trailing}</View>}
+    </View>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  /** The small line above the title, usually the space's name. */
+  eyebrow?: string;
+  /** Adds a chevron and makes the eyebrow a button, whose touch target extends over the title. */
+  onEyebrowPress?: () => void;
+  /** Replaces `eyebrow` for screen readers. */
+  eyebrowLabel?: string;
+  /** Up to three `IconButton`s. */
+  actions?: ReactNode;
+}
+
+/** The large header of a tab or another top-level screen. */
+export function PageHeader({ title, eyebrow, onEyebrowPress, eyebrowLabel, actions }: Props) {
+  const eyebrowText = (
+    <Text variant="label" tone="muted" numberOfLines={1} className="shrink">
+      {eyebrow}
+    </Text>
+  );
+  return (
+    <View className="flex-row items-center gap-2 px-4 pb-2 pt-2">
+      <View className="flex-1 items-start">
+        {onEyebrowPress ? (
+          <Touchable
+            onPress={onEyebrowPress}
+            aria-label={eyebrowLabel ?? eyebrow}
+            className="z-10 -mb-[26px] max-w-full flex-row items-center gap-1 pb-[26px]"
+          >
+            {eyebrowText}
+            <Icon name="chevron-down" size={14} tone="muted" />
+          </Touchable>
+        ) : (
+          Boolean(eyebrow) && eyebrowText
+        )}
+        <Text role="heading" variant="pageTitle" className="max-w-full">
+          {title}
+        </Text>
+      </View>
+      {actions}
+    </View>
+  );
+}
