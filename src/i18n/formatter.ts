@@ -1,7 +1,8 @@
 import type { TFunction } from 'i18next';
 
+import type { Language } from '@domain/fields';
+
 import { createDateFormatter } from './dateFormatter';
-import type { Language } from './languages';
 
 export interface FormatSettings {
   language: Language;

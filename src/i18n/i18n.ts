@@ -5,7 +5,9 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { LANGUAGES, resolveLanguage, type Language } from './languages';
+import { LANGUAGES, type Language } from '@domain/fields';
+
+import { resolveLanguage } from './languages';
 import { resources } from './resources';
 
 export function getDeviceLanguage(): Language {

@@ -1,6 +1,4 @@
-export const LANGUAGES = ['en', 'zh-Hans', 'zh-Hant'] as const;
-
-export type Language = (typeof LANGUAGES)[number];
+import type { Language } from '@domain/fields';
 
 /** Each language's name in that language, so that it is readable under any current language. */
 export const LANGUAGE_NAMES: Record<Language, string> = {

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { resolveLanguage, type Language } from './languages';
+import type { Language } from '@domain/fields';
+
+import { resolveLanguage } from './languages';
 
 /** Returns the interface language, and renders again when it changes. */
 export function useLanguage(): Language {

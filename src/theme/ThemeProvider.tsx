@@ -4,7 +4,7 @@ import { use, useMemo, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
-import type { Language } from '@src/i18n/languages';
+import type { Language } from '@domain/fields';
 
 import { createTheme } from './createTheme';
 import { useFontSet } from './fonts';

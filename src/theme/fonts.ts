@@ -9,7 +9,7 @@ import { SourceSerif4_600SemiBold } from '@expo-google-fonts/source-serif-4/600S
 import { isLoaded, loadAsync, type FontSource } from 'expo-font';
 import { useEffect, useMemo, useState } from 'react';
 
-import type { Language } from '@src/i18n/languages';
+import type { Language } from '@domain/fields';
 
 import type { ThemeName } from './tokens';
 import { getFontSet, type FontFamily, type FontSet } from './typography';

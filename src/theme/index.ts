@@ -1,3 +1,5 @@
+export { THEME_NAMES } from '@domain/fields';
+
 export type { Accent, Theme } from './createTheme';
 export { loadThemeFonts } from './fonts';
 export { useNavigationTheme } from './libraryThemes';
@@ -8,7 +10,6 @@ export {
   getAccentName,
   MIN_TOUCH_SIZE,
   spacing,
-  THEME_NAMES,
   TRANSITION_DURATION_MS,
   type AccentName,
   type ThemeName,

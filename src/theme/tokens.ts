@@ -1,4 +1,5 @@
-export const THEME_NAMES = ['modern', 'heritage', 'archive'] as const;
+import type { THEME_NAMES } from '@domain/fields';
+
 export type ThemeName = (typeof THEME_NAMES)[number];
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;

@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-import type { Language } from '@src/i18n/languages';
+import type { Language } from '@domain/fields';
 
 import type { ThemeName } from './tokens';
 

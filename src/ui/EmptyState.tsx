@@ -48,7 +48,13 @@ export function EmptyState({
       {children}
       {(action ?? secondaryAction) && (
         <View className="w-full max-w-80 gap-2">
-          {action && <Button {...action} size={isCompact ? 'small' : 'large'} className={isCompact ? 'self-center' : ''} />}
+          {action && (
+            <Button
+              {...action}
+              size={isCompact ? 'small' : 'large'}
+              className={isCompact ? 'self-center' : ''}
+            />
+          )}
           {secondaryAction && <Button {...secondaryAction} variant="plain" />}
         </View>
       )}

@@ -20,21 +20,21 @@ import { TreeDrawing } from './illustrations/TreeDrawing';
 import { WaitingDrawing } from './illustrations/WaitingDrawing';
 
 const DRAWINGS = {
-album: AlbumDrawing,
-calendar: CalendarDrawing,
-chat: ChatDrawing,
-error: ErrorDrawing,
-invitation: InvitationDrawing,
-ledger: LedgerDrawing,
-memos: MemosDrawing,
-permission: PermissionDrawing,
-search: SearchDrawing,
-shield: ShieldDrawing,
-spaces: SpacesDrawing,
-sprout: SproutDrawing,
-storage: StorageDrawing,
-tree: TreeDrawing,
-waiting: WaitingDrawing,
+  album: AlbumDrawing,
+  calendar: CalendarDrawing,
+  chat: ChatDrawing,
+  error: ErrorDrawing,
+  invitation: InvitationDrawing,
+  ledger: LedgerDrawing,
+  memos: MemosDrawing,
+  permission: PermissionDrawing,
+  search: SearchDrawing,
+  shield: ShieldDrawing,
+  spaces: SpacesDrawing,
+  sprout: SproutDrawing,
+  storage: StorageDrawing,
+  tree: TreeDrawing,
+  waiting: WaitingDrawing,
 };
 
 export type IllustrationName = keyof typeof DRAWINGS;
