@@ -1,4 +1,6 @@
-import type { Language } from '@domain/fields';
+import { LANGUAGES, type Language } from '@domain/fields';
+
+export { LANGUAGES, type Language };
 
 /** Each language's name in that language, so that it is readable under any current language. */
 export const LANGUAGE_NAMES: Record<Language, string> = {
