@@ -107,7 +107,7 @@ export default function createAppConfig(): ExpoConfig {
       ['expo-image-picker', { cameraPermission, microphonePermission, photosPermission }],
       ['expo-localization', { supportedLocales: LANGUAGES }],
       ['expo-media-library', { photosPermission, savePhotosPermission, granularPermissions: [] }],
-      ['expo-notifications', { icon: './assets/adaptive-icon.png', color: BRAND_COLOR }],
+      ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
       ['expo-secure-store', { faceIDPermission: false }],
       [
         'expo-splash-screen',

@@ -6,5 +6,7 @@ module.exports = function configureBabel(api) {
       ['babel-preset-expo', { jsxImportSource: 'nativewind', lazyImports }],
       'nativewind/babel',
     ],
+    // Bundles only the Paper components that the app imports.
+    env: { production: { plugins: ['react-native-paper/babel'] } },
   };
 };

@@ -1,3 +1,4 @@
+const { readFileSync } = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
@@ -15,12 +16,13 @@ function createMetroConfig(projectRoot) {
   ];
   config.resolver.assetExts.push('wasm');
 
-  // Metro inlines EXPO_PUBLIC_* values but leaves them out of its cache key.
-  config.cacheVersion = JSON.stringify(
+  // Both change the transformed code, but neither is part of Metro's cache key.
+  config.cacheVersion = JSON.stringify([
     Object.entries(process.env)
       .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
       .sort(),
-  );
+    readFileSync(path.join(REPOSITORY_ROOT, 'babel.config.js'), 'utf8'),
+  ]);
 
   // Inline requires evaluate a module at its first use instead of at startup.
   config.transformer.getTransformOptions = async () => ({

@@ -1,6 +1,6 @@
 import type { Browser, BrowserContext, Page, ViewportSize } from '@playwright/test';
 
-import type { Language } from '@src/i18n/languages';
+import type { Language, THEME_NAMES } from '@domain/fields';
 
 import type { TestUser, Tokens } from './devApi';
 import { getApiUrl, getPreviewUrl } from './serverUrls';
@@ -9,8 +9,8 @@ export interface AppOptions {
   /** Without a user the app opens signed out. */
   user?: TestUser;
   language?: Language;
-  theme?: string;
-  textSize?: string;
+  theme?: (typeof THEME_NAMES)[number];
+  textSize?: 'standard' | 'large' | 'largest';
   /** The device's IANA time zone. Defaults to Europe/London. */
   timeZone?: string;
   viewport?: ViewportSize;

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { request, type APIRequestContext } from '@playwright/test';
 
-import type { Language } from '@src/i18n/languages';
+import type { Language } from '@domain/fields';
 
 import { getApiUrl } from './serverUrls';
 
@@ -20,10 +20,20 @@ export interface TestUser {
   api: APIRequestContext;
 }
 
-export type DemoMemberKey = 'mei' | 'wei' | 'xiulan' | 'anna';
+export interface DemoMember extends TestUser {
+  userId: string;
+  personId: string;
+}
+
+type DemoRelativeKey = 'leo' | 'jun' | 'ping' | 'hui' | 'guo' | 'fang' | 'deming' | 'hua';
+type DemoMemberKey = 'mei' | 'wei' | 'xiulan' | 'anna';
 
 /** Mei is the creator and Wei is an admin. */
-export type DemoFamily = Record<DemoMemberKey, TestUser> & { spaceId: string };
+export interface DemoFamily extends Record<DemoMemberKey, DemoMember> {
+  spaceId: string;
+  /** The person IDs of the relatives who have no account. */
+  relativeIds: Record<DemoRelativeKey, string>;
+}
 
 export interface SentMail {
   to: string;
@@ -31,9 +41,8 @@ export interface SentMail {
   text: string;
 }
 
-interface DemoFamilyResponse {
-  spaceId: string;
-  members: { key: DemoMemberKey; email: string; displayName: string }[];
+interface DemoFamilyResponse extends Pick<DemoFamily, 'spaceId' | 'relativeIds'> {
+  members: (Omit<DemoMember, 'api'> & { key: DemoMemberKey })[];
 }
 
 export function createEmailAddress(): string {
@@ -57,18 +66,18 @@ export class DevApi {
 
   /** Creates a demo family that shares no user or record with any other. */
   async createDemoFamily(language: Language): Promise<DemoFamily> {
-    const { spaceId, members } = await this.sendRequest<DemoFamilyResponse>(
+    const { spaceId, relativeIds, members } = await this.sendRequest<DemoFamilyResponse>(
       'POST',
       '/dev/demo-families',
       { language },
     );
     const entries = await Promise.all(
-      members.map(async ({ key, email, displayName }) => [
+      members.map(async ({ key, ...member }) => [
         key,
-        await this.connectUser({ email, displayName, spaceId }),
+        await this.connectUser({ ...member, spaceId }),
       ]),
     );
-    return { spaceId, ...Object.fromEntries(entries) };
+    return { spaceId, relativeIds, ...Object.fromEntries(entries) };
   }
 
   listSentMail(to: string): Promise<SentMail[]> {

@@ -8,7 +8,7 @@ import { DevApi, type DemoFamily } from './devApi';
 
 export { expect };
 export { captureScreen } from './captureScreen';
-export { createEmailAddress, type DemoFamily, type TestUser } from './devApi';
+export { createEmailAddress, type DemoFamily, type DemoMember, type TestUser } from './devApi';
 
 export interface ProjectOptions {
   /** Options of every `openApp` call in a Playwright project. */

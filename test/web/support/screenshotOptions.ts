@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { LANGUAGES } from '@src/i18n/languages';
+import { LANGUAGES, THEME_NAMES } from '@domain/fields';
 
 import type { AppOptions } from './appPage';
 import { resolveRepositoryPath } from './paths';
@@ -9,10 +9,10 @@ const SMALL_PHONE_MAX_WIDTH = 360;
 
 const environment = z
   .object({
-    SCREEN_THEME: z.enum(['modern', 'heritage', 'archive']).default('modern'),
+    SCREEN_THEME: z.enum(THEME_NAMES).default('modern'),
     SCREEN_LANGUAGE: z.enum(LANGUAGES).default('en'),
     SCREEN_WIDTH: z.coerce.number().int().min(320).default(390),
-    SCREEN_TEXT_SIZE: z.string().optional(),
+    SCREEN_TEXT_SIZE: z.enum(['standard', 'large', 'largest']).optional(),
   })
   .parse(process.env);
 

@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { mkdirSync, mkdtempSync, openSync, readFileSync, rmSync } from 'node:fs';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { tmpdir } from 'node:os';
+import { tmpdir, userInfo } from 'node:os';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 import { Client, escapeIdentifier } from 'pg';
@@ -13,7 +13,7 @@ import sirv from 'sirv';
 import { PREVIEW_BUILD, SERVER_BUILD } from './builds';
 import { resolveRepositoryPath } from './paths';
 
-const DEFAULT_DATABASE_URL = 'postgres://localhost:5432/kinyard';
+const DEFAULT_DATABASE_URL = `postgres://${userInfo().username}@localhost:5432`;
 const STARTUP_TIMEOUT_MS = 120_000;
 const HEALTH_POLL_INTERVAL_MS = 100;
 const LOG_PATH = resolveRepositoryPath('test-results/server.log');
@@ -38,7 +38,7 @@ async function listenOnFreePort(listener?: RequestListener): Promise<RunningServ
 /** Returns the address of `databaseName` on the PostgreSQL server of DATABASE_URL. */
 function getDatabaseUrl(databaseName: string): string {
   const url = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
-  url.pathname = databaseName;
+  url.pathname = `/${databaseName}`;
   return url.href;
 }
 
