@@ -102,6 +102,21 @@ CREATE TABLE "record_change" (
 	CONSTRAINT "record_change_space_id_type_record_id_pk" PRIMARY KEY("space_id","type","record_id")
 );
 --> statement-breakpoint
+CREATE TABLE "age_order" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"space_id" uuid NOT NULL,
+	"older_person_id" uuid NOT NULL,
+	"younger_person_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "custom_term" (
+	"space_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"person_id" uuid NOT NULL,
+	"term" text NOT NULL,
+	CONSTRAINT "custom_term_user_id_person_id_pk" PRIMARY KEY("user_id","person_id")
+);
+--> statement-breakpoint
 CREATE TABLE "person" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"space_id" uuid NOT NULL,
@@ -113,7 +128,9 @@ CREATE TABLE "person" (
 	"birth_day" smallint,
 	"is_lunar_birthday" boolean DEFAULT false NOT NULL,
 	"is_deceased" boolean DEFAULT false NOT NULL,
-	"is_placeholder" boolean DEFAULT false NOT NULL
+	"is_placeholder" boolean DEFAULT false NOT NULL,
+	"is_removed" boolean DEFAULT false NOT NULL,
+	"field_stamps" jsonb DEFAULT '{}'::jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "relation" (
@@ -131,6 +148,12 @@ ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_space_id_space_id_fk" FOREIGN 
 ALTER TABLE "membership" ADD CONSTRAINT "membership_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applied_mutation" ADD CONSTRAINT "applied_mutation_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_change" ADD CONSTRAINT "record_change_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "age_order" ADD CONSTRAINT "age_order_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "age_order" ADD CONSTRAINT "age_order_older_person_id_person_id_fk" FOREIGN KEY ("older_person_id") REFERENCES "public"."person"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "age_order" ADD CONSTRAINT "age_order_younger_person_id_person_id_fk" FOREIGN KEY ("younger_person_id") REFERENCES "public"."person"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "custom_term" ADD CONSTRAINT "custom_term_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "custom_term" ADD CONSTRAINT "custom_term_user_id_app_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."app_user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "custom_term" ADD CONSTRAINT "custom_term_person_id_person_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."person"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "person" ADD CONSTRAINT "person_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "relation" ADD CONSTRAINT "relation_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "relation" ADD CONSTRAINT "relation_from_person_id_person_id_fk" FOREIGN KEY ("from_person_id") REFERENCES "public"."person"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -142,5 +165,7 @@ CREATE INDEX "membership_user_id_index" ON "membership" USING btree ("user_id");
 CREATE INDEX "record_change_space_id_version_index" ON "record_change" USING btree ("space_id","version");--> statement-breakpoint
 CREATE INDEX "record_change_space_id_type_version_index" ON "record_change" USING btree ("space_id","type","version");--> statement-breakpoint
 CREATE INDEX "record_change_space_id_parent_id_index" ON "record_change" USING btree ("space_id","parent_id") WHERE "record_change"."parent_id" is not null;--> statement-breakpoint
+CREATE INDEX "age_order_space_id_index" ON "age_order" USING btree ("space_id");--> statement-breakpoint
+CREATE INDEX "custom_term_space_id_index" ON "custom_term" USING btree ("space_id");--> statement-breakpoint
 CREATE INDEX "person_space_id_index" ON "person" USING btree ("space_id");--> statement-breakpoint
 CREATE INDEX "relation_space_id_index" ON "relation" USING btree ("space_id");

@@ -2,6 +2,7 @@ import { and, eq } from 'drizzle-orm';
 
 import { getSingleRow } from '../db/database.ts';
 import { persons, type PersonRow } from '../db/schema/tree.ts';
+import { ApiError, requireFound } from '../errors/api-error.ts';
 import type { SpaceWrite } from '../sync/space-write.ts';
 
 type NewPerson = Omit<typeof persons.$inferInsert, 'spaceId' | 'colorIndex'> & {
@@ -35,5 +36,16 @@ export async function updatePerson(
     .returning();
   const person = getSingleRow(rows);
   write.publishRecord('person', person);
+  return person;
+}
+
+/** Throws NOT_FOUND for a person outside the space, and RECORD_DELETED for a removed one. */
+export async function getPerson(write: SpaceWrite, personId: string): Promise<PersonRow> {
+  const [row] = await write.db
+    .select()
+    .from(persons)
+    .where(and(eq(persons.spaceId, write.space.id), eq(persons.id, personId)));
+  const person = requireFound(row, `personId ${personId}`);
+  if (person.isRemoved) throw new ApiError('RECORD_DELETED', `personId ${personId} was removed`);
   return person;
 }

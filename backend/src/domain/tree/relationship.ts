@@ -1,4 +1,6 @@
 import { z } from 'zod';
+
+import { idSchema } from '../fields.ts';
 import { parseKinCode, RELATIVE_AGES, STEP_TYPES, type Gender, type PathStep } from './kin-path.ts';
 
 export const RELATIONSHIP_KINDS = [
@@ -101,7 +103,7 @@ const MAX_LINK_COUNT = 20;
 
 /** A direct relation: the subject is the `step` (parent, child, spouse or sibling) of `personId`. */
 export const directLinkSchema = z
-  .object({ step: z.enum(STEP_TYPES), personId: z.uuid() })
+  .object({ step: z.enum(STEP_TYPES), personId: idSchema })
   .meta({ id: 'DirectLink' });
 
 /** What a person is to an anchor person: "their relationship to you". */
@@ -113,7 +115,7 @@ export const relationshipSchema = z
     /** Where the last step is a sibling step: the person's age relative to that sibling. */
     age: z.enum(RELATIVE_AGES).optional(),
     /** The last person before the subject on the path, where several people fit. */
-    viaPersonId: z.uuid().optional(),
+    viaPersonId: idSchema.optional(),
     /** Further relations that the user confirmed, such as a child's second parent. */
     links: z.array(directLinkSchema).max(MAX_LINK_COUNT).optional(),
   })

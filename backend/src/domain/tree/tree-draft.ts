@@ -1,16 +1,12 @@
-import {
-  FamilyGraph,
-  type AgeOrder,
-  type FamilyTree,
-  type TreePerson,
-  type TreeRelation,
-} from './family-graph.ts';
+import { FamilyGraph, type FamilyTree, type TreeRelation } from './family-graph.ts';
 import type { Gender } from './kin-path.ts';
 import type { DirectLink } from './relationship.ts';
+import { diffTrees, type TreeChanges } from './tree-changes.ts';
 
 const MAX_PARENT_COUNT = 2;
 
-export type TreeRuleCode = 'TREE_CYCLE' | 'TOO_MANY_PARENTS' | 'RELATION_CONFLICT';
+export type TreeRuleCode =
+  'TREE_CYCLE' | 'TOO_MANY_PARENTS' | 'RELATION_CONFLICT' | 'RECORD_DELETED';
 
 export class TreeRuleError extends Error {
   readonly code: TreeRuleCode;
@@ -19,41 +15,6 @@ export class TreeRuleError extends Error {
     super(message);
     this.code = code;
   }
-}
-
-/** The difference between two trees. An item is never changed, only added or removed. */
-export interface TreeChanges {
-  addedPlaceholders: TreePerson[];
-  removedPlaceholderIds: string[];
-  addedRelations: TreeRelation[];
-  removedRelationIds: string[];
-  addedAgeOrders: AgeOrder[];
-  removedAgeOrderIds: string[];
-}
-
-function diffItems<Item extends { id: string }>(before: readonly Item[], after: readonly Item[]) {
-  const unchangedItems = new Set(before);
-  const remainingIds = new Set(after.map(({ id }) => id));
-  return {
-    added: after.filter((item) => !unchangedItems.has(item)),
-    removedIds: before.map(({ id }) => id).filter((id) => !remainingIds.has(id)),
-  };
-}
-
-function mergeItems<Item extends { id: string }>(
-  items: readonly Item[],
-  addedItems: Item[],
-  removedIds: string[],
-): Item[] {
-  return [...items.filter(({ id }) => !removedIds.includes(id)), ...addedItems];
-}
-
-export function applyTreeChanges(tree: FamilyTree, changes: TreeChanges): FamilyTree {
-  return {
-    people: mergeItems(tree.people, changes.addedPlaceholders, changes.removedPlaceholderIds),
-    relations: mergeItems(tree.relations, changes.addedRelations, changes.removedRelationIds),
-    ageOrders: mergeItems(tree.ageOrders, changes.addedAgeOrders, changes.removedAgeOrderIds),
-  };
 }
 
 function isBetween(relation: TreeRelation, firstId: string, secondId: string): boolean {
@@ -83,17 +44,7 @@ export class TreeDraft {
   }
 
   getChanges(): TreeChanges {
-    const people = diffItems(this.original.people, this.tree.people);
-    const relations = diffItems(this.original.relations, this.tree.relations);
-    const ageOrders = diffItems(this.original.ageOrders, this.tree.ageOrders);
-    return {
-      addedPlaceholders: people.added,
-      removedPlaceholderIds: people.removedIds,
-      addedRelations: relations.added,
-      removedRelationIds: relations.removedIds,
-      addedAgeOrders: ageOrders.added,
-      removedAgeOrderIds: ageOrders.removedIds,
-    };
+    return diffTrees(this.original, this.tree);
   }
 
   addPlaceholder(gender: Gender): string {
@@ -102,19 +53,42 @@ export class TreeDraft {
     return id;
   }
 
+  assertDistinctPeople(firstId: string, secondId: string): void {
+    const missingId = [firstId, secondId].find((id) => !this.graph.people.has(id));
+    if (missingId)
+      throw new TreeRuleError('RECORD_DELETED', `personId ${missingId} is not in the tree`);
+    if (firstId === secondId) {
+      throw new TreeRuleError('TREE_CYCLE', `personId ${firstId} cannot be their own relative`);
+    }
+  }
+
   /** Makes `subjectId` the `step` of `personId`. A relation that already holds changes nothing. */
   addLink(subjectId: string, { step, personId }: DirectLink): void {
-    if (subjectId === personId) {
-      throw new TreeRuleError('TREE_CYCLE', `personId ${personId} cannot be their own ${step}`);
-    }
+    this.assertDistinctPeople(subjectId, personId);
     if (step === 'parent') this.addParent(subjectId, personId);
     else if (step === 'child') this.addParent(personId, subjectId);
     else if (step === 'spouse') this.addSpouse(subjectId, personId);
     else this.addSibling(subjectId, personId);
   }
 
+  /** Replaces any marriage between the two. */
+  addSpouse(fromPersonId: string, toPersonId: string, isFormer = false): void {
+    this.assertDistinctPeople(fromPersonId, toPersonId);
+    this.assertNotLineal(fromPersonId, toPersonId);
+    if (this.graph.listSiblingIds(fromPersonId).includes(toPersonId)) {
+      throw new TreeRuleError('RELATION_CONFLICT', `${fromPersonId} is a sibling of ${toPersonId}`);
+    }
+    const marriage = this.tree.relations.find(
+      (relation) => relation.type === 'spouse' && isBetween(relation, fromPersonId, toPersonId),
+    );
+    if (marriage?.isFormer === isFormer) return;
+    this.removeRelations((relation) => relation === marriage);
+    this.addRelation({ type: 'spouse', fromPersonId, toPersonId, isFormer });
+  }
+
   /** The newest answer wins: stored orders that would contradict it are removed. */
   setAgeOrder(olderPersonId: string, youngerPersonId: string): void {
+    this.assertDistinctPeople(olderPersonId, youngerPersonId);
     const contradictingIds = this.graph.findYoungerIds(youngerPersonId).add(youngerPersonId);
     const ageOrders = this.tree.ageOrders.filter(
       (order) =>
@@ -223,19 +197,6 @@ export class TreeDraft {
         `one of ${firstId}, ${secondId} descends from the other`,
       );
     }
-  }
-
-  private addSpouse(fromPersonId: string, toPersonId: string, isFormer = false): void {
-    this.assertNotLineal(fromPersonId, toPersonId);
-    if (this.graph.listSiblingIds(fromPersonId).includes(toPersonId)) {
-      throw new TreeRuleError('RELATION_CONFLICT', `${fromPersonId} is a sibling of ${toPersonId}`);
-    }
-    const marriage = this.tree.relations.find(
-      (relation) => relation.type === 'spouse' && isBetween(relation, fromPersonId, toPersonId),
-    );
-    if (marriage?.isFormer === isFormer) return;
-    this.removeRelations((relation) => relation === marriage);
-    this.addRelation({ type: 'spouse', fromPersonId, toPersonId, isFormer });
   }
 
   private addSibling(firstId: string, secondId: string): void {

@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { FamilyGraph, type FamilyTree } from './family-graph.ts';
 import { parseKinCode } from './kin-path.ts';
-import { birthdaySchema } from './person.ts';
+import { personDetailsSchema } from './person.ts';
 import { getRelationshipGender, relationshipSchema, type Relationship } from './relationship.ts';
-import { applyTreeChanges } from './tree-draft.ts';
+import { applyTreeChanges } from './tree-changes.ts';
 import { listPeopleAtPath, listSuggestedLinks, planTreeEdit, type TreeEdit } from './tree-edits.ts';
 
 const ID_SEED = '00000000-0000-4000-8000-000000000000';
@@ -213,6 +213,6 @@ describe('input schemas', () => {
     [{ month: 2, day: 30, isLunar: true }, true],
     [{ month: 1, day: 31, isLunar: true }, false],
   ])('validates birthday %o as %s', (birthday, expected) => {
-    expect(birthdaySchema.safeParse(birthday).success).toBe(expected);
+    expect(personDetailsSchema.shape.birthday.safeParse(birthday).success).toBe(expected);
   });
 });

@@ -1,15 +1,40 @@
+import { z } from 'zod';
+
+import { idSchema } from '../fields.ts';
 import type { FamilyGraph, FamilyTree, TreePerson } from './family-graph.ts';
 import type { PathStep } from './kin-path.ts';
-import { getRelationshipPath, type DirectLink, type Relationship } from './relationship.ts';
-import { TreeDraft, type TreeChanges } from './tree-draft.ts';
+import {
+  directLinkSchema,
+  getRelationshipPath,
+  relationshipSchema,
+  type DirectLink,
+  type Relationship,
+} from './relationship.ts';
+import type { TreeChanges } from './tree-changes.ts';
+import { TreeDraft } from './tree-draft.ts';
 
-/** Every `personId` and `anchorPersonId` must be in the tree that the edit is planned for. */
-export type TreeEdit =
-  | { type: 'place'; personId: string; anchorPersonId: string; relationship: Relationship }
-  | { type: 'link'; personId: string; link: DirectLink }
-  | { type: 'unlink'; relationId: string }
-  | { type: 'orderByAge'; olderPersonId: string; youngerPersonId: string }
-  | { type: 'remove'; personId: string };
+export const treeEditSchema = z
+  .discriminatedUnion('type', [
+    z.object({
+      type: z.literal('place'),
+      personId: idSchema,
+      anchorPersonId: idSchema,
+      relationship: relationshipSchema,
+    }),
+    z.object({ type: z.literal('link'), personId: idSchema, link: directLinkSchema }),
+    z.object({ type: z.literal('unlink'), relationId: idSchema }),
+    z.object({
+      type: z.literal('setMarriageStatus'),
+      personId: idSchema,
+      spouseId: idSchema,
+      isFormer: z.boolean(),
+    }),
+    z.object({ type: z.literal('orderByAge'), olderPersonId: idSchema, youngerPersonId: idSchema }),
+    z.object({ type: z.literal('remove'), personId: idSchema }),
+  ])
+  .meta({ id: 'TreeEdit' });
+
+export type TreeEdit = z.infer<typeof treeEditSchema>;
 
 /**
  * Returns the changes that carry out `edit`, or throws `TreeRuleError`. New IDs derive from the
@@ -26,6 +51,9 @@ export function planTreeEdit(tree: FamilyTree, edit: TreeEdit, idSeed: string): 
       break;
     case 'unlink':
       draft.removeRelations(({ id }) => id === edit.relationId);
+      break;
+    case 'setMarriageStatus':
+      draft.addSpouse(edit.personId, edit.spouseId, edit.isFormer);
       break;
     case 'orderByAge':
       draft.setAgeOrder(edit.olderPersonId, edit.youngerPersonId);
@@ -113,6 +141,7 @@ function placePerson(
   const lastStep = path.at(-1);
   if (!lastStep) return;
 
+  draft.assertDistinctPeople(personId, anchorPersonId);
   const viaId =
     findViaPersonId(draft.graph, anchorPersonId, relationship) ??
     path.slice(0, -1).reduce((id, step) => findOrAddRelative(draft, id, step), anchorPersonId);

@@ -1,6 +1,7 @@
 import { FamilyGraph, type FamilyTree } from '@domain/tree/family-graph';
 import { STEP_TYPES } from '@domain/tree/kin-path';
-import { applyTreeChanges, TreeRuleError } from '@domain/tree/tree-draft';
+import { applyTreeChanges } from '@domain/tree/tree-changes';
+import { TreeRuleError } from '@domain/tree/tree-draft';
 import { planTreeEdit } from '@domain/tree/tree-edits';
 import { createFamilyGraph, createLargeFamilyGraph, LIN_FAMILY } from '@test/support/familyGraphs';
 import fc from 'fast-check';
