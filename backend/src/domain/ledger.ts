@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { isCurrencyCode } from './currency.ts';
+import { addMonths } from './local-date.ts';
 import { MAX_AMOUNT_MINOR, splitAmount, sumAmounts } from './money.ts';
 
 export const LEDGER_CATEGORIES = [
@@ -106,9 +107,8 @@ export function getMonthOfDate(date: string): string {
   return date.slice(0, 7);
 }
 
-export function addMonths(month: string, monthCount: number): string {
-  const monthIndex = Number(month.slice(0, 4)) * 12 + Number(month.slice(5)) - 1 + monthCount;
-  return `${Math.floor(monthIndex / 12)}-${String((monthIndex % 12) + 1).padStart(2, '0')}`;
+export function shiftMonth(month: string, monthCount: number): string {
+  return getMonthOfDate(addMonths(getDateInMonth(month, 1), monthCount));
 }
 
 export function getDateInMonth(month: string, dayOfMonth: number): string {

@@ -1,12 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { scoreReceiptTotals, selectReceiptTotal } from './receipt-total.ts';
+import { findReceiptTotal } from './receipt-total.ts';
 
 /** `text` separates lines with " | ". */
 function findTotal(text: string, currency: string) {
-  return selectReceiptTotal(scoreReceiptTotals(text.replaceAll(' | ', '\n'), currency));
+  return findReceiptTotal([text.replaceAll(' | ', '\n')], currency);
 }
 
-describe('selectReceiptTotal', () => {
+describe('findReceiptTotal', () => {
   it.each([
     [
       'subtotal, tax, cash and change',
@@ -98,5 +98,11 @@ describe('selectReceiptTotal', () => {
   it('is confident only where two sources agree', () => {
     expect(findTotal('Total 21.60', 'USD')?.isConfident).toBe(false);
     expect(findTotal('Total 21.60 | Cash 50.00 | Change 28.40', 'USD')?.isConfident).toBe(true);
+  });
+
+  it('ranks the arithmetic of one reading above a misreading that repeats', () => {
+    const texts = ['Subtotal 40.00\nTax 4.00\nTotal 44.00', 'Total 14.00', 'Total 14.00'];
+
+    expect(findReceiptTotal(texts, 'USD')?.amountMinor).toBe(4400);
   });
 });
