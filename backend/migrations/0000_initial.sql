@@ -45,6 +45,63 @@ CREATE TABLE "app_user" (
 	CONSTRAINT "app_user_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "ledger_budget" (
+	"space_id" uuid NOT NULL,
+	"ledger_key" text NOT NULL,
+	"month" text NOT NULL,
+	"currency" text NOT NULL,
+	"limit_minor" bigint,
+	CONSTRAINT "ledger_budget_space_id_ledger_key_month_currency_pk" PRIMARY KEY("space_id","ledger_key","month","currency")
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_closed_month" (
+	"space_id" uuid NOT NULL,
+	"ledger_key" text NOT NULL,
+	"month" text NOT NULL,
+	"budget_limits" jsonb NOT NULL,
+	"closed_by" uuid NOT NULL,
+	"closed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ledger_closed_month_space_id_ledger_key_month_pk" PRIMARY KEY("space_id","ledger_key","month")
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_entry" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"space_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"shared" boolean NOT NULL,
+	"amount_minor" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"category" text NOT NULL,
+	"payer_person_id" uuid NOT NULL,
+	"splits" jsonb NOT NULL,
+	"field_stamps" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"kind" text NOT NULL,
+	"date" date NOT NULL,
+	"note" text,
+	"receipt_media_id" uuid,
+	"recurring_bill_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "recurring_bill" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"space_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"shared" boolean NOT NULL,
+	"amount_minor" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"category" text NOT NULL,
+	"payer_person_id" uuid NOT NULL,
+	"splits" jsonb NOT NULL,
+	"field_stamps" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"name" text NOT NULL,
+	"day_of_month" smallint NOT NULL,
+	"zone" text NOT NULL,
+	"active" boolean NOT NULL,
+	"next_date" date NOT NULL,
+	"next_post_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "audit_log" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"space_id" uuid NOT NULL,
@@ -144,6 +201,10 @@ CREATE TABLE "relation" (
 --> statement-breakpoint
 ALTER TABLE "identity" ADD CONSTRAINT "identity_user_id_app_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."app_user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session" ADD CONSTRAINT "session_user_id_app_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."app_user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_budget" ADD CONSTRAINT "ledger_budget_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_closed_month" ADD CONSTRAINT "ledger_closed_month_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entry" ADD CONSTRAINT "ledger_entry_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recurring_bill" ADD CONSTRAINT "recurring_bill_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "membership" ADD CONSTRAINT "membership_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applied_mutation" ADD CONSTRAINT "applied_mutation_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -160,6 +221,9 @@ ALTER TABLE "relation" ADD CONSTRAINT "relation_from_person_id_person_id_fk" FOR
 ALTER TABLE "relation" ADD CONSTRAINT "relation_to_person_id_person_id_fk" FOREIGN KEY ("to_person_id") REFERENCES "public"."person"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "identity_user_id_index" ON "identity" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "session_user_id_index" ON "session" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "ledger_entry_space_id_owner_id_index" ON "ledger_entry" USING btree ("space_id","owner_id");--> statement-breakpoint
+CREATE INDEX "recurring_bill_space_id_index" ON "recurring_bill" USING btree ("space_id");--> statement-breakpoint
+CREATE INDEX "recurring_bill_next_post_at_index" ON "recurring_bill" USING btree ("next_post_at") WHERE active;--> statement-breakpoint
 CREATE INDEX "audit_log_space_id_created_at_index" ON "audit_log" USING btree ("space_id","created_at");--> statement-breakpoint
 CREATE INDEX "membership_user_id_index" ON "membership" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "record_change_space_id_version_index" ON "record_change" USING btree ("space_id","version");--> statement-breakpoint

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { isCurrencyCode } from './currency.ts';
-import { addMonths } from './local-date.ts';
+import { createTextSchema, idSchema } from './fields.ts';
+import { addMonths, isValidLocalDate } from './local-date.ts';
 import { MAX_AMOUNT_MINOR, splitAmount, sumAmounts } from './money.ts';
 
 export const LEDGER_CATEGORIES = [
@@ -28,16 +29,18 @@ const MAX_SPLIT_COUNT = 100;
 export type LedgerCategory = (typeof LEDGER_CATEGORIES)[number];
 export type EntryKind = (typeof ENTRY_KINDS)[number];
 
+export const categorySchema = z.enum(LEDGER_CATEGORIES).meta({ id: 'LedgerCategory' });
+export const entryKindSchema = z.enum(ENTRY_KINDS).meta({ id: 'LedgerEntryKind' });
 export const currencySchema = z.string().refine(isCurrencyCode, 'not a circulating ISO 4217 code');
 export const amountMinorSchema = z.int().min(1).max(MAX_AMOUNT_MINOR);
 export const monthSchema = z.string().regex(/^(19|20)\d{2}-(0[1-9]|1[0-2])$/);
-export const entryDateSchema = z.iso.date().regex(/^(19|20)/);
-export const noteSchema = z.string().trim().max(MAX_NOTE_LENGTH);
-export const billNameSchema = z.string().trim().min(1).max(MAX_BILL_NAME_LENGTH);
+export const entryDateSchema = z.string().refine(isValidLocalDate, 'invalidDate');
+export const noteSchema = createTextSchema(0, MAX_NOTE_LENGTH);
+export const billNameSchema = createTextSchema(1, MAX_BILL_NAME_LENGTH);
 
 export const splitSchema = z
   .object({
-    personId: z.uuid(),
+    personId: idSchema,
     amountMinor: z.int().min(0).max(MAX_AMOUNT_MINOR),
     /** The weight that `amountMinor` was derived from; `null` for an exact amount. */
     shareCount: z.int().min(1).max(MAX_SHARE_COUNT).nullable(),
@@ -95,7 +98,7 @@ export function getSpendingMinor(payment: Pick<Payment, 'kind' | 'amountMinor'>)
 
 /** The author, the payer or an admin edits a shared entry or bill; only its owner a private one. */
 export function canEditLedgerRecord(
-  record: { shared: boolean; ownerId: string | null; payerPersonId: string },
+  record: { shared: boolean; ownerId: string; payerPersonId: string },
   editor: { userId: string; personId: string; isAdmin: boolean },
 ): boolean {
   if (record.ownerId === editor.userId) return true;
@@ -113,4 +116,44 @@ export function shiftMonth(month: string, monthCount: number): string {
 
 export function getDateInMonth(month: string, dayOfMonth: number): string {
   return `${month}-${String(dayOfMonth).padStart(2, '0')}`;
+}
+
+/** The first date, from `today` on, that falls on `dayOfMonth`. */
+export function getNextBillDate(today: string, dayOfMonth: number): string {
+  const date = getDateInMonth(getMonthOfDate(today), dayOfMonth);
+  return date >= today ? date : addMonths(date, 1);
+}
+
+/** Names one ledger of a space: the shared one, or the private one of `ownerId`. */
+export function getLedgerKey({ shared, ownerId }: { shared: boolean; ownerId: string }): string {
+  return shared ? 'shared' : ownerId;
+}
+
+export function getClosedMonthId(ledgerKey: string, month: string): string {
+  return `${ledgerKey}:${month}`;
+}
+
+export function getBudgetId(ledgerKey: string, month: string, currency: string): string {
+  return `${ledgerKey}:${month}:${currency}`;
+}
+
+export interface BudgetLimit {
+  currency: string;
+  limitMinor: number;
+}
+
+/** Each currency's latest budget up to `month`. A `limitMinor` of `null` ends the carry-over. */
+export function listBudgetLimits(
+  budgets: readonly { month: string; currency: string; limitMinor: number | null }[],
+  month: string,
+): BudgetLimit[] {
+  const limitByCurrency = new Map(
+    budgets
+      .filter((budget) => budget.month <= month)
+      .sort((a, b) => a.month.localeCompare(b.month))
+      .map((budget) => [budget.currency, budget.limitMinor]),
+  );
+  return [...limitByCurrency].flatMap(([currency, limitMinor]) =>
+    limitMinor === null ? [] : [{ currency, limitMinor }],
+  );
 }

@@ -96,7 +96,10 @@ function countDifferentDigits(first: number, second: number): number {
   return [...firstDigits].filter((digit, index) => digit !== secondDigits[index]).length;
 }
 
-function listSubtotalCandidates(amounts: readonly LabelledAmount[], printed: number[]): Candidate[] {
+function listSubtotalCandidates(
+  amounts: readonly LabelledAmount[],
+  printed: number[],
+): Candidate[] {
   const subtotal = filterByLabel(amounts, 'subtotal')[0];
   if (!subtotal) return [];
   const following = amounts.filter(({ index }) => index > subtotal.index);

@@ -1,2 +1,5 @@
 /** HTTP status by error code. */
-export const LEDGER_ERROR_STATUSES = {} as const;
+export const LEDGER_ERROR_STATUSES = {
+  INVALID_SPLIT: 400,
+  MONTH_CLOSED: 409,
+} as const;
