@@ -45,6 +45,23 @@ CREATE TABLE "app_user" (
 	CONSTRAINT "app_user_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "album_item" (
+	"space_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"adder_id" uuid NOT NULL,
+	"media" jsonb NOT NULL,
+	"content_hash" text NOT NULL,
+	"checksum" text,
+	"caption" text,
+	"taken_local" text NOT NULL,
+	"source_message_id" text,
+	"field_stamps" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"added_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"deleted_by_id" uuid,
+	CONSTRAINT "album_item_space_id_id_pk" PRIMARY KEY("space_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "ledger_budget" (
 	"space_id" uuid NOT NULL,
 	"ledger_key" text NOT NULL,
@@ -100,6 +117,33 @@ CREATE TABLE "recurring_bill" (
 	"active" boolean NOT NULL,
 	"next_date" date NOT NULL,
 	"next_post_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "media" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"space_id" uuid NOT NULL,
+	"uploader_id" uuid NOT NULL,
+	"object_key" text NOT NULL,
+	"content_hash" text NOT NULL,
+	"kind" text NOT NULL,
+	"mime_type" text NOT NULL,
+	"byte_count" bigint NOT NULL,
+	"width" integer,
+	"height" integer,
+	"duration_ms" integer,
+	"thumbhash" text,
+	"captured_local" text,
+	"is_counted" boolean DEFAULT true NOT NULL,
+	"expires_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "media_reference" (
+	"space_id" uuid NOT NULL,
+	"record_type" text NOT NULL,
+	"record_id" text NOT NULL,
+	"media_id" uuid NOT NULL,
+	"is_suspended" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "media_reference_space_id_record_type_record_id_pk" PRIMARY KEY("space_id","record_type","record_id")
 );
 --> statement-breakpoint
 CREATE TABLE "audit_log" (
@@ -201,10 +245,14 @@ CREATE TABLE "relation" (
 --> statement-breakpoint
 ALTER TABLE "identity" ADD CONSTRAINT "identity_user_id_app_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."app_user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session" ADD CONSTRAINT "session_user_id_app_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."app_user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "album_item" ADD CONSTRAINT "album_item_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_budget" ADD CONSTRAINT "ledger_budget_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_closed_month" ADD CONSTRAINT "ledger_closed_month_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entry" ADD CONSTRAINT "ledger_entry_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recurring_bill" ADD CONSTRAINT "recurring_bill_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_reference" ADD CONSTRAINT "media_reference_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_reference" ADD CONSTRAINT "media_reference_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "membership" ADD CONSTRAINT "membership_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applied_mutation" ADD CONSTRAINT "applied_mutation_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -221,9 +269,15 @@ ALTER TABLE "relation" ADD CONSTRAINT "relation_from_person_id_person_id_fk" FOR
 ALTER TABLE "relation" ADD CONSTRAINT "relation_to_person_id_person_id_fk" FOREIGN KEY ("to_person_id") REFERENCES "public"."person"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "identity_user_id_index" ON "identity" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "session_user_id_index" ON "session" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "album_item_space_id_content_hash_index" ON "album_item" USING btree ("space_id","content_hash");--> statement-breakpoint
+CREATE INDEX "album_item_space_id_source_message_id_index" ON "album_item" USING btree ("space_id","source_message_id") WHERE "album_item"."source_message_id" is not null;--> statement-breakpoint
+CREATE INDEX "album_item_space_id_deleted_at_index" ON "album_item" USING btree ("space_id","deleted_at") WHERE "album_item"."deleted_at" is not null;--> statement-breakpoint
 CREATE INDEX "ledger_entry_space_id_owner_id_index" ON "ledger_entry" USING btree ("space_id","owner_id");--> statement-breakpoint
 CREATE INDEX "recurring_bill_space_id_index" ON "recurring_bill" USING btree ("space_id");--> statement-breakpoint
 CREATE INDEX "recurring_bill_next_post_at_index" ON "recurring_bill" USING btree ("next_post_at") WHERE active;--> statement-breakpoint
+CREATE INDEX "media_space_id_is_counted_byte_count_index" ON "media" USING btree ("space_id","is_counted","byte_count");--> statement-breakpoint
+CREATE INDEX "media_expires_at_index" ON "media" USING btree ("expires_at") WHERE "media"."expires_at" is not null;--> statement-breakpoint
+CREATE INDEX "media_reference_media_id_index" ON "media_reference" USING btree ("media_id");--> statement-breakpoint
 CREATE INDEX "audit_log_space_id_created_at_index" ON "audit_log" USING btree ("space_id","created_at");--> statement-breakpoint
 CREATE INDEX "membership_user_id_index" ON "membership" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "record_change_space_id_version_index" ON "record_change" USING btree ("space_id","version");--> statement-breakpoint

@@ -23,6 +23,7 @@ export async function createServer(
 ): Promise<NestFastifyApplication> {
   const adapter = new FastifyAdapter({
     bodyLimit: MAX_JSON_BYTES,
+    multipart: true,
     trustProxy: settings.TRUSTED_PROXY ?? false,
   });
   const app = await NestFactory.create<NestFastifyApplication>(rootModule, adapter, {

@@ -17,7 +17,7 @@ export class FakeFiles implements Files {
 
   /** Replace it to refuse, delay or fail uploads. */
   handleUpload = async (_mediaId: string, _request: UploadRequest): Promise<UploadResponse> => ({
-    status: 201,
+    status: 200,
     body: '{}',
   });
 

@@ -1,2 +1,10 @@
 /** HTTP status by error code. */
-export const MEDIA_ERROR_STATUSES = {} as const;
+export const MEDIA_ERROR_STATUSES = {
+  MEDIA_MISSING: 409,
+  STORAGE_FULL: 409,
+  MEDIA_TOO_LARGE: 413,
+  MEDIA_UNSUPPORTED: 415,
+  MEDIA_CORRUPT: 422,
+  MEDIA_TOO_LONG: 422,
+  DISK_FULL: 507,
+} as const;

@@ -1,5 +1,5 @@
 import type { FileHandle } from 'node:fs/promises';
-import { ApiError } from '../media-error.ts';
+import { ApiError } from '../../errors/api-error.ts';
 import {
   type Box,
   type Chunk,

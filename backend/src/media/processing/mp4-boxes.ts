@@ -1,4 +1,4 @@
-import { ApiError } from '../media-error.ts';
+import { ApiError } from '../../errors/api-error.ts';
 
 /** A box of an ISO base media file (MP4, MOV, M4A), as offsets into its buffer or file. */
 export interface Box {

@@ -2,7 +2,7 @@ import exifReader from 'exif-reader';
 import sharp, { type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import { MAX_PHOTO_PIXELS } from '../../domain/media-limits.ts';
-import { ApiError } from '../media-error.ts';
+import { ApiError } from '../../errors/api-error.ts';
 import { translateDiskFullError } from '../store/file-system-errors.ts';
 import { formatCaptureTime } from './capture-time.ts';
 import { decodeHeic } from './decode-heic.ts';
@@ -59,8 +59,8 @@ export async function processPhoto(filePath: string, mimeType: string): Promise<
   };
 }
 
-export async function createThumbnail(imagePath: string): Promise<Thumbnail> {
-  const image = openImage(imagePath).resize(THUMBNAIL_SIZE, THUMBNAIL_SIZE, {
+export async function createThumbnail(input: string | Buffer): Promise<Thumbnail> {
+  const image = openImage(input).resize(THUMBNAIL_SIZE, THUMBNAIL_SIZE, {
     fit: 'inside',
     withoutEnlargement: true,
   });
@@ -75,9 +75,9 @@ export async function createThumbnail(imagePath: string): Promise<Thumbnail> {
   return { data, thumbhash: thumbhash.toString('base64') };
 }
 
-function openImage(filePath: string): Sharp {
+function openImage(input: string | Buffer): Sharp {
   // Some phones write JPEG files that decode correctly with warnings.
-  return sharp(filePath, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_PHOTO_PIXELS });
+  return sharp(input, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_PHOTO_PIXELS });
 }
 
 async function openHeic(filePath: string): Promise<Sharp> {

@@ -1,7 +1,7 @@
 import { type FileHandle, open } from 'node:fs/promises';
 import mediaInfoFactory, { type GeneralTrack, type Track, type VideoTrack } from 'mediainfo.js';
 import { MAX_RECORDING_DURATION_MS } from '../../domain/media-limits.ts';
-import { ApiError } from '../media-error.ts';
+import { ApiError } from '../../errors/api-error.ts';
 import { formatCaptureTime } from './capture-time.ts';
 import { eraseMp4Metadata } from './erase-mp4-metadata.ts';
 import type { ProcessedMedia } from './processed-media.ts';

@@ -1,7 +1,7 @@
 import { stat } from 'node:fs/promises';
-import { fileTypeFromFile } from 'file-type';
+import { fileTypeFromBuffer, fileTypeFromFile } from 'file-type';
 import { MAX_PHOTO_BYTES, MAX_RECORDING_BYTES } from '../../domain/media-limits.ts';
-import { ApiError } from '../media-error.ts';
+import { ApiError } from '../../errors/api-error.ts';
 import { createThumbnail, processPhoto } from './process-photo.ts';
 import { processRecording } from './process-recording.ts';
 import type { ProcessedMedia } from './processed-media.ts';
@@ -10,7 +10,7 @@ export interface UploadFiles {
   /** A temporary file, which processing may modify. */
   filePath: string;
   /** A frame of a video, made by the phone. */
-  thumbnailPath: string | null;
+  thumbnail: Buffer | null;
 }
 
 const PHOTO_TYPES = /^image\/(jpeg|png|webp|gif|avif|hei[cf](-sequence)?)$/;
@@ -21,7 +21,7 @@ const RECORDING_TYPES = /^(video|audio)\/(mp4|quicktime|x-m4[av]|3gpp2?|webm)$/;
  * storage. `timeZone` dates a video that records only a UTC instant.
  */
 export async function processUpload(
-  { filePath, thumbnailPath }: UploadFiles,
+  { filePath, thumbnail }: UploadFiles,
   timeZone: string,
 ): Promise<ProcessedMedia> {
   const mimeType = await detectMimeType(filePath);
@@ -35,18 +35,18 @@ export async function processUpload(
 
   await assertFileSize(filePath, MAX_RECORDING_BYTES);
   const recording = await processRecording(filePath, mimeType, timeZone);
-  if (recording.kind !== 'video' || thumbnailPath === null) return recording;
+  if (recording.kind !== 'video' || thumbnail === null) return recording;
 
-  if ((await detectMimeType(thumbnailPath)) !== 'image/jpeg') {
+  if ((await detectMimeType(thumbnail)) !== 'image/jpeg') {
     throw new ApiError('MEDIA_UNSUPPORTED', 'thumbnail is not of type image/jpeg');
   }
-  await assertFileSize(thumbnailPath, MAX_PHOTO_BYTES);
-  return { ...recording, thumbnail: await createThumbnail(thumbnailPath) };
+  return { ...recording, thumbnail: await createThumbnail(thumbnail) };
 }
 
-async function detectMimeType(filePath: string): Promise<string> {
+async function detectMimeType(input: string | Buffer): Promise<string> {
+  const detection = typeof input === 'string' ? fileTypeFromFile(input) : fileTypeFromBuffer(input);
   // The detector throws on some truncated headers.
-  const fileType = await fileTypeFromFile(filePath).catch(() => undefined);
+  const fileType = await detection.catch(() => undefined);
   return fileType?.mime ?? 'application/octet-stream';
 }
 

@@ -1,3 +1,5 @@
+import type { MediaKind } from '../media.schemas.ts';
+
 /** A small JPEG for lists, with the blurred placeholder that shows while it loads. */
 export interface Thumbnail {
   data: Buffer;
@@ -6,7 +8,7 @@ export interface Thumbnail {
 
 /** An upload that passed every check and holds no location. */
 export interface ProcessedMedia {
-  kind: 'photo' | 'video' | 'voice';
+  kind: MediaKind;
   /** The file to store, in the same directory as the upload. */
   filePath: string;
   mimeType: string;

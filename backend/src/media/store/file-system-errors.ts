@@ -1,4 +1,4 @@
-import { ApiError } from '../media-error.ts';
+import { ApiError } from '../../errors/api-error.ts';
 
 export function hasErrorCode(error: unknown, ...codes: string[]): boolean {
   return error instanceof Error && 'code' in error && codes.includes(String(error.code));

@@ -2,7 +2,7 @@ import http, { type IncomingMessage } from 'node:http';
 import https from 'node:https';
 import { pipeline, Readable } from 'node:stream';
 import { AwsV4Signer } from 'aws4fetch';
-import { ApiError } from '../media-error.ts';
+import { ApiError } from '../../errors/api-error.ts';
 import { type ByteRange, MediaStore } from './media-store.ts';
 
 export interface S3Options {

@@ -1,0 +1,106 @@
+import { Controller, Get, Post, Req, Res } from '@nestjs/common';
+import { ApiBody, ApiConsumes, ApiOkResponse, ApiProduces, ApiResponse } from '@nestjs/swagger';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+
+import { Database } from '../db/database.ts';
+import { MAX_RECORDING_BYTES } from '../domain/media-limits.ts';
+import { ApiError, requireFound } from '../errors/api-error.ts';
+import { CurrentUser, type UserContext } from '../http/request-context.ts';
+import { IdParam, Returns } from '../http/route-decorators.ts';
+import { parseByteRange } from './byte-range.ts';
+import { findReadableMedia, getThumbnailKey } from './media.repository.ts';
+import { mediaSummarySchema, uploadFieldsSchema } from './media.schemas.ts';
+import { receiveUpload } from './receive-upload.ts';
+import { MediaStore, type ByteRange } from './store/media-store.ts';
+import { TemporaryDirectories } from './temporary-directories.ts';
+import { UploadsService } from './uploads.service.ts';
+
+const BINARY_SCHEMA = { type: 'string', format: 'binary' };
+const UPLOAD_FORM_SCHEMA = {
+  type: 'object',
+  required: ['id', 'spaceId', 'file'],
+  properties: {
+    id: { type: 'string', format: 'uuid' },
+    spaceId: { type: 'string', format: 'uuid' },
+    thumbnail: { type: 'string', format: 'byte', description: 'A frame of a video, as JPEG.' },
+    file: BINARY_SCHEMA,
+  },
+};
+
+/** A stored file never changes, so the reader's own device may keep it. */
+const FILE_HEADERS = {
+  'cache-control': 'private, max-age=31536000, immutable',
+  'x-content-type-options': 'nosniff',
+};
+
+@Controller('media')
+export class MediaController {
+  constructor(
+    private readonly database: Database,
+    private readonly directories: TemporaryDirectories,
+    private readonly store: MediaStore,
+    private readonly uploads: UploadsService,
+  ) {}
+
+  @Post()
+  @ApiConsumes('multipart/form-data')
+  @ApiBody({ schema: UPLOAD_FORM_SCHEMA })
+  @Returns(mediaSummarySchema)
+  uploadMedia(@CurrentUser() user: UserContext, @Req() request: FastifyRequest) {
+    return this.directories.runInDirectory(async (directory) => {
+      const { fields, filePath } = await receiveUpload(request, directory, MAX_RECORDING_BYTES);
+      const { data: form } = uploadFieldsSchema.safeParse(fields);
+      if (!form) throw new ApiError('INVALID_INPUT', 'Parts id and spaceId must be UUIDs');
+      return this.uploads.saveUpload(
+        { id: form.id, spaceId: form.spaceId, uploaderId: user.userId },
+        { filePath, thumbnail: form.thumbnail ? Buffer.from(form.thumbnail, 'base64') : null },
+      );
+    });
+  }
+
+  @Get(':id')
+  @ApiProduces('application/octet-stream')
+  @ApiOkResponse({ schema: BINARY_SCHEMA })
+  @ApiResponse({ status: 206, description: 'The part that `Range` names.', schema: BINARY_SCHEMA })
+  async downloadMedia(
+    @CurrentUser() user: UserContext,
+    @IdParam('id') id: string,
+    @Res() reply: FastifyReply,
+  ) {
+    const { objectKey, mimeType, byteCount } = await this.getReadableMedia(user, id);
+    const range = parseByteRange(reply.request.headers.range, byteCount);
+    if (range === 'unsatisfiable') {
+      return reply.status(416).header('content-range', `bytes */${byteCount}`).send();
+    }
+
+    const stream = await this.readObject(objectKey, range ?? undefined);
+    if (range) {
+      reply.status(206).header('content-range', `bytes ${range.start}-${range.end}/${byteCount}`);
+    }
+    return reply
+      .headers({ ...FILE_HEADERS, 'accept-ranges': 'bytes', 'content-type': mimeType })
+      .header('content-length', range ? range.end - range.start + 1 : byteCount)
+      .send(stream);
+  }
+
+  @Get(':id/thumbnail')
+  @ApiProduces('image/jpeg')
+  @ApiOkResponse({ schema: BINARY_SCHEMA })
+  async downloadThumbnail(
+    @CurrentUser() user: UserContext,
+    @IdParam('id') id: string,
+    @Res() reply: FastifyReply,
+  ) {
+    const { objectKey } = await this.getReadableMedia(user, id);
+    const stream = await this.readObject(getThumbnailKey(objectKey));
+    return reply.headers({ ...FILE_HEADERS, 'content-type': 'image/jpeg' }).send(stream);
+  }
+
+  private async getReadableMedia({ userId }: UserContext, id: string) {
+    return requireFound(await findReadableMedia(this.database.db, userId, id), `mediaId ${id}`);
+  }
+
+  private async readObject(objectKey: string, range?: ByteRange) {
+    return requireFound(await this.store.readObject(objectKey, range), 'The stored object');
+  }
+}

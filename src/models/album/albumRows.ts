@@ -1,0 +1,60 @@
+export type AlbumLayout = 'grid' | 'timeline';
+
+export interface MonthCount {
+  /** `YYYY-MM`. */
+  month: string;
+  itemCount: number;
+}
+
+/**
+ * A row of the album list. It names a slice of its month's items, so the whole list is laid out
+ * from the counts alone and only the months on screen are loaded.
+ */
+export interface AlbumRow {
+  /** `feature` is one large tile beside two small ones; `entry` is one card of the timeline. */
+  type: 'heading' | 'feature' | 'tiles' | 'entry';
+  month: string;
+  offset: number;
+}
+
+export const COLUMN_COUNT = 3;
+
+/** Every fifth grid row is a feature row, starting with a month's first. */
+const FEATURE_INTERVAL = 5 * COLUMN_COUNT;
+
+function getGridRowType(offset: number, itemCount: number): AlbumRow['type'] {
+  const isFullRow = offset + COLUMN_COUNT <= itemCount;
+  return isFullRow && offset % FEATURE_INTERVAL === 0 ? 'feature' : 'tiles';
+}
+
+export function listAlbumRows(months: MonthCount[], layout: AlbumLayout): AlbumRow[] {
+  const rows: AlbumRow[] = [];
+  const itemsPerRow = layout === 'grid' ? COLUMN_COUNT : 1;
+  for (const { month, itemCount } of months) {
+    rows.push({ type: 'heading', month, offset: 0 });
+    for (let offset = 0; offset < itemCount; offset += itemsPerRow) {
+      const type = layout === 'grid' ? getGridRowType(offset, itemCount) : 'entry';
+      rows.push({ type, month, offset });
+    }
+  }
+  return rows;
+}
+
+export function countItems(months: MonthCount[]): number {
+  return months.reduce((total, { itemCount }) => total + itemCount, 0);
+}
+
+/** Returns the month that holds the album's item at `index`, and the item's offset in it. */
+export function locateItem(months: MonthCount[], index: number) {
+  let offset = index;
+  for (const { month, itemCount } of months) {
+    if (offset >= 0 && offset < itemCount) return { month, offset };
+    offset -= itemCount;
+  }
+  return null;
+}
+
+/** The inverse of `locateItem`. `months` is newest first. */
+export function getItemIndex(months: MonthCount[], month: string, offset: number): number {
+  return countItems(months.filter((entry) => entry.month > month)) + offset;
+}
