@@ -76,17 +76,9 @@ export class AlbumService {
     });
   }
 
-  /** Moves an item to the member's Recently deleted. An item that is already deleted stays so. */
   deleteItem(context: WriteContext, itemId: string) {
     return this.writer.applyWrite(context, async (write) => {
-      const item = await findItem(write, eq(albumItems.id, itemId));
-      if (!item || item.deletedAt) return itemId;
-      const { userId } = write.member;
-      assertPermitted(canManageAlbumItem(item, write.member), write.member);
-
-      if (item.adderId !== userId) await insertAuditEntry(write, 'albumItemRemoved', item.adderId);
-      await setMediaSuspended(write, { type: 'albumItem', id: itemId }, true);
-      await saveItem(write, { ...item, deletedAt: write.now, deletedById: userId });
+      await moveItemToRecentlyDeleted(write, itemId);
       return itemId;
     });
   }
@@ -115,6 +107,18 @@ export class AlbumService {
       return itemId;
     });
   }
+}
+
+/** Deletes an item as its adder, or as an admin (logged). An item already deleted stays as it is. */
+export async function moveItemToRecentlyDeleted(write: MemberWrite, itemId: string): Promise<void> {
+  const item = await findItem(write, eq(albumItems.id, itemId));
+  if (!item || item.deletedAt) return;
+  const { userId } = write.member;
+  assertPermitted(canManageAlbumItem(item, write.member), write.member);
+
+  if (item.adderId !== userId) await insertAuditEntry(write, 'albumItemRemoved', item.adderId);
+  await setMediaSuspended(write, { type: 'albumItem', id: itemId }, true);
+  await saveItem(write, { ...item, deletedAt: write.now, deletedById: userId });
 }
 
 function assertDeletedByMember({ member }: MemberWrite, item: AlbumItemRow): void {
