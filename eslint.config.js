@@ -57,6 +57,7 @@ module.exports = defineConfig([
     'ios/',
     'android/',
     '**/dist/',
+    '**/public/ocr/',
     '**/.expo/',
     'src/lib/api/generated/',
     'playwright-report/',

@@ -3,10 +3,13 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
+const { copyOcrAssets } = require('./copyOcrAssets');
+
 const REPOSITORY_ROOT = path.resolve(__dirname, '..');
 
 /** The Metro configuration of both Expo projects: the repository root and dev/. */
 function createMetroConfig(projectRoot) {
+  copyOcrAssets(projectRoot);
   const config = getDefaultConfig(projectRoot);
 
   // backend/src/domain is bundled into the app, and must resolve the app's copy of each package.

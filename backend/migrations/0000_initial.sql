@@ -95,7 +95,7 @@ CREATE TABLE "ledger_entry" (
 	"kind" text NOT NULL,
 	"date" date NOT NULL,
 	"note" text,
-	"receipt_media_id" uuid,
+	"receipt" jsonb,
 	"recurring_bill_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL
 );

@@ -4,6 +4,7 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { auditEntries } from '../src/db/schema/spaces.ts';
 import { MembershipHooks } from '../src/spaces/membership-hooks.ts';
 import { createLedgerFamily } from './support/ledger-client.ts';
+import { readStorageUsed, uploadMedia } from './support/media-uploads.ts';
 import { setUpTestServer } from './support/test-server.ts';
 
 const server = setUpTestServer();
@@ -146,6 +147,30 @@ describe('the private ledger', () => {
     expect((await listLedgerChanges(member)).filter(({ record }) => record)).toMatchObject([
       { id },
     ]);
+  });
+});
+
+describe('receipt photos', () => {
+  it.each([
+    [true, 200],
+    [false, 404],
+  ])('with shared %s answer %i to the creator', async (shared, expectedStatus) => {
+    const { spaceId, creator, member } = await createLedgerFamily(server);
+    const { id } = await uploadMedia(member, spaceId);
+
+    await member.createEntry({ shared, receiptMediaId: id });
+
+    expect((await creator.sendRequest('GET', `/media/${id}`)).statusCode).toBe(expectedStatus);
+  });
+
+  it('are freed with their entry', async () => {
+    const { spaceId, member } = await createLedgerFamily(server);
+    const receipt = await uploadMedia(member, spaceId);
+    const { id } = (await member.createEntry({ receiptMediaId: receipt.id })).json();
+
+    await member.deleteEntry(id);
+
+    expect(await readStorageUsed(member, spaceId)).toBe(0);
   });
 });
 

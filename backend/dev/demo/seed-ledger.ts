@@ -12,9 +12,12 @@ import { addDays, parseDateParts } from '../../src/domain/local-date.ts';
 import { getLocalDate } from '../../src/domain/time-zone.ts';
 import { BillsService } from '../../src/ledger/bills.service.ts';
 import { insertEntry } from '../../src/ledger/entries.repository.ts';
+import { EntriesService } from '../../src/ledger/entries.service.ts';
 import { MonthsService } from '../../src/ledger/months.service.ts';
 import { SpaceWriter } from '../../src/sync/space-writer.ts';
+import { uploadDemoFile } from '../media/upload-demo-file.ts';
 import { DEMO_MEMBERS, type DemoFamily, type DemoMemberKey, type DemoText } from './demo-family.ts';
+import { drawReceipt, GROCERY_RECEIPT_LINES } from './draw-receipt.ts';
 
 const CURRENCY = 'GBP';
 const ZONE = DEMO_MEMBERS.mei.timeZone;
@@ -46,7 +49,6 @@ const RECENT_ENTRIES: DemoEntry[] = [
   [2, 'wei', 'utilities', 4205, ['Water', '水费', '水費']],
   [1, 'mei', 'transport', 14800, ['Train tickets', '火车票', '火車票']],
   [0, 'wei', 'education', 1840, ['Swimming lesson', '游泳课', '游泳課']],
-  [0, 'mei', 'groceries', 6275, null, 'split'],
 ];
 
 /** Spending in each of the five months before this one, the latest first. */
@@ -94,6 +96,25 @@ export async function seedLedger(family: DemoFamily): Promise<void> {
       } as const;
       await insertEntry(write, { ...entry, ...payment, ownerId: payer.userId });
     }
+  });
+
+  const receiptMediaId = await uploadDemoFile(
+    family,
+    'mei',
+    await drawReceipt(GROCERY_RECEIPT_LINES),
+  );
+  await family.getService(EntriesService).createEntry(mei, {
+    id: randomUUID(),
+    kind: 'expense',
+    shared: true,
+    amountMinor: 6275,
+    currency: CURRENCY,
+    category: 'groceries',
+    date: today,
+    note: null,
+    payerPersonId: mei.personId,
+    splits: createWeightedSplits(6275, couple),
+    receiptMediaId,
   });
 
   const months = family.getService(MonthsService);

@@ -19,7 +19,6 @@ export interface OcrStep {
   pass: OcrPass;
   /** The step's position in the plan, for progress. */
   index: number;
-  stepCount: number;
 }
 
 export const RECEIPT_READING_TIMEOUT_MS = 90_000;
@@ -65,7 +64,7 @@ export async function readReceiptAmount(
   let total: ReceiptTotal | null = null;
   for (const [index, step] of plan.entries()) {
     if (total && (total.isConfident || index >= PASSES.length)) break;
-    texts.push(await recognizeText({ ...step, index, stepCount: plan.length }));
+    texts.push(await recognizeText({ ...step, index }));
     total = findReceiptTotal(texts, currency);
   }
   return total && formatAmountText(total.amountMinor, currency);

@@ -3,6 +3,7 @@ import { and, eq, or, sql, type SQL } from 'drizzle-orm';
 import { getSingleRow } from '../db/database.ts';
 import { ledgerEntries, recurringBills, type LedgerEntryRow } from '../db/schema/ledger.ts';
 import { getLedgerKey } from '../domain/ledger.ts';
+import { releaseMedia } from '../media/media-references.ts';
 import type { SpaceWrite } from '../sync/space-write.ts';
 import { getLedgerAudience } from './ledger.records.ts';
 
@@ -41,16 +42,17 @@ export async function updateEntry(write: SpaceWrite, entry: LedgerEntryRow): Pro
   publishEntry(write, entry);
 }
 
-export async function deleteEntries(
-  write: SpaceWrite,
-  condition: SQL | undefined,
-): Promise<LedgerEntryRow[]> {
+export async function deleteEntries(write: SpaceWrite, condition: SQL | undefined): Promise<void> {
   const entries = await write.db
     .delete(ledgerEntries)
     .where(and(eq(ledgerEntries.spaceId, write.space.id), condition))
     .returning();
   for (const entry of entries) write.deleteRecord('ledgerEntry', entry.id);
-  return entries;
+  await releaseMedia(
+    write,
+    'ledgerEntry',
+    entries.map((entry) => entry.id),
+  );
 }
 
 export function involvesPerson(

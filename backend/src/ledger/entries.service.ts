@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import { ledgerEntries, type LedgerEntryRow } from '../db/schema/ledger.ts';
 import { getLedgerKey, getMonthOfDate } from '../domain/ledger.ts';
 import type { MemberContext } from '../http/request-context.ts';
+import { attachMedia } from '../media/media-references.ts';
 import { mergeFieldEdits } from '../sync/field-merge.ts';
 import type { MemberWrite } from '../sync/space-write.ts';
 import { SpaceWriter } from '../sync/space-writer.ts';
@@ -20,6 +21,10 @@ function assertEntryMonthOpen(
   return assertMonthOpen(write, getLedgerKey(entry), getMonthOfDate(entry.date));
 }
 
+function attachReceipt(write: MemberWrite, entryId: string, mediaId: string | null) {
+  return attachMedia(write, { type: 'ledgerEntry', id: entryId }, mediaId);
+}
+
 async function loadEntryForChange(write: MemberWrite, entryId: string, shared?: boolean) {
   const entry =
     (await findEntry(write, entryId)) ?? (await rejectMissingRecord(write, 'ledgerEntry', entryId));
@@ -32,12 +37,14 @@ async function loadEntryForChange(write: MemberWrite, entryId: string, shared?: 
 export class EntriesService {
   constructor(private readonly writer: SpaceWriter) {}
 
-  createEntry(member: MemberContext, input: NewEntry): Promise<WriteResult> {
+  createEntry(member: MemberContext, { receiptMediaId, ...input }: NewEntry): Promise<WriteResult> {
     return this.writer.applyWrite(member, async (write) => {
       const entry = { ...input, ownerId: member.userId };
       await assertValidPayment(write, entry);
       await assertEntryMonthOpen(write, entry);
-      await insertEntry(write, entry);
+      const receipt =
+        receiptMediaId === null ? null : await attachReceipt(write, entry.id, receiptMediaId);
+      await insertEntry(write, { ...entry, receipt });
       return entry.id;
     });
   }
@@ -46,11 +53,14 @@ export class EntriesService {
     return this.writer.applyWrite(member, async (write) => {
       const entry = await loadEntryForChange(write, entryId, edit.changes.payment?.shared);
       const { acceptedChanges, fieldStamps } = mergeFieldEdits(write, entry.fieldStamps, edit);
-      const { payment, ...details } = acceptedChanges;
+      const { payment, receiptMediaId, ...details } = acceptedChanges;
       if (payment) await assertValidPayment(write, payment);
 
       const edited = { ...entry, ...payment, ...details, fieldStamps };
       await assertEntryMonthOpen(write, edited);
+      if (receiptMediaId !== undefined) {
+        edited.receipt = await attachReceipt(write, entryId, receiptMediaId);
+      }
       await updateEntry(write, edited);
       return entryId;
     });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { idSchema, instantSchema } from '../domain/fields.ts';
 import { categorySchema, entryKindSchema, splitsSchema } from '../domain/ledger.ts';
+import { mediaSummarySchema } from '../media/media.schemas.ts';
 
 const paymentFields = {
   id: idSchema,
@@ -50,7 +51,7 @@ export const LEDGER_RECORDS = {
       kind: entryKindSchema,
       date: z.string(),
       note: z.string().nullable(),
-      receiptMediaId: idSchema.nullable(),
+      receipt: mediaSummarySchema.nullable(),
       recurringBillId: idSchema.nullable(),
       createdAt: instantSchema,
     })

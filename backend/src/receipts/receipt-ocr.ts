@@ -3,6 +3,7 @@ import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import sharp from 'sharp';
 import Tesseract from 'tesseract.js';
+import { MAX_PHOTO_PIXELS } from '../domain/media-limits.ts';
 import {
   BACKGROUND_SIGMA_RATIO,
   getPassSize,
@@ -11,11 +12,16 @@ import {
   type OcrLanguage,
   type OcrPass,
 } from '../domain/receipt-reading.ts';
+import { ApiError } from '../errors/api-error.ts';
 
 const WHITE = 255;
 
 async function prepareImage(imagePath: string, pass: OcrPass): Promise<Buffer> {
-  const image = sharp(imagePath, { autoOrient: true, failOn: 'error' });
+  const image = sharp(imagePath, {
+    autoOrient: true,
+    failOn: 'error',
+    limitInputPixels: MAX_PHOTO_PIXELS,
+  });
   const size = getPassSize((await image.metadata()).autoOrient, pass);
   const pixels = await image
     .flatten({ background: 'white' })
@@ -74,7 +80,12 @@ export async function recognizeReceiptAmount(
   try {
     return await readReceiptAmount(currency, async ({ language, pass }) => {
       signal.throwIfAborted();
-      const image = await prepareImage(imagePath, pass);
+      const image = await prepareImage(imagePath, pass).catch(() => {
+        throw new ApiError(
+          'MEDIA_CORRUPT',
+          `file does not decode as an image of at most ${MAX_PHOTO_PIXELS} pixels`,
+        );
+      });
       const worker = workers.get(language) ?? (await startWorker(language));
       workers.set(language, worker);
       const recognition = worker.recognize(image, { rotateAuto: true });

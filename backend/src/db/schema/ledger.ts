@@ -18,6 +18,7 @@ import {
   type BudgetLimit,
   type Split,
 } from '../../domain/ledger.ts';
+import type { MediaSummary } from '../../media/media.schemas.ts';
 import type { FieldStamps } from '../../sync/field-merge.ts';
 import { createCreatedAtColumn, createInstantColumn } from '../columns.ts';
 import { createSpaceIdColumn } from './spaces.ts';
@@ -44,7 +45,7 @@ export const ledgerEntries = pgTable(
     kind: text({ enum: ENTRY_KINDS }).notNull(),
     date: date().notNull(),
     note: text(),
-    receiptMediaId: uuid(),
+    receipt: jsonb().$type<MediaSummary>(),
     recurringBillId: uuid(),
     createdAt: createCreatedAtColumn(),
   },

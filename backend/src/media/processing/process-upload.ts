@@ -43,7 +43,7 @@ export async function processUpload(
   return { ...recording, thumbnail: await createThumbnail(thumbnail) };
 }
 
-async function detectMimeType(input: string | Buffer): Promise<string> {
+export async function detectMimeType(input: string | Buffer): Promise<string> {
   const detection = typeof input === 'string' ? fileTypeFromFile(input) : fileTypeFromBuffer(input);
   // The detector throws on some truncated headers.
   const fileType = await detection.catch(() => undefined);
