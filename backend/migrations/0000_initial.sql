@@ -146,6 +146,72 @@ CREATE TABLE "media_reference" (
 	CONSTRAINT "media_reference_space_id_record_type_record_id_pk" PRIMARY KEY("space_id","record_type","record_id")
 );
 --> statement-breakpoint
+CREATE TABLE "memo_event" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"memo_id" uuid NOT NULL,
+	"record" jsonb NOT NULL,
+	"is_author_only" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "memo_subscription" (
+	"memo_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"record" jsonb NOT NULL,
+	"version" bigint NOT NULL,
+	CONSTRAINT "memo_subscription_memo_id_user_id_pk" PRIMARY KEY("memo_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "memo" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"space_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"record" jsonb NOT NULL,
+	"field_stamps" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"created_version" bigint NOT NULL,
+	"schedule_version" bigint NOT NULL,
+	"moved_version" bigint NOT NULL,
+	"moved_at" timestamp (3) with time zone,
+	"reminders_handled_until" timestamp (3) with time zone NOT NULL,
+	"reminder_job_at" timestamp (3) with time zone,
+	"deleted_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "occurrence_state" (
+	"memo_id" uuid NOT NULL,
+	"occurrence_date" text NOT NULL,
+	"record" jsonb NOT NULL,
+	"version" bigint NOT NULL,
+	CONSTRAINT "occurrence_state_memo_id_occurrence_date_pk" PRIMARY KEY("memo_id","occurrence_date")
+);
+--> statement-breakpoint
+CREATE TABLE "device_report" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"allows_notifications" boolean NOT NULL,
+	"covered_until" timestamp (3) with time zone NOT NULL,
+	"space_versions" jsonb NOT NULL,
+	"reported_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notification_setting" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"is_email_fallback_enabled" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notification" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"space_id" uuid NOT NULL,
+	"record_id" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"data" jsonb NOT NULL,
+	"erased_id" uuid,
+	"pending_session_ids" uuid[] NOT NULL,
+	"is_acknowledged" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "audit_log" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"space_id" uuid NOT NULL,
@@ -253,6 +319,15 @@ ALTER TABLE "recurring_bill" ADD CONSTRAINT "recurring_bill_space_id_space_id_fk
 ALTER TABLE "media" ADD CONSTRAINT "media_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_reference" ADD CONSTRAINT "media_reference_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_reference" ADD CONSTRAINT "media_reference_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memo_event" ADD CONSTRAINT "memo_event_memo_id_memo_id_fk" FOREIGN KEY ("memo_id") REFERENCES "public"."memo"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memo_subscription" ADD CONSTRAINT "memo_subscription_memo_id_memo_id_fk" FOREIGN KEY ("memo_id") REFERENCES "public"."memo"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memo" ADD CONSTRAINT "memo_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "occurrence_state" ADD CONSTRAINT "occurrence_state_memo_id_memo_id_fk" FOREIGN KEY ("memo_id") REFERENCES "public"."memo"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_report" ADD CONSTRAINT "device_report_session_id_session_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."session"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_report" ADD CONSTRAINT "device_report_user_id_app_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."app_user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_setting" ADD CONSTRAINT "notification_setting_user_id_app_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."app_user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification" ADD CONSTRAINT "notification_user_id_app_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."app_user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification" ADD CONSTRAINT "notification_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "membership" ADD CONSTRAINT "membership_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applied_mutation" ADD CONSTRAINT "applied_mutation_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -278,6 +353,13 @@ CREATE INDEX "recurring_bill_next_post_at_index" ON "recurring_bill" USING btree
 CREATE INDEX "media_space_id_is_counted_byte_count_index" ON "media" USING btree ("space_id","is_counted","byte_count");--> statement-breakpoint
 CREATE INDEX "media_expires_at_index" ON "media" USING btree ("expires_at") WHERE "media"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "media_reference_media_id_index" ON "media_reference" USING btree ("media_id");--> statement-breakpoint
+CREATE INDEX "memo_event_memo_id_index" ON "memo_event" USING btree ("memo_id");--> statement-breakpoint
+CREATE INDEX "memo_subscription_user_id_index" ON "memo_subscription" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "memo_space_id_author_id_index" ON "memo" USING btree ("space_id","author_id");--> statement-breakpoint
+CREATE INDEX "memo_deleted_at_index" ON "memo" USING btree ("deleted_at") WHERE "memo"."deleted_at" is not null;--> statement-breakpoint
+CREATE INDEX "device_report_user_id_index" ON "device_report" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "notification_user_id_created_at_index" ON "notification" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "notification_space_id_record_id_index" ON "notification" USING btree ("space_id","record_id");--> statement-breakpoint
 CREATE INDEX "audit_log_space_id_created_at_index" ON "audit_log" USING btree ("space_id","created_at");--> statement-breakpoint
 CREATE INDEX "membership_user_id_index" ON "membership" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "record_change_space_id_version_index" ON "record_change" USING btree ("space_id","version");--> statement-breakpoint

@@ -3,6 +3,10 @@ export interface NotificationData {
   spaceId: string;
   type: string;
   id: string;
+  /** For a message or nudge: the chat to open, and in which no notification is shown. */
+  chatId?: string;
+  /** For a memo: the occurrence to open. */
+  occurrenceDate?: string;
 }
 
 export abstract class PushSender {

@@ -19,12 +19,16 @@ const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
  * Trimmed text, measured in Unicode code points. An issue's message is `required`, `tooLong` or
  * `invalidCharacter`, which forms translate.
  */
-export function createTextSchema(minLength: number, maxLength: number) {
+export function createTextSchema(
+  minLength: number,
+  maxLength: number,
+  { required = 'required', tooLong = 'tooLong' } = {},
+) {
   return z
     .string()
     .trim()
-    .min(minLength, 'required')
-    .refine((text) => Array.from(text).length <= maxLength, 'tooLong')
+    .min(minLength, required)
+    .refine((text) => Array.from(text).length <= maxLength, tooLong)
     .refine((text) => !UNSTORABLE_CHARACTER.test(text), 'invalidCharacter');
 }
 

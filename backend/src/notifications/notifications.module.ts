@@ -1,4 +1,7 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { NotificationCleanup } from './notification-cleanup.ts';
+import { NotificationsController } from './notifications.controller.ts';
+
+@Module({ controllers: [NotificationsController], providers: [NotificationCleanup] })
 export class NotificationsModule {}

@@ -1,14 +1,24 @@
 import { Injectable } from '@nestjs/common';
 
-import type { PushSender } from '../adapters/push-sender.ts';
+import type { NotificationData, PushSender } from '../adapters/push-sender.ts';
 import { Database } from '../db/database.ts';
-import { signalUser } from '../events/server-events.ts';
+import { insertNotification } from './notifications.repository.ts';
 
+/** No lock screen shows more. */
+const MAX_BODY_LENGTH = 300;
+
+/** Delivery without a push vendor: devices fetch stored notifications when connected or woken. */
 @Injectable()
 export class StoredPushSender implements PushSender {
   constructor(private readonly database: Database) {}
 
-  async sendNotification(userId: string): Promise<void> {
-    await signalUser(this.database.db, userId, 'notification.new');
+  sendNotification(
+    userId: string,
+    title: string,
+    body: string,
+    data: NotificationData,
+  ): Promise<void> {
+    const shortBody = Array.from(body).slice(0, MAX_BODY_LENGTH).join('');
+    return insertNotification(this.database.db, { userId, title, body: shortBody, data });
   }
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createTextSchema, idSchema } from '../fields.ts';
 import { getDatePart, isValidLocalDate, isValidLocalDateTime } from '../local-date.ts';
 import { REPEAT_FREQUENCIES } from '../recurrence.ts';
 import { isValidTimeZone } from '../time-zone.ts';
@@ -26,6 +27,7 @@ const MESSAGES = {
   unknownZone: 'zone must be an IANA time zone name',
   invalidInterval: `repeatInterval must be an integer from 1 to ${MAX_REPEAT_INTERVAL}`,
   endBeforeStart: 'repeatEndDate must not be before the date of startLocal',
+  invalidCharacter: 'invalidCharacter',
   tooManyReminders: `offsets must have at most ${MAX_REMINDER_COUNT} entries`,
 };
 
@@ -35,21 +37,9 @@ export function getMemoInputErrorKey(message: string | undefined): MemoInputErro
   return (Object.keys(MESSAGES) as MemoInputErrorKey[]).find((key) => MESSAGES[key] === message);
 }
 
-/** Counts code points, so that an emoji or a rare Chinese character counts once. */
-export function countCharacters(text: string): number {
-  return [...text].length;
-}
-
-function createTextSchema(maxLength: number, tooLongMessage: string) {
-  return z
-    .string()
-    .trim()
-    .refine((text) => countCharacters(text) <= maxLength, tooLongMessage);
-}
-
 /** Blank text becomes `null`. */
-function createNullableTextSchema(maxLength: number, tooLongMessage: string) {
-  return createTextSchema(maxLength, tooLongMessage)
+function createNullableTextSchema(maxLength: number, tooLong: string) {
+  return createTextSchema(0, maxLength, { tooLong })
     .nullable()
     .overwrite((text) => text || null);
 }
@@ -88,14 +78,17 @@ const endDateCheck = z.refine<{ startLocal: string; repeat: string; repeatEndDat
 );
 
 const fieldSchemas = {
-  title: createTextSchema(MAX_TITLE_LENGTH, MESSAGES.titleTooLong).min(1, MESSAGES.titleRequired),
+  title: createTextSchema(1, MAX_TITLE_LENGTH, {
+    required: MESSAGES.titleRequired,
+    tooLong: MESSAGES.titleTooLong,
+  }),
   kind: z.int().min(1).max(MEMO_KIND_KEYS.length),
   place: createNullableTextSchema(MAX_PLACE_LENGTH, MESSAGES.placeTooLong),
   notes: createNullableTextSchema(MAX_NOTES_LENGTH, MESSAGES.notesTooLong),
-  assigneePersonId: z.uuid().nullable(),
+  assigneePersonId: idSchema.nullable(),
   reminderOffsets: reminderOffsetsSchema,
   alarmStyle: z.boolean(),
-  photoId: z.uuid().nullable(),
+  photoId: idSchema.nullable(),
   private: z.boolean(),
 };
 
