@@ -62,6 +62,44 @@ CREATE TABLE "album_item" (
 	CONSTRAINT "album_item_space_id_id_pk" PRIMARY KEY("space_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "chat_state" (
+	"space_id" uuid NOT NULL,
+	"chat_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"first_sequence" integer NOT NULL,
+	"read_sequence" integer NOT NULL,
+	"is_muted" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "chat_state_space_id_chat_id_user_id_pk" PRIMARY KEY("space_id","chat_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "chat" (
+	"space_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text,
+	"member_ids" uuid[],
+	"last_sequence" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "chat_space_id_id_pk" PRIMARY KEY("space_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "message" (
+	"space_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"chat_id" uuid NOT NULL,
+	"sequence" integer NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"state" text DEFAULT 'sent' NOT NULL,
+	"body" text,
+	"media" jsonb,
+	"waveform" smallint[],
+	"reply_to_id" uuid,
+	"mentioned_user_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"nudged_user_id" uuid,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "message_space_id_id_pk" PRIMARY KEY("space_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "ledger_budget" (
 	"space_id" uuid NOT NULL,
 	"ledger_key" text NOT NULL,
@@ -212,6 +250,29 @@ CREATE TABLE "notification" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "block" (
+	"user_id" uuid NOT NULL,
+	"blocked_user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "block_user_id_blocked_user_id_pk" PRIMARY KEY("user_id","blocked_user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "report" (
+	"space_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid,
+	"reported_user_id" uuid,
+	"reason" text NOT NULL,
+	"details" text NOT NULL,
+	"message_body" text,
+	"message_media" jsonb,
+	"status" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "report_space_id_id_pk" PRIMARY KEY("space_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "audit_log" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"space_id" uuid NOT NULL,
@@ -312,6 +373,9 @@ CREATE TABLE "relation" (
 ALTER TABLE "identity" ADD CONSTRAINT "identity_user_id_app_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."app_user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session" ADD CONSTRAINT "session_user_id_app_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."app_user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "album_item" ADD CONSTRAINT "album_item_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_state" ADD CONSTRAINT "chat_state_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat" ADD CONSTRAINT "chat_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message" ADD CONSTRAINT "message_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_budget" ADD CONSTRAINT "ledger_budget_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_closed_month" ADD CONSTRAINT "ledger_closed_month_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entry" ADD CONSTRAINT "ledger_entry_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -328,6 +392,9 @@ ALTER TABLE "device_report" ADD CONSTRAINT "device_report_user_id_app_user_id_fk
 ALTER TABLE "notification_setting" ADD CONSTRAINT "notification_setting_user_id_app_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."app_user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification" ADD CONSTRAINT "notification_user_id_app_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."app_user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification" ADD CONSTRAINT "notification_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "block" ADD CONSTRAINT "block_user_id_app_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."app_user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "block" ADD CONSTRAINT "block_blocked_user_id_app_user_id_fk" FOREIGN KEY ("blocked_user_id") REFERENCES "public"."app_user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report" ADD CONSTRAINT "report_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "membership" ADD CONSTRAINT "membership_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applied_mutation" ADD CONSTRAINT "applied_mutation_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -347,6 +414,8 @@ CREATE INDEX "session_user_id_index" ON "session" USING btree ("user_id");--> st
 CREATE UNIQUE INDEX "album_item_space_id_content_hash_index" ON "album_item" USING btree ("space_id","content_hash");--> statement-breakpoint
 CREATE INDEX "album_item_space_id_source_message_id_index" ON "album_item" USING btree ("space_id","source_message_id") WHERE "album_item"."source_message_id" is not null;--> statement-breakpoint
 CREATE INDEX "album_item_space_id_deleted_at_index" ON "album_item" USING btree ("space_id","deleted_at") WHERE "album_item"."deleted_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "message_space_id_chat_id_sequence_index" ON "message" USING btree ("space_id","chat_id","sequence");--> statement-breakpoint
+CREATE INDEX "message_nudge_index" ON "message" USING btree ("space_id","sender_id","nudged_user_id","sent_at") WHERE "message"."nudged_user_id" is not null;--> statement-breakpoint
 CREATE INDEX "ledger_entry_space_id_owner_id_index" ON "ledger_entry" USING btree ("space_id","owner_id");--> statement-breakpoint
 CREATE INDEX "recurring_bill_space_id_index" ON "recurring_bill" USING btree ("space_id");--> statement-breakpoint
 CREATE INDEX "recurring_bill_next_post_at_index" ON "recurring_bill" USING btree ("next_post_at") WHERE active;--> statement-breakpoint
@@ -360,6 +429,9 @@ CREATE INDEX "memo_deleted_at_index" ON "memo" USING btree ("deleted_at") WHERE 
 CREATE INDEX "device_report_user_id_index" ON "device_report" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notification_user_id_created_at_index" ON "notification" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "notification_space_id_record_id_index" ON "notification" USING btree ("space_id","record_id");--> statement-breakpoint
+CREATE INDEX "block_blocked_user_id_index" ON "block" USING btree ("blocked_user_id");--> statement-breakpoint
+CREATE INDEX "report_space_id_status_index" ON "report" USING btree ("space_id","status");--> statement-breakpoint
+CREATE INDEX "report_reporter_id_created_at_index" ON "report" USING btree ("reporter_id","created_at");--> statement-breakpoint
 CREATE INDEX "audit_log_space_id_created_at_index" ON "audit_log" USING btree ("space_id","created_at");--> statement-breakpoint
 CREATE INDEX "membership_user_id_index" ON "membership" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "record_change_space_id_version_index" ON "record_change" USING btree ("space_id","version");--> statement-breakpoint

@@ -5,6 +5,8 @@ import type { SpaceWrite } from '../sync/space-write.ts';
 export type MembershipHookName =
   /** The user became an active member; for the creator, as the space is created. */
   | 'memberJoined'
+  /** An active member's role has changed. */
+  | 'roleChanged'
   /** The user left, was removed, or is deleting their account. */
   | 'memberLeft'
   /** Erase what only this user could see: 30 days after leaving, or on account deletion. */

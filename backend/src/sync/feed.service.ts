@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 
+import { listLatestMessageChanges } from '../chat/message-history.repository.ts';
 import { Database } from '../db/database.ts';
 import { formatCursor, parseCursor } from '../domain/cursor.ts';
 import { ApiError } from '../errors/api-error.ts';
@@ -46,7 +47,7 @@ export class FeedService {
     };
   }
 
-  /** Pages the live records by type, each type newest first. */
+  /** Pages the live records by type, each type newest first, then each chat's latest messages. */
   async listSnapshot(member: MemberContext, query: SnapshotQuery) {
     const { db } = this.database;
     const cursor = formatCursor(await getSpace(db, member.spaceId));
@@ -61,6 +62,7 @@ export class FeedService {
       if (lastChange) return { changes, cursor, next: { type, beforeVersion: lastChange.version } };
       beforeVersion = Number.MAX_SAFE_INTEGER;
     }
+    changes.push(...(await listLatestMessageChanges(db, member)));
     return { changes, cursor, next: null };
   }
 }
