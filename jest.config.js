@@ -30,7 +30,10 @@ function createScreenProject(platform) {
       `${SUPPORT_DIRECTORY}/mockDeviceServices.ts`,
       `${SUPPORT_DIRECTORY}/mockNativeViews.ts`,
     ],
-    setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/configureTestingLibrary.ts`],
+    setupFilesAfterEnv: [
+      `${SUPPORT_DIRECTORY}/teardown.ts`,
+      `${SUPPORT_DIRECTORY}/configureTestingLibrary.ts`,
+    ],
   };
 }
 

@@ -1,0 +1,26 @@
+import type { Adapters } from '@src/adapters/adapters';
+import { phoneDatabases } from '@src/adapters/phoneDatabases';
+
+import { previewBackgroundTask } from './previewBackgroundTask';
+import { previewDatePicker } from './previewDatePicker';
+import { previewFiles } from './previewFiles';
+import { previewMediaPicker } from './previewMediaPicker';
+import { createPreviewNetwork } from './previewNetwork';
+import { previewNotifications } from './previewNotifications';
+import { previewSharing } from './previewSharing';
+import { previewTokenStorage } from './previewTokenStorage';
+
+export function createPreviewAdapters(apiUrl: string): Adapters {
+  return {
+    backgroundTask: previewBackgroundTask,
+    databases: phoneDatabases,
+    datePicker: previewDatePicker,
+    files: previewFiles,
+    mediaPicker: previewMediaPicker,
+    network: createPreviewNetwork(apiUrl),
+    notifications: previewNotifications,
+    sharing: previewSharing,
+    signInMethods: [],
+    tokenStorage: previewTokenStorage,
+  };
+}

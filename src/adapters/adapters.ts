@@ -1,0 +1,28 @@
+import type { ComponentType } from 'react';
+
+import type { BackgroundTask } from './backgroundTask';
+import type { Databases } from './databases';
+import type { DatePicker } from './datePicker';
+import type { Files } from './files';
+import type { MediaPicker } from './mediaPicker';
+import type { Network } from './network';
+import type { Notifications } from './notifications';
+import type { Sharing } from './sharing';
+import type { SignInMethod } from './signInMethod';
+import type { TokenStorage } from './tokenStorage';
+
+/** What differs between a phone, the browser preview and a test. */
+export interface Adapters {
+  backgroundTask: BackgroundTask;
+  databases: Databases;
+  datePicker: DatePicker;
+  files: Files;
+  mediaPicker: MediaPicker;
+  network: Network;
+  notifications: Notifications;
+  sharing: Sharing;
+  /** Drawn below the sign-in buttons. */
+  SignInAccessory?: ComponentType;
+  signInMethods: SignInMethod[];
+  tokenStorage: TokenStorage;
+}

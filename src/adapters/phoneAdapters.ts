@@ -1,0 +1,26 @@
+import type { Adapters } from './adapters';
+import { phoneBackgroundTask } from './phoneBackgroundTask';
+import { phoneDatabases } from './phoneDatabases';
+import { phoneDatePicker } from './phoneDatePicker';
+import { phoneFiles } from './phoneFiles';
+import { phoneMediaPicker } from './phoneMediaPicker';
+import { createPhoneNetwork } from './phoneNetwork';
+import { phoneNotifications } from './phoneNotifications';
+import { phoneSharing } from './phoneSharing';
+import { listPhoneSignInMethods } from './phoneSignInMethods';
+import { phoneTokenStorage } from './phoneTokenStorage';
+
+export function createPhoneAdapters(apiUrl: string): Adapters {
+  return {
+    backgroundTask: phoneBackgroundTask,
+    databases: phoneDatabases,
+    datePicker: phoneDatePicker,
+    files: phoneFiles,
+    mediaPicker: phoneMediaPicker,
+    network: createPhoneNetwork(apiUrl),
+    notifications: phoneNotifications,
+    sharing: phoneSharing,
+    signInMethods: listPhoneSignInMethods(),
+    tokenStorage: phoneTokenStorage,
+  };
+}

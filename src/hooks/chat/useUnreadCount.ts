@@ -1,0 +1,3 @@
+export function useUnreadCount(_spaceId: string): number {
+  return 0;
+}

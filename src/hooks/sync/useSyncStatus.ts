@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useSession } from '@src/hooks/auth/useSession';
+import { useSpaceId } from '@src/hooks/spaces/useSpaceId';
+import { findSpaceState } from '@src/store/spaceStateTable';
+
+import { useDatabaseQuery } from './useDatabaseQuery';
+
+export function useIsOffline(): boolean {
+  return useStore(useSession().sync.statusStore, (status) => status.isOffline);
+}
+
+/** False while the open space's first load is running, when an empty list may not be empty. */
+export function useIsSpaceLoaded(): boolean {
+  const spaceId = useSpaceId();
+  const query = useDatabaseQuery({
+    key: ['isSpaceLoaded'],
+    spaceId,
+    topics: ['spaceState'],
+    readData: async (database) => (await findSpaceState(database, spaceId))?.nextPage === null,
+  });
+  return query.data ?? false;
+}
+
+/** Returns the pull-to-refresh props of a list. A failure shows in the offline banner. */
+export function useRefreshProps(): { refreshing: boolean; onRefresh: () => void } {
+  const { sync } = useSession();
+  const [refreshing, setRefreshing] = useState(false);
+  const stopRefreshing = () => setRefreshing(false);
+  return {
+    refreshing,
+    onRefresh: () => {
+      setRefreshing(true);
+      sync.pullAccount().then(stopRefreshing, stopRefreshing);
+    },
+  };
+}

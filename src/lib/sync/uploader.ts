@@ -1,0 +1,48 @@
+import { createStore } from 'zustand';
+
+import { AttachmentMissingError, type Files } from '@src/adapters/files';
+import type { ApiClient } from '@src/lib/api/apiClient';
+import { ApiError, createResponseError } from '@src/lib/api/apiError';
+
+function parseJsonBody(body: string): unknown {
+  try {
+    return JSON.parse(body);
+  } catch {
+    return undefined;
+  }
+}
+
+/** Sends local attachments to `POST /media`. */
+export class Uploader {
+  /** By media ID, the fraction sent of each attachment whose mutation is still queued. */
+  readonly progressStore = createStore<Record<string, number>>(() => ({}));
+
+  constructor(
+    private readonly api: ApiClient,
+    private readonly files: Files,
+  ) {}
+
+  /** Rejects with an `ApiError`. */
+  async uploadAttachment(spaceId: string, mediaId: string, signal: AbortSignal): Promise<void> {
+    const onProgress = (fraction: number) => this.progressStore.setState({ [mediaId]: fraction });
+    await this.api.runAuthorized(async (headers) => {
+      onProgress(0);
+      const url = `${this.api.apiUrl}/media`;
+      const { status, body } = await this.files
+        .uploadAttachment(mediaId, { url, headers, spaceId, onProgress, signal })
+        .catch((error: unknown) => {
+          throw error instanceof AttachmentMissingError
+            ? new ApiError('NOT_FOUND', 404, error.message)
+            : new ApiError('NETWORK', 0, String(error));
+        });
+      if (status >= 300) throw createResponseError(status, parseJsonBody(body));
+    });
+    onProgress(1);
+  }
+
+  async deleteAttachment(mediaId: string): Promise<void> {
+    const { [mediaId]: _fraction, ...otherProgress } = this.progressStore.getState();
+    this.progressStore.setState(otherProgress, true);
+    await this.files.deleteAttachment(mediaId);
+  }
+}

@@ -1,0 +1,25 @@
+import { useAccountSettingsSync } from '@src/hooks/auth/useAccountSettingsSync';
+import { SpaceContext } from '@src/hooks/spaces/useSpace';
+import { SpaceIdContext } from '@src/hooks/spaces/useSpaceId';
+import { useSpaces } from '@src/hooks/spaces/useSpaces';
+import { usePreference } from '@src/hooks/usePreference';
+
+import { RootNavigator } from './RootNavigator';
+
+/** Opens the last-used space while the user is a member of it, and otherwise the space list. */
+export function SpaceNavigator() {
+  useAccountSettingsSync();
+  const lastSpaceId = usePreference('lastSpaceId');
+  const spaces = useSpaces();
+  if (spaces.isPending) return null;
+
+  const userSpace = spaces.data?.find(({ space }) => space.id === lastSpaceId) ?? null;
+  const spaceId = userSpace?.space.id ?? null;
+  return (
+    <SpaceIdContext value={spaceId}>
+      <SpaceContext value={userSpace}>
+        <RootNavigator key={spaceId} spaceId={spaceId} />
+      </SpaceContext>
+    </SpaceIdContext>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ScreenDefinitions } from './screenDefinition';
+
+export type MemoRoutes = Record<never, never>;
+
+export const MEMO_SCREENS: ScreenDefinitions<MemoRoutes> = {};

@@ -1,0 +1,3 @@
+import type { RecordIndexers } from '@src/store/records';
+
+export const LEDGER_INDEXERS: RecordIndexers = {};
