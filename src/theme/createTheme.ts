@@ -23,11 +23,12 @@ const FLOATING_SHADOW = '0 6px 14px rgba(20, 24, 24, 0.26)';
 /** Derives everything that components read from the tokens of `name`. */
 export function createTheme(name: ThemeName, textSize: TextSize, fontSet: FontSet | null) {
   const tokens = THEME_TOKENS[name];
-  const { surface, primary, textMuted, success, border } = tokens.colors;
+  const { surface, primary, primaryTint, text, textMuted, success, border } = tokens.colors;
   const textScale = TEXT_SCALES[textSize];
   const accentEntries = ACCENT_NAMES.map((accentName) => {
-    const color = ACCENT_COLORS[accentName];
-    return [accentName, { color, tint: blendColors(color, surface, 0.11) }];
+    const baseColor = ACCENT_COLORS[accentName];
+    const color = blendColors(text, baseColor, tokens.accentShade);
+    return [accentName, { color, tint: blendColors(baseColor, surface, 0.11) }];
   });
   const edgeStyle: ViewStyle =
     tokens.edge === 'shadow' ? { boxShadow: CARD_SHADOW } : { borderWidth: 1, borderColor: border };
@@ -41,8 +42,8 @@ export function createTheme(name: ThemeName, textSize: TextSize, fontSet: FontSe
       ...SHARED_COLORS,
       /** Empty check circles, switches that are off and connectors: 3:1 against the surface. */
       outline: blendColors(textMuted, surface, 0.72),
-      primarySoft: blendColors(primary, surface, 0.22),
-      primaryMedium: blendColors(primary, surface, 0.55),
+      primarySoft: blendColors(primary, primaryTint, 0.13),
+      primaryMedium: blendColors(primary, primaryTint, 0.5),
       successTint: blendColors(success, surface, 0.11),
       dangerTint: blendColors(SHARED_COLORS.danger, surface, 0.1),
     },

@@ -1,6 +1,6 @@
 import { IBMPlexMono_500Medium } from '@expo-google-fonts/ibm-plex-mono/500Medium';
-import { NotoSerifSC_600SemiBold } from '@expo-google-fonts/noto-serif-sc/600SemiBold';
-import { NotoSerifTC_600SemiBold } from '@expo-google-fonts/noto-serif-tc/600SemiBold';
+import { NotoSerifSC_700Bold } from '@expo-google-fonts/noto-serif-sc/700Bold';
+import { NotoSerifTC_700Bold } from '@expo-google-fonts/noto-serif-tc/700Bold';
 import { Rubik_400Regular } from '@expo-google-fonts/rubik/400Regular';
 import { Rubik_500Medium } from '@expo-google-fonts/rubik/500Medium';
 import { Rubik_600SemiBold } from '@expo-google-fonts/rubik/600SemiBold';
@@ -16,8 +16,8 @@ import { getFontSet, type FontFamily, type FontSet } from './typography';
 
 const FONT_SOURCES: Record<FontFamily, FontSource> = {
   IBMPlexMono_500Medium,
-  NotoSerifSC_600SemiBold,
-  NotoSerifTC_600SemiBold,
+  NotoSerifSC_700Bold,
+  NotoSerifTC_700Bold,
   Rubik_400Regular,
   Rubik_500Medium,
   Rubik_600SemiBold,

@@ -16,3 +16,4 @@ export {
 } from './tokens';
 export { getToneColors, type Tone } from './tones';
 export { TEXT_SIZES, type TextSize, type TextVariant } from './typography';
+export { useFontScale } from './useFontScale';

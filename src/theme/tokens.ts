@@ -11,7 +11,7 @@ export const TRANSITION_DURATION_MS = 220;
 export const ACCENT_NAMES = ['teal', 'blue', 'rose', 'amber', 'violet', 'green'] as const;
 export type AccentName = (typeof ACCENT_NAMES)[number];
 
-/** Colours of people, memo kinds and ledger categories. They are the same in every theme. */
+/** Colours of people, memo kinds and ledger categories. */
 export const ACCENT_COLORS: Record<AccentName, string> = {
   teal: '#17756B',
   blue: '#2F62B5',
@@ -57,6 +57,8 @@ export interface ThemeTokens {
   };
   heroGradient: readonly [string, string];
   radii: { card: number; hero: number; button: number; tile: number; chip: number; sheet: number };
+  /** The share of the text colour mixed into each accent, which keeps 4.5:1 on a darker page. */
+  accentShade: number;
   edge: 'shadow' | 'hairline';
   heroMotif: 'circles' | 'waves' | 'postmark';
   badgeShape: 'pill' | 'seal' | 'stamp';
@@ -78,6 +80,7 @@ export const THEME_TOKENS: Record<ThemeName, ThemeTokens> = {
     },
     heroGradient: ['#0B4F4A', '#1B766B'],
     radii: { card: 18, hero: 22, button: 16, tile: 12, chip: PILL_RADIUS, sheet: 28 },
+    accentShade: 0,
     edge: 'shadow',
     heroMotif: 'circles',
     badgeShape: 'pill',
@@ -97,6 +100,7 @@ export const THEME_TOKENS: Record<ThemeName, ThemeTokens> = {
     },
     heroGradient: ['#861C17', '#B23527'],
     radii: { card: 12, hero: 16, button: 12, tile: 10, chip: 8, sheet: 18 },
+    accentShade: 0.05,
     edge: 'hairline',
     heroMotif: 'waves',
     badgeShape: 'seal',
@@ -116,6 +120,7 @@ export const THEME_TOKENS: Record<ThemeName, ThemeTokens> = {
     },
     heroGradient: ['#342D21', '#55492F'],
     radii: { card: 4, hero: 8, button: 4, tile: 4, chip: 3, sheet: 8 },
+    accentShade: 0.1,
     edge: 'hairline',
     heroMotif: 'postmark',
     badgeShape: 'stamp',

@@ -17,16 +17,16 @@ export type FontFamily =
   | 'SourceSerif4_400Regular'
   | 'SourceSerif4_600SemiBold'
   | 'IBMPlexMono_500Medium'
-  | 'NotoSerifSC_600SemiBold'
-  | 'NotoSerifTC_600SemiBold';
+  | 'NotoSerifSC_700Bold'
+  | 'NotoSerifTC_700Bold';
 
 type FontRole = 'heading' | 'body' | 'strong' | 'label' | 'figure';
 export type FontSet = Record<FontRole, FontFamily>;
 
 const SERIF_HEADING_FONTS: Record<Language, FontFamily> = {
   en: 'SourceSerif4_600SemiBold',
-  'zh-Hans': 'NotoSerifSC_600SemiBold',
-  'zh-Hant': 'NotoSerifTC_600SemiBold',
+  'zh-Hans': 'NotoSerifSC_700Bold',
+  'zh-Hant': 'NotoSerifTC_700Bold',
 };
 
 /** Chinese characters in a Latin family fall back to the system's Chinese font. */

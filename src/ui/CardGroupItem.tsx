@@ -35,8 +35,12 @@ export function CardGroupItem({ position, children }: Props) {
   const theme = useTheme();
   const isFirst = position === 'first' || position === 'only';
   const isLast = position === 'last' || position === 'only';
+  // A slice extends one point under the next, which hides the seam at fractional list offsets.
   return (
-    <View className="bg-surface" style={getSliceStyle(theme, isFirst, isLast)}>
+    <View
+      className={`bg-surface ${isLast ? '' : '-mb-px pb-px'}`}
+      style={getSliceStyle(theme, isFirst, isLast)}
+    >
       {!isFirst && <Divider isInset />}
       {children}
     </View>

@@ -29,7 +29,7 @@ export function ConfirmDialogHost() {
   return (
     <Overlay isVisible={request !== null} progress={progress} onClose={cancelDialog}>
       {request && (
-        <View className="pointer-events-box-none flex-1 items-center justify-center px-6 py-16">
+        <View pointerEvents="box-none" className="flex-1 items-center justify-center px-6 py-16">
           <Animated.View style={[{ width: '100%', maxWidth: 340, flexShrink: 1 }, transitionStyle]}>
             <View role="alertdialog" className="shrink gap-2 rounded-sheet bg-surface p-5">
               <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 pb-3 pt-1">

@@ -38,11 +38,11 @@ export function EditorShell({
   const runUnguarded = useDiscardGuard(isDirty && !isSaving);
   const isSavePendingRef = useRef(false);
 
-  async function handleSave() {
+  function handleSave() {
     // A second tap can arrive before `isSaving` has rendered.
     if (isSavePendingRef.current) return;
     isSavePendingRef.current = true;
-    await runUnguarded(onSave).finally(() => {
+    void runUnguarded(onSave).finally(() => {
       isSavePendingRef.current = false;
     });
   }

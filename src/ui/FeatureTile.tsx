@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { getToneColors, useTheme, type Tone } from '@src/theme';
+import { getToneColors, useFontScale, useTheme, type Tone } from '@src/theme';
 
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
@@ -16,15 +16,18 @@ interface Props {
   badgeCount?: number;
 }
 
-/** A tinted entry to a feature. Tiles in a `flex-row` share its width equally. */
+const MIN_WIDTH = 132;
+
+/** A tinted entry to a feature. In a `flex-row flex-wrap`, tiles stack when text is large. */
 export function FeatureTile({ title, subtitle, icon, tone, onPress, badgeCount = 0 }: Props) {
   const theme = useTheme();
   const { color, tint } = getToneColors(theme, tone);
+  const flexBasis = MIN_WIDTH * useFontScale();
   return (
     <Touchable
       onPress={onPress}
-      className="flex-1 gap-0.5 rounded-card p-3.5"
-      style={[theme.edge === 'hairline' && theme.edgeStyle, { backgroundColor: tint }]}
+      className="shrink grow gap-0.5 rounded-card p-3.5"
+      style={[theme.edge === 'hairline' && theme.edgeStyle, { backgroundColor: tint, flexBasis }]}
     >
       <View className="mb-1 flex-row items-start justify-between">
         <Icon name={icon} size={26} color={color} />

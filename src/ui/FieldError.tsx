@@ -13,7 +13,12 @@ interface Props {
 export function FieldError({ message, className = '' }: Props) {
   if (!message) return null;
   return (
-    <View accessible role="alert" aria-live="polite" className={`flex-row gap-1.5 ${className}`}>
+    <View
+      accessible
+      role="alert"
+      aria-live="polite"
+      className={`flex-row items-center gap-1.5 ${className}`}
+    >
       <Icon name="alert-circle" size={16} tone="danger" />
       <Text variant="secondary" tone="danger" className="shrink">
         {message}

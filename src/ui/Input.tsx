@@ -3,6 +3,8 @@ import { TextInput, type TextInputProps } from 'react-native';
 
 import { useTheme, type TextVariant } from '@src/theme';
 
+import { NO_OUTLINE_STYLE } from './layout';
+
 /** There is no `maxLength`, which would cut pasted text silently: validate and show an error. */
 export interface InputProps extends Omit<TextInputProps, 'maxLength'> {
   /** The screen-reader label. */
@@ -24,7 +26,7 @@ export function Input({ label, variant = 'body', style, ...inputProps }: InputPr
       style={[
         { fontFamily, fontSize, color: colors.text, minWidth: 0 },
         // The enclosing field draws the focus state.
-        { outlineStyle: 'solid', outlineWidth: 0 },
+        NO_OUTLINE_STYLE,
         style,
       ]}
       {...inputProps}

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useFontScale } from '@src/theme';
+
 import { Icon } from './Icon';
 import { RowContent, type RowContentProps } from './RowContent';
 import { Touchable } from './Touchable';
@@ -19,6 +21,10 @@ interface Props extends RowContentProps {
   accessibilityLabel?: string;
 }
 
+const LEADING_WIDTH = 50;
+/** With less room than this for its text, the row moves `trailing` to a line of its own. */
+const MIN_TEXT_WIDTH = 100;
+
 /** A row of a `CardGroup` or `CardGroupItem`. */
 export function ListRow({
   onPress,
@@ -31,11 +37,13 @@ export function ListRow({
   accessibilityLabel,
   ...contentProps
 }: Props) {
+  const fontScale = useFontScale();
   const opensScreen =
     Boolean(onPress) && isChecked === undefined && !contentProps.isDestructive && !trailing;
   const viewProps = {
     'aria-label': accessibilityLabel,
-    className: `min-h-[50px] flex-1 flex-row items-center gap-3 py-2.5 pl-3.5 ${trailing ? 'pr-2' : 'pr-3.5'}`,
+    className: `min-h-[50px] shrink grow flex-row items-center gap-3 py-2.5 pl-3.5 ${trailing ? 'pr-2' : 'pr-3.5'}`,
+    style: { flexBasis: LEADING_WIDTH + MIN_TEXT_WIDTH * fontScale },
     children: (
       <>
         <RowContent {...contentProps} />
@@ -45,7 +53,7 @@ export function ListRow({
     ),
   };
   return (
-    <View className="flex-row items-center">
+    <View className="flex-row flex-wrap items-center justify-end">
       {onPress || onLongPress ? (
         <Touchable
           role={role}
@@ -58,7 +66,9 @@ export function ListRow({
       ) : (
         <View {...viewProps} />
       )}
-      {Boolean(trailing) && <View className="flex-row items-center gap-2 pr-3.5">{trailing}</View>}
+      {Boolean(trailing) && (
+        <View className="min-h-11 flex-row items-center gap-2 pr-3.5">{trailing}</View>
+      )}
     </View>
   );
 }

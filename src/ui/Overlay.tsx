@@ -7,6 +7,7 @@ import { useTheme } from '@src/theme';
 import { createVariableStyle } from '@src/theme/libraryThemes';
 
 import { FrozenContent } from './FrozenContent';
+import { NO_OUTLINE_STYLE } from './layout';
 
 interface Props {
   /** False during the exit transition, when the content is frozen and ignores touches. */
@@ -38,7 +39,13 @@ export function Overlay({ isVisible, progress, onClose, children }: Props) {
       style={variableStyle}
     >
       <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="flex-1 bg-scrim" />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          className="flex-1 bg-scrim"
+          style={NO_OUTLINE_STYLE}
+        />
       </Animated.View>
       <FrozenContent isFrozen={!isVisible}>{children}</FrozenContent>
     </View>

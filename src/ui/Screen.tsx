@@ -69,7 +69,8 @@ export function Screen({
       )}
       {Boolean(floatingAction) && (
         <View
-          className="pointer-events-box-none absolute right-0"
+          pointerEvents="box-none"
+          className="absolute right-0"
           style={{ bottom: bottomInset, width: ADD_BUTTON_CLEARANCE, height: ADD_BUTTON_CLEARANCE }}
         >
           {floatingAction}

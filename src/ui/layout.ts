@@ -10,6 +10,10 @@ export const ADD_BUTTON_CLEARANCE = ADD_BUTTON_SIZE + 2 * spacing.lg;
 
 /** A list's `contentContainerStyle`: the page gutters, and room to scroll clear of the add button. */
 export const LIST_CONTENT_STYLE = {
+  paddingTop: spacing.xs,
   paddingHorizontal: spacing.lg,
   paddingBottom: ADD_BUTTON_CLEARANCE,
 } satisfies ViewStyle;
+
+/** Removes the platform's focus outline. */
+export const NO_OUTLINE_STYLE = { outlineStyle: 'solid', outlineWidth: 0 } satisfies ViewStyle;
