@@ -1,11 +1,10 @@
-import { createContext, use, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { DatePicker, DatePickerDialogProps } from '@src/adapters/datePicker';
+import { useAdapters } from '@src/adapters/AdaptersContext';
+import type { DatePickerDialogProps } from '@src/adapters/datePicker';
 
 import { Chip } from './Chip';
-
-export const DatePickerContext = createContext<DatePicker | null>(null);
 
 export interface PickerChipProps {
   /** Names the field for screen readers ("Date, Tue 12 Jan") and titles the picker. */
@@ -23,9 +22,8 @@ interface Props
 /** A chip that opens the device's picker. */
 export function PickerChip({ label, formattedValue, onChange, isDisabled, ...dialogProps }: Props) {
   const { t } = useTranslation();
-  const datePicker = use(DatePickerContext);
+  const { datePicker } = useAdapters();
   const [isVisible, setIsVisible] = useState(false);
-  if (!datePicker) throw new Error('PickerChip requires a datePicker');
   return (
     <>
       <Chip
