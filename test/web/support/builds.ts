@@ -42,7 +42,8 @@ export const SERVER_BUILD: Build = {
   outputDirectory: 'backend/dist-dev',
 };
 
-const IGNORED_NAME_PATTERN = /^(dist|node_modules|\..*|.*\.test\.tsx?)$/;
+/** Generated directories, hidden files and tests. */
+const IGNORED_NAME_PATTERN = /^(dist|public|node_modules|\..*|.*\.test\.tsx?)$/;
 
 /** Lists the path, size and modification time of each file at or below `inputPath`. */
 function listFileVersions(inputPath: string): string[] {
