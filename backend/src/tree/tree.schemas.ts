@@ -6,9 +6,16 @@ import { relationshipSchema } from '../domain/tree/relationship.ts';
 import { treeEditSchema } from '../domain/tree/tree-edits.ts';
 import { createEditSchema } from '../sync/write-schemas.ts';
 
+const MAX_COLOR_INDEX = 32_767;
+
 /** `id` also seeds the IDs of the relations and placeholders that the relationship needs. */
 export const newRelativeSchema = personDetailsSchema
-  .extend({ id: idSchema, anchorPersonId: idSchema, relationship: relationshipSchema })
+  .extend({
+    id: idSchema,
+    colorIndex: z.int().min(0).max(MAX_COLOR_INDEX).optional(),
+    anchorPersonId: idSchema,
+    relationship: relationshipSchema,
+  })
   .meta({ id: 'NewRelative' });
 export type NewRelative = z.infer<typeof newRelativeSchema>;
 

@@ -1,11 +1,10 @@
+import type { Language } from '@domain/fields';
 import { formatKinCode, type Gender, type PathStep, type RelativeAge } from '@domain/tree/kin-path';
 import { convertTermToTraditional, findChineseTerm } from './chineseTerms';
 import { findEnglishTerm, getInformalTerm } from './englishTerms';
 import { reducePath } from './pathReduction';
 
 export const MAX_STEP_COUNT = 4;
-
-export type TermLanguage = 'en' | 'zh-Hans' | 'zh-Hant';
 
 export interface Kinship {
   viewerGender: Gender;
@@ -56,14 +55,14 @@ const SIMPLIFIED_CHINESE: Vocabulary = {
   formatTerm: (term) => term,
 };
 
-const VOCABULARIES: Record<TermLanguage, Vocabulary> = {
+const VOCABULARIES: Record<Language, Vocabulary> = {
   en: ENGLISH,
   'zh-Hans': SIMPLIFIED_CHINESE,
   'zh-Hant': { ...SIMPLIFIED_CHINESE, formatTerm: convertTermToTraditional },
 };
 
 /** Returns what the viewer calls the person at the end of `path`, which need not be reduced. */
-export function getAddressTerm(kinship: Kinship, language: TermLanguage): string {
+export function getAddressTerm(kinship: Kinship, language: Language): string {
   const path = reducePath(kinship.path);
   const [firstStep, ...otherSteps] = path;
   // A parent's child becomes the viewer's sibling, whose age is then `targetRelativeAge`.
@@ -75,7 +74,7 @@ export function getAddressTerm(kinship: Kinship, language: TermLanguage): string
 }
 
 /** As `getAddressTerm`, for a path that the tree has shown to be the shortest. */
-export function getReducedPathTerm(kinship: Kinship, language: TermLanguage): string {
+export function getReducedPathTerm(kinship: Kinship, language: Language): string {
   const vocabulary = VOCABULARIES[language];
   if (kinship.path.length === 0) return vocabulary.formatTerm(vocabulary.self);
   if (kinship.path.length > MAX_STEP_COUNT) return getGenericTerm(language);
@@ -83,13 +82,13 @@ export function getReducedPathTerm(kinship: Kinship, language: TermLanguage): st
   return vocabulary.formatTerm(term ?? vocabulary.generic);
 }
 
-export function getGenericTerm(language: TermLanguage): string {
+export function getGenericTerm(language: Language): string {
   const { formatTerm, generic } = VOCABULARIES[language];
   return formatTerm(generic);
 }
 
 /** Spells a path out step by step: "Father's brother's wife". */
-export function describePath(path: readonly PathStep[], language: TermLanguage): string {
+export function describePath(path: readonly PathStep[], language: Language): string {
   const { findTerm, joinTerms, formatTerm, generic } = VOCABULARIES[language];
   const terms = path.map((step) => findTerm({ viewerGender: 'unknown', path: [step] }) ?? generic);
   const phrase = terms.reduce((owner, relative) => joinTerms(owner, relative));

@@ -2,6 +2,9 @@ import { formatDateParts, getDaysInMonth, parseDateParts } from '@domain/local-d
 import { convertLunarToGregorian, MAX_LUNAR_YEAR, MIN_LUNAR_YEAR } from '@domain/lunar';
 import type { Birthday } from '@domain/tree/person';
 
+/** A lunar year with a leap month has up to 385 days. */
+export const MAX_DAYS_BETWEEN_BIRTHDAYS = 385;
+
 export interface BirthdayPerson {
   birthMonth: number | null;
   birthDay: number | null;

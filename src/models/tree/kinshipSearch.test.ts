@@ -1,9 +1,10 @@
+import type { Language } from '@domain/fields';
 import type { FamilyGraph } from '@domain/tree/family-graph';
 import { createFamilyGraph, LIN_FAMILY } from '@test/support/familyGraphs';
-import { getReducedPathTerm, type TermLanguage } from './addressTerm';
+import { getReducedPathTerm } from './addressTerm';
 import { findKinships } from './kinshipSearch';
 
-function getTerms(graph: FamilyGraph, viewerId: string, language: TermLanguage = 'zh-Hans') {
+function getTerms(graph: FamilyGraph, viewerId: string, language: Language = 'zh-Hans') {
   return Object.fromEntries(
     [...findKinships(graph, viewerId)].map(([id, kinship]) => [
       id,

@@ -2,7 +2,7 @@ import type { FamilyGraph } from '@domain/tree/family-graph';
 import { getMean } from './geometry';
 import type { Unit } from './rowOrder';
 
-const SWEEP_COUNT = 8;
+const SWEEP_COUNT = 3;
 
 /** A unit with no relative in the adjacent row yields to those that have one. */
 const UNANCHORED_WEIGHT = 0.001;
@@ -42,27 +42,27 @@ export function assignColumns(graph: FamilyGraph, rows: Unit[][]): Map<string, n
   const getOffsetFromParents = (childId: string) =>
     getColumn(childId) - getMean(graph.listParentIds(childId).map(getColumn));
 
-  const listShiftsToParents = (personId: string) =>
-    graph.listParentIds(personId).length > 0 ? [-getOffsetFromParents(personId)] : [];
-  const listShiftsToChildren = (personId: string) =>
-    graph.listChildIds(personId).map(getOffsetFromParents);
+  const listShiftsToParents = (unit: Unit) =>
+    unit.filter((id) => graph.listParentIds(id).length > 0).map((id) => -getOffsetFromParents(id));
+  const listShiftsToChildren = (unit: Unit) =>
+    unit.flatMap((id) => graph.listChildIds(id)).map(getOffsetFromParents);
 
   // A person's column is their index in the row plus the free space to their left. Units cannot
   // overlap as long as that free space never decreases from left to right.
-  const positionRow = (row: Unit[], listShifts: (personId: string) => number[]) => {
-    const personIds = row.flat();
-    const indexes = new Map(personIds.map((id, index) => [id, index]));
-    const getFreeSpace = (id: string) => getColumn(id) - (indexes.get(id) ?? 0);
+  const positionRow = (row: Unit[], listShifts: (unit: Unit) => number[]) => {
+    let personCount = 0;
     const targets = row.map((unit) => {
-      const shifts = unit.flatMap(listShifts);
-      const freeSpace = getMean(unit.map(getFreeSpace));
+      const freeSpace = getColumn(unit[0] ?? '') - personCount;
+      personCount += unit.length;
+      const shifts = listShifts(unit);
       return shifts.length > 0
         ? { value: freeSpace + getMean(shifts), weight: 1 }
         : { value: freeSpace, weight: UNANCHORED_WEIGHT };
     });
+    let personIndex = 0;
     fitNonDecreasing(targets).forEach((freeSpace, unitIndex) => {
-      const boundedSpace = Math.min(Math.max(freeSpace, 0), columnCount - personIds.length);
-      row[unitIndex]?.forEach((id) => columns.set(id, (indexes.get(id) ?? 0) + boundedSpace));
+      const boundedSpace = Math.min(Math.max(freeSpace, 0), columnCount - personCount);
+      row[unitIndex]?.forEach((id) => columns.set(id, personIndex++ + boundedSpace));
     });
   };
 
