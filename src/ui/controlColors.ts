@@ -8,6 +8,7 @@ export type ControlVariant =
   | 'danger'
   | 'dangerPlain'
   | 'inverse'
+  | 'black'
   | 'translucent';
 
 interface ControlColors {
@@ -37,6 +38,8 @@ export function getControlColors({ colors }: Theme, variant: ControlVariant): Co
       return createColors(colors.danger);
     case 'inverse':
       return createColors(colors.primary, colors.inverse);
+    case 'black':
+      return createColors(colors.inverse, colors.media);
     case 'translucent':
       return createColors(colors.inverse, colors.inverseTint);
   }

@@ -1,5 +1,67 @@
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
-export function SpaceListScreen() {
-  return <View />;
+import { SpaceCard } from '@src/components/spaces/SpaceCard';
+import { SyncBanner } from '@src/components/sync/SyncBanner';
+import { useSession } from '@src/hooks/auth/useSession';
+import { useUser } from '@src/hooks/auth/useUser';
+import { useSpaces } from '@src/hooks/spaces/useSpaces';
+import { useRefreshProps } from '@src/hooks/sync/useSyncStatus';
+import { getErrorMessage } from '@src/lib/api/errorMessage';
+import type { ScreenProps } from '@src/navigation/routes';
+import { openSpace } from '@src/store/navigationRequest';
+import { Button, EmptyState, ErrorState, ListSkeleton, PageHeader, Screen } from '@src/ui';
+
+function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
+  if (hour >= 5 && hour < 12) return 'morning';
+  return hour >= 12 && hour < 18 ? 'afternoon' : 'evening';
+}
+
+/** The user's spaces, and the ways to add one. */
+export function SpaceListScreen({ navigation }: ScreenProps<'SpaceList'>) {
+  const { t } = useTranslation('spaces');
+  const user = useUser();
+  const spaces = useSpaces().data ?? [];
+  const { hasPulled, pullError } = useStore(useSession().sync.statusStore);
+  const { onRefresh } = useRefreshProps();
+  const greeting =
+    user && t(`list.greeting.${getDayPeriod(new Date().getHours())}`, { name: user.displayName });
+
+  function renderContent() {
+    if (spaces.length > 0) {
+      return spaces.map(({ space }) => (
+        <SpaceCard key={space.id} space={space} onPress={() => openSpace(space.id)} />
+      ));
+    }
+    if (hasPulled)
+      return (
+        <EmptyState
+          illustration="spaces"
+          title={t('list.emptyTitle')}
+          message={t('list.emptyMessage')}
+        />
+      );
+    if (pullError) return <ErrorState message={getErrorMessage(pullError)} onRetry={onRefresh} />;
+    return <ListSkeleton rowCount={2} hasHero />;
+  }
+
+  return (
+    <Screen
+      header={
+        <>
+          <PageHeader eyebrow={greeting ?? undefined} title={t('list.title')} />
+          <SyncBanner />
+        </>
+      }
+      footer={
+        <Button
+          label={t('list.create')}
+          icon="add"
+          onPress={() => navigation.navigate('CreateSpace')}
+        />
+      }
+    >
+      {renderContent()}
+    </Screen>
+  );
 }

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useUnreadCount } from '@src/hooks/chat/useUnreadCount';
+import { useTodayPlanCount } from '@src/hooks/memos/useTodayPlanCount';
+import { useMemberPersons } from '@src/hooks/spaces/useMemberPersons';
+import type { Space } from '@src/lib/api/generated';
+import { AvatarStack, Card, CoverArt, Text } from '@src/ui';
+
+interface Props {
+  space: Space;
+  onPress: () => void;
+}
+
+/** A space's cover, name, members and what waits in it today. */
+export function SpaceCard({ space, onPress }: Props) {
+  const { t } = useTranslation('spaces');
+  const persons = useMemberPersons(space.id);
+  const planCount = useTodayPlanCount(space.id);
+  const unreadCount = useUnreadCount(space.id);
+  const summary = [
+    planCount ? t('list.planCount', { count: planCount }) : t('list.noPlans'),
+    ...(unreadCount ? [t('list.unreadCount', { count: unreadCount })] : []),
+  ].join(' · ');
+
+  return (
+    <Card isPadded={false} onPress={onPress} accessibilityLabel={`${space.name}, ${summary}`}>
+      <CoverArt preset={space.coverPreset} className="h-28" />
+      <View className="flex-row items-center gap-3 px-3.5 py-3">
+        <View className="flex-1 gap-0.5">
+          <Text variant="barTitle" numberOfLines={2}>
+            {space.name}
+          </Text>
+          <Text variant="secondary" tone="muted">
+            {summary}
+          </Text>
+        </View>
+        <AvatarStack people={persons} />
+      </View>
+    </Card>
+  );
+}

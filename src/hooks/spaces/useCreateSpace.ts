@@ -1,0 +1,29 @@
+import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import { useState } from 'react';
+
+import { isCurrencyCode } from '@domain/currency';
+import { useSession } from '@src/hooks/auth/useSession';
+import type { NewSpace } from '@src/lib/api/generated';
+import { openSpace } from '@src/store/navigationRequest';
+
+function getDeviceCurrency(): string | undefined {
+  const { currencyCode } = getLocales()[0];
+  return currencyCode && isCurrencyCode(currencyCode) ? currencyCode : undefined;
+}
+
+/** Creates a space and opens it. Retries share one ID, so a lost response creates no second space. */
+export function useCreateSpace() {
+  const { api, sync } = useSession();
+  const [id] = useState(randomUUID);
+  return useMutation({
+    async mutationFn(values: Pick<NewSpace, 'name' | 'coverPreset'>) {
+      await api.sendRequest('createSpace', {
+        body: { ...values, id, currency: getDeviceCurrency() },
+      });
+      await sync.pullAccount();
+      openSpace(id);
+    },
+  });
+}

@@ -1,0 +1,131 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  createAccountServer,
+  createFamilyServer,
+  createMember,
+  createSpace,
+  LEO,
+  MEI,
+  SPACE_ID,
+} from '@test/fakes/fakeFamily';
+import { renderApp } from '@test/support/renderApp';
+
+async function renderRefusedChange() {
+  const app = await renderApp();
+  app.server.refuseOperation('editPerson', 'RECORD_DELETED');
+  const mutation = {
+    operation: 'editPerson',
+    path: { personId: LEO.personId },
+    body: {},
+    label: 'Leo',
+    effects: [],
+  };
+  await act(() => app.session.sync.outbox.enqueueMutations(SPACE_ID, [mutation]));
+  fireEvent.press(await screen.findByRole('button', { name: 'Review' }));
+  return app;
+}
+
+function publishSpace(server, values) {
+  server.publishRecord(values.id, 'space', createSpace(values));
+  server.publishRecord(values.id, 'member', createMember(MEI, { role: 'creator' }));
+  return createSpace(values);
+}
+
+async function submitNewSpace(name) {
+  fireEvent.press(await screen.findByRole('button', { name: 'Create a space' }));
+  fireEvent.changeText(await screen.findByLabelText('Name'), name);
+  fireEvent.press(screen.getByRole('button', { name: 'Create space' }));
+}
+
+describe('space list', () => {
+  it('switches spaces from the header', async () => {
+    const server = createFamilyServer();
+    publishSpace(server, { id: 'other-space', name: 'Chen cousins' });
+    await renderApp({ server });
+
+    fireEvent.press(await screen.findByRole('button', { name: /The Lin family/ }));
+    fireEvent.press(await screen.findByRole('button', { name: /^Chen cousins, / }));
+
+    expect(await screen.findByRole('tab', { name: 'Memos' })).toBeOnTheScreen();
+    expect(screen.getByText('Chen cousins')).toBeOnTheScreen();
+  });
+
+  it('returns to the list when the user is removed from the open space', async () => {
+    const { server } = await renderApp();
+
+    act(() => server.removeSpace(SPACE_ID));
+
+    expect(await screen.findByText('Create or join a family space.')).toBeOnTheScreen();
+  });
+
+  it('offers Retry when the first load fails', async () => {
+    const server = createAccountServer();
+    server.refuseOperation('getAccount', 'UNAVAILABLE', 503);
+
+    await renderApp({ server });
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+});
+
+describe('new space', () => {
+  it('opens the space that it creates', async () => {
+    const server = createAccountServer();
+    server.handleOperation('createSpace', ({ body }) =>
+      publishSpace(server, { id: body.id, name: body.name }),
+    );
+    await renderApp({ server });
+
+    await submitNewSpace(' 林家 ');
+
+    expect(await screen.findByRole('tab', { name: 'Memos' })).toBeOnTheScreen();
+    expect(screen.getByText('林家')).toBeOnTheScreen();
+  });
+
+  it('asks for a name', async () => {
+    await renderApp({ server: createAccountServer() });
+
+    await submitNewSpace('  ');
+
+    expect(await screen.findByText('Enter a name.')).toBeOnTheScreen();
+  });
+
+  it('says that it needs a connection, and keeps the name', async () => {
+    const { adapters } = await renderApp({ server: createAccountServer() });
+    act(() => adapters.network.setOnline(false));
+
+    await submitNewSpace('The Lin family');
+
+    expect(await screen.findByText(/This needs a connection/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('The Lin family');
+  });
+});
+
+describe('sync state', () => {
+  it('says that the device is offline', async () => {
+    const { adapters } = await renderApp();
+
+    act(() => adapters.network.setOnline(false));
+
+    expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();
+  });
+
+  it('gives the reason for a refused change', async () => {
+    await renderRefusedChange();
+
+    expect(
+      await screen.findByText('Someone deleted this before your change arrived.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('sends a refused change again on Retry', async () => {
+    const { server } = await renderRefusedChange();
+    server.handleOperation('editPerson', () => ({ id: LEO.personId, version: 1 }));
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+
+    expect(await screen.findByText('Nothing left to fix')).toBeOnTheScreen();
+    expect(server.listRequests('editPerson')).toHaveLength(2);
+  });
+});
