@@ -1,7 +1,9 @@
 import type { Adapters } from '@src/adapters/adapters';
 import { phoneDatabases } from '@src/adapters/phoneDatabases';
+import { phoneVoiceRecorder } from '@src/adapters/phoneVoiceRecorder';
 
 import { previewBackgroundTask } from './previewBackgroundTask';
+import { previewCamera } from './previewCamera';
 import { previewDatePicker } from './previewDatePicker';
 import { previewFiles } from './previewFiles';
 import { previewMediaPicker } from './previewMediaPicker';
@@ -13,6 +15,7 @@ import { previewTokenStorage } from './previewTokenStorage';
 export function createPreviewAdapters(apiUrl: string): Adapters {
   return {
     backgroundTask: previewBackgroundTask,
+    camera: previewCamera,
     databases: phoneDatabases,
     datePicker: previewDatePicker,
     files: previewFiles,
@@ -22,5 +25,6 @@ export function createPreviewAdapters(apiUrl: string): Adapters {
     sharing: previewSharing,
     signInMethods: [],
     tokenStorage: previewTokenStorage,
+    voiceRecorder: phoneVoiceRecorder,
   };
 }

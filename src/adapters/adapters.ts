@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { BackgroundTask } from './backgroundTask';
+import type { Camera } from './camera';
 import type { Databases } from './databases';
 import type { DatePicker } from './datePicker';
 import type { Files } from './files';
@@ -10,10 +11,12 @@ import type { Notifications } from './notifications';
 import type { Sharing } from './sharing';
 import type { SignInMethod } from './signInMethod';
 import type { TokenStorage } from './tokenStorage';
+import type { VoiceRecorder } from './voiceRecorder';
 
 /** What differs between a phone, the browser preview and a test. */
 export interface Adapters {
   backgroundTask: BackgroundTask;
+  camera: Camera;
   databases: Databases;
   datePicker: DatePicker;
   files: Files;
@@ -25,4 +28,5 @@ export interface Adapters {
   SignInAccessory?: ComponentType;
   signInMethods: SignInMethod[];
   tokenStorage: TokenStorage;
+  voiceRecorder: VoiceRecorder;
 }

@@ -1,5 +1,6 @@
 import type { Adapters } from './adapters';
 import { phoneBackgroundTask } from './phoneBackgroundTask';
+import { phoneCamera } from './phoneCamera';
 import { phoneDatabases } from './phoneDatabases';
 import { phoneDatePicker } from './phoneDatePicker';
 import { phoneFiles } from './phoneFiles';
@@ -9,10 +10,12 @@ import { phoneNotifications } from './phoneNotifications';
 import { phoneSharing } from './phoneSharing';
 import { listPhoneSignInMethods } from './phoneSignInMethods';
 import { phoneTokenStorage } from './phoneTokenStorage';
+import { phoneVoiceRecorder } from './phoneVoiceRecorder';
 
 export function createPhoneAdapters(apiUrl: string): Adapters {
   return {
     backgroundTask: phoneBackgroundTask,
+    camera: phoneCamera,
     databases: phoneDatabases,
     datePicker: phoneDatePicker,
     files: phoneFiles,
@@ -22,5 +25,6 @@ export function createPhoneAdapters(apiUrl: string): Adapters {
     sharing: phoneSharing,
     signInMethods: listPhoneSignInMethods(),
     tokenStorage: phoneTokenStorage,
+    voiceRecorder: phoneVoiceRecorder,
   };
 }

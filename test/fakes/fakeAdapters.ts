@@ -1,6 +1,7 @@
 import type { Adapters } from '@src/adapters/adapters';
 
 import { FakeBackgroundTask } from './fakeBackgroundTask';
+import { FakeCamera } from './fakeCamera';
 import { FakeDatabases } from './fakeDatabases';
 import { fakeDatePicker } from './fakeDatePicker';
 import { FakeFiles } from './fakeFiles';
@@ -10,10 +11,12 @@ import { FakeNotifications } from './fakeNotifications';
 import type { FakeServer } from './fakeServer';
 import { FakeSharing } from './fakeSharing';
 import { FakeTokenStorage } from './fakeTokenStorage';
+import { FakeVoiceRecorder } from './fakeVoiceRecorder';
 
 export function createFakeAdapters(server: FakeServer) {
   return {
     backgroundTask: new FakeBackgroundTask(),
+    camera: new FakeCamera(),
     databases: new FakeDatabases(),
     datePicker: fakeDatePicker,
     files: new FakeFiles(),
@@ -23,6 +26,7 @@ export function createFakeAdapters(server: FakeServer) {
     sharing: new FakeSharing(),
     signInMethods: [] as Adapters['signInMethods'],
     tokenStorage: new FakeTokenStorage(),
+    voiceRecorder: new FakeVoiceRecorder(),
   } satisfies Adapters;
 }
 
