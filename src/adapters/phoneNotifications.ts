@@ -13,12 +13,14 @@ import type {
 const REMINDER_CATEGORY = 'reminder';
 const ALARM_VIBRATION_PATTERN_MS = [0, 600, 300, 600, 300, 600];
 
+/** Android 13 reports `denied` before it has ever asked, so `canAskAgain` decides. */
 function toPermission({
-  granted,
   status,
+  canAskAgain,
+  granted,
 }: Expo.NotificationPermissionsStatus): NotificationPermission {
-  if (granted) return 'granted';
-  return status === Expo.PermissionStatus.UNDETERMINED ? 'undetermined' : 'denied';
+  if (status === Expo.PermissionStatus.GRANTED) return 'granted';
+  return canAskAgain && !granted ? 'undetermined' : 'denied';
 }
 
 function toEntry({ identifier, content }: Expo.NotificationRequest): NotificationEntry {

@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import { getDatePart, MINUTE_MS } from '@domain/local-date';
 import { convertInstantToLocal } from '@domain/time-zone';
-import { getDeviceTimeZone } from '@src/hooks/auth/useAccountSettingsSync';
+import { getDeviceTimeZone } from '@src/lib/deviceTimeZone';
 
 export interface Clock {
   now: Date;

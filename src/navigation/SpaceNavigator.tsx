@@ -1,4 +1,5 @@
 import { useAccountSettingsSync } from '@src/hooks/auth/useAccountSettingsSync';
+import { useReminderZoneSync } from '@src/hooks/reminders/useReminderZoneSync';
 import { SpaceContext } from '@src/hooks/spaces/useSpace';
 import { SpaceIdContext } from '@src/hooks/spaces/useSpaceId';
 import { useSpaces } from '@src/hooks/spaces/useSpaces';
@@ -9,6 +10,7 @@ import { RootNavigator } from './RootNavigator';
 /** Opens the last-used space while the user is a member of it, and otherwise the space list. */
 export function SpaceNavigator() {
   useAccountSettingsSync();
+  useReminderZoneSync();
   const lastSpaceId = usePreference('lastSpaceId');
   const spaces = useSpaces();
   if (spaces.isPending) return null;

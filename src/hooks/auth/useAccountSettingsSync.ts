@@ -1,17 +1,13 @@
-import { getCalendars } from 'expo-localization';
 import { useEffect } from 'react';
 
 import { useAdapters } from '@src/adapters/AdaptersContext';
 import { usePreference } from '@src/hooks/usePreference';
 import { useLanguage } from '@src/i18n';
 import type { Account } from '@src/lib/api/generated';
+import { getDeviceTimeZone } from '@src/lib/deviceTimeZone';
 import { preferencesStore } from '@src/store/preferences';
 
 import { useSession } from './useSession';
-
-export function getDeviceTimeZone(): string {
-  return getCalendars()[0].timeZone ?? 'UTC';
-}
 
 /**
  * Reports this device's language, theme and time zone, which mail and relatives' screens use. It

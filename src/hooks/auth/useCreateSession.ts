@@ -7,7 +7,7 @@ import type { SessionRequest } from '@src/lib/api/generated';
 import { useAuthNavigation, type Credential } from '@src/navigation/authRoutes';
 import { preferencesStore, updatePreferences } from '@src/store/preferences';
 
-import { getDeviceTimeZone } from './useAccountSettingsSync';
+import { getDeviceTimeZone } from '@src/lib/deviceTimeZone';
 import { useAuthenticator } from './useAuthenticator';
 import { useSignIn } from './useSignIn';
 

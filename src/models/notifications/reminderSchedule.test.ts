@@ -5,6 +5,7 @@ import { createOpenState } from '@domain/memos/occurrence-actions';
 import {
   type AlertResponse,
   buildReminderSchedule,
+  listWindowEnds,
   type ReminderScheduleInput,
   type SpaceReminderSource,
 } from './reminderSchedule';
@@ -32,6 +33,7 @@ function buildSchedule(now: string, fields: Partial<ReminderScheduleInput>) {
     responses: [],
     recipient,
     nowMs: Date.parse(now),
+    windowEndMs: Math.max(...listWindowEnds(Date.parse(now))),
     ...fields,
   });
 }

@@ -15,9 +15,8 @@ export const SNOOZE_MINUTES = 10;
 const ALARM_DELAY_MINUTES = [0, 2, 5];
 /** A past alert stays in the schedule this long, so that one the system delays is not cancelled. */
 export const ALERT_GRACE_MS = 30 * MINUTE_MS;
-/** The window widens until the schedule is full, so a busy space expands only a few days. */
+/** The window widens until the schedule is full, so a busy space reads only a few days of memos. */
 const WINDOW_DAYS = [7, 60, 400];
-export const MAX_WINDOW_MS = Math.max(...WINDOW_DAYS) * DAY_MS;
 
 export interface SpaceReminderSource extends ReminderSource {
   spaceId: string;
@@ -51,10 +50,16 @@ export interface ReminderScheduleInput {
   recipient: ReminderRecipient;
   responses: readonly AlertResponse[];
   nowMs: number;
+  /** One of `listWindowEnds`. */
+  windowEndMs: number;
 }
 
 function getResponseOccurrenceId({ memoId, occurrenceDate }: AlertResponse): string {
   return getOccurrenceId(memoId, occurrenceDate);
+}
+
+export function getSnoozeEndMs({ respondedAtMs }: AlertResponse): number {
+  return respondedAtMs + SNOOZE_MINUTES * MINUTE_MS;
 }
 
 /** Replaces the occurrence's earlier response, and drops those that no longer affect an alert. */
@@ -70,10 +75,12 @@ export function addAlertResponse(
 }
 
 /** The first alert of each reminder in the window. Follow-ups come from the server. */
-function listFirstAlerts(
-  { spaces, recipient, nowMs }: ReminderScheduleInput,
-  windowEndMs: number,
-): ReminderAlert[] {
+function listFirstAlerts({
+  spaces,
+  recipient,
+  nowMs,
+  windowEndMs,
+}: ReminderScheduleInput): ReminderAlert[] {
   const range = { rangeStart: nowMs - ALERT_GRACE_MS, rangeEnd: windowEndMs };
   return spaces.flatMap((space) =>
     listReminders(space, recipient, range)
@@ -94,8 +101,8 @@ function listSnoozedAlerts({
   nowMs,
 }: ReminderScheduleInput): ReminderAlert[] {
   return responses.flatMap((response) => {
-    const { spaceId, memoId, occurrenceDate, respondedAtMs, isSnoozed } = response;
-    const fireAtMs = respondedAtMs + SNOOZE_MINUTES * MINUTE_MS;
+    const { spaceId, memoId, occurrenceDate, isSnoozed } = response;
+    const fireAtMs = getSnoozeEndMs(response);
     const space = spaces.find((candidate) => candidate.spaceId === spaceId);
     const memo = space?.memos.find(({ id }) => id === memoId);
     if (!isSnoozed || !memo || fireAtMs < nowMs - ALERT_GRACE_MS) return [];
@@ -125,8 +132,9 @@ function addAlarmRepeats(
   }));
 }
 
-function fillSchedule(input: ReminderScheduleInput, windowEndMs: number): ReminderSchedule {
-  const firstAlerts = [...listSnoozedAlerts(input), ...listFirstAlerts(input, windowEndMs)].sort(
+/** The alerts that the phone should hold: the earliest reminders of all spaces that fit. */
+export function buildReminderSchedule(input: ReminderScheduleInput): ReminderSchedule {
+  const firstAlerts = [...listSnoozedAlerts(input), ...listFirstAlerts(input)].sort(
     (left, right) => left.fireAtMs - right.fireAtMs,
   );
   const alerts: ReminderAlert[] = [];
@@ -138,17 +146,10 @@ function fillSchedule(input: ReminderScheduleInput, windowEndMs: number): Remind
       return { alerts, coveredUntilMs: firstAlert.fireAtMs };
     alerts.push(...group);
   }
-  return { alerts, coveredUntilMs: windowEndMs };
+  return { alerts, coveredUntilMs: input.windowEndMs };
 }
 
-/** The alerts that the phone should hold: the earliest reminders of all spaces that fit. */
-export function buildReminderSchedule(input: ReminderScheduleInput): ReminderSchedule {
-  let schedule: ReminderSchedule = { alerts: [], coveredUntilMs: input.nowMs };
-  for (const dayCount of WINDOW_DAYS) {
-    // Whole days keep the reported coverage the same from one run to the next.
-    const windowEndMs = (Math.floor(input.nowMs / DAY_MS) + dayCount) * DAY_MS;
-    schedule = fillSchedule(input, windowEndMs);
-    if (schedule.coveredUntilMs < windowEndMs) break;
-  }
-  return schedule;
+/** Ascending. Whole days keep the reported coverage the same from one run to the next. */
+export function listWindowEnds(nowMs: number): number[] {
+  return WINDOW_DAYS.map((dayCount) => (Math.floor(nowMs / DAY_MS) + dayCount) * DAY_MS);
 }

@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+
+import { PermissionCard } from '@src/components/reminders/PermissionCard';
+import { useNotificationPermission } from '@src/hooks/reminders/useNotificationPermission';
+import { useReminderSettings } from '@src/hooks/reminders/useReminderSettings';
+import { getErrorMessage } from '@src/lib/api/errorMessage';
+import {
+  Banner,
+  BarHeader,
+  CardGroup,
+  ListRow,
+  Screen,
+  SectionHeader,
+  showSnackbar,
+  SwitchRow,
+  Text,
+} from '@src/ui';
+
+function showError(error: unknown): void {
+  showSnackbar({ message: getErrorMessage(error) });
+}
+
+/** Whether this phone can remind, and what happens when it cannot. */
+export function ReminderSettingsScreen() {
+  const { t } = useTranslation(['reminders', 'common']);
+  const { permission, enableNotifications } = useNotificationPermission();
+  const settings = useReminderSettings();
+  const { isEmailEnabled, isOffline, loadError } = settings;
+  const emailRow = {
+    icon: 'mail-outline',
+    title: t('settings.email'),
+    subtitle: t(isOffline ? 'settings.emailUnavailable' : 'settings.emailHint'),
+  } as const;
+
+  function sendTestReminder() {
+    settings
+      .sendTestReminder()
+      .then(() => showSnackbar({ message: t('settings.testScheduled') }), showError);
+  }
+
+  return (
+    <Screen header={<BarHeader title={t('settings.title')} />}>
+      {permission && (
+        <PermissionCard
+          permission={permission}
+          onEnable={() => void enableNotifications().catch(showError)}
+        />
+      )}
+
+      <SectionHeader title={t('settings.thisPhone')} className="-mb-1 mt-1" />
+      <CardGroup>
+        <ListRow
+          icon="paper-plane-outline"
+          title={t('settings.test')}
+          subtitle={t('settings.testHint')}
+          hasChevron={false}
+          isDisabled={permission !== 'granted'}
+          onPress={sendTestReminder}
+        />
+        <SwitchRow
+          icon="chatbubble-ellipses-outline"
+          title={t('settings.previews')}
+          subtitle={t('settings.previewsHint')}
+          value={settings.showsPreviews}
+          onValueChange={(isShown) => void settings.setShowsPreviews(isShown).catch(showError)}
+        />
+      </CardGroup>
+
+      <SectionHeader title={t('settings.backup')} className="-mb-1 mt-1" />
+      {loadError && !isOffline && (
+        <Banner
+          variant="danger"
+          message={getErrorMessage(loadError)}
+          action={{ label: t('common:actions.retry'), onPress: settings.reloadSettings }}
+        />
+      )}
+      <CardGroup>
+        {isEmailEnabled === undefined ? (
+          <ListRow {...emailRow} />
+        ) : (
+          <SwitchRow
+            {...emailRow}
+            value={isEmailEnabled}
+            isDisabled={isOffline}
+            onValueChange={(isEnabled) => void settings.setEmailEnabled(isEnabled).catch(showError)}
+          />
+        )}
+      </CardGroup>
+
+      <Text variant="secondary" tone="muted" className="px-1">
+        {t('settings.footnote')}
+      </Text>
+    </Screen>
+  );
+}
