@@ -1,5 +1,6 @@
 import type { Adapters } from '@src/adapters/adapters';
 import { phoneDatabases } from '@src/adapters/phoneDatabases';
+import { phoneReceiptReader } from '@src/adapters/phoneReceiptReader';
 import { phoneVoiceRecorder } from '@src/adapters/phoneVoiceRecorder';
 
 import { previewBackgroundTask } from './previewBackgroundTask';
@@ -22,6 +23,7 @@ export function createPreviewAdapters(apiUrl: string): Adapters {
     mediaPicker: previewMediaPicker,
     network: createPreviewNetwork(apiUrl),
     notifications: previewNotifications,
+    receiptReader: phoneReceiptReader,
     sharing: previewSharing,
     signInMethods: [],
     tokenStorage: previewTokenStorage,

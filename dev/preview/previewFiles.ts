@@ -4,6 +4,7 @@ import {
   AttachmentMissingError,
   type Files,
   type FileSource,
+  type FormRequest,
   type MediaVariant,
 } from '@src/adapters/files';
 
@@ -32,6 +33,19 @@ function createNamedUri(blob: Blob, fileName: string): string {
   return `${URL.createObjectURL(blob)}#${encodeURIComponent(fileName)}`;
 }
 
+async function sendForm(file: Blob, { url, fields, onProgress, ...options }: FormRequest) {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) form.append(name, value);
+  form.append('file', file);
+  const response = await axios.post<string>(url, form, {
+    ...options,
+    responseType: 'text',
+    validateStatus: null,
+    onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
+  });
+  return { status: response.status, body: response.data };
+}
+
 export const previewFiles: Files = {
   async saveAttachment(mediaId, variant, sourceUri) {
     const blob = await fetchBlob({ uri: sourceUri });
@@ -46,24 +60,16 @@ export const previewFiles: Files = {
     return blob ? URL.createObjectURL(blob) : null;
   },
 
-  async uploadAttachment(mediaId, { url, spaceId, onProgress, ...options }) {
+  async uploadAttachment(mediaId, { spaceId, ...request }) {
     const file = await findAttachment(mediaId, 'original');
     if (!file) throw new AttachmentMissingError(mediaId);
     const thumbnail = await findAttachment(mediaId, 'thumbnail');
-
-    const form = new FormData();
-    form.append('id', mediaId);
-    form.append('spaceId', spaceId);
-    if (thumbnail) form.append('thumbnail', encodeBase64(await thumbnail.arrayBuffer()));
-    form.append('file', file);
-    const response = await axios.post<string>(url, form, {
-      ...options,
-      responseType: 'text',
-      validateStatus: null,
-      onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
-    });
-    return { status: response.status, body: response.data };
+    const fields: FormRequest['fields'] = { id: mediaId, spaceId };
+    if (thumbnail) fields.thumbnail = encodeBase64(await thumbnail.arrayBuffer());
+    return sendForm(file, { ...request, fields });
   },
+
+  uploadFile: async (uri, request) => sendForm(await fetchBlob({ uri }), request),
 
   async deleteAttachment(mediaId) {
     const cache = await caches.open(CACHE_NAME);

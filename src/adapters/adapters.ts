@@ -8,6 +8,7 @@ import type { Files } from './files';
 import type { MediaPicker } from './mediaPicker';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
+import type { DeviceReceiptReader } from './receiptReader';
 import type { Sharing } from './sharing';
 import type { SignInMethod } from './signInMethod';
 import type { TokenStorage } from './tokenStorage';
@@ -23,6 +24,7 @@ export interface Adapters {
   mediaPicker: MediaPicker;
   network: Network;
   notifications: Notifications;
+  receiptReader: DeviceReceiptReader;
   sharing: Sharing;
   /** Drawn below the sign-in buttons. */
   SignInAccessory?: ComponentType;

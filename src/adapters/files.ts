@@ -22,6 +22,9 @@ export interface UploadRequest {
   signal?: AbortSignal;
 }
 
+/** A multipart form whose part `file` follows the text parts in `fields`. */
+export type FormRequest = Omit<UploadRequest, 'spaceId'> & { fields: Record<string, string> };
+
 export interface UploadResponse {
   status: number;
   body: string;
@@ -45,6 +48,8 @@ export interface Files {
   findAttachmentUri(mediaId: string, variant: MediaVariant): Promise<string | null>;
   /** Sends the multipart form of `POST /media`. Resolves with any status; rejects without one. */
   uploadAttachment(mediaId: string, request: UploadRequest): Promise<UploadResponse>;
+  /** Sends any local file, and settles as `uploadAttachment` does. */
+  uploadFile(uri: string, request: FormRequest): Promise<UploadResponse>;
   deleteAttachment(mediaId: string): Promise<void>;
   /** Downloads to a temporary file named `fileName`, and returns its URI. */
   downloadFile(source: FileSource, fileName: string): Promise<string>;

@@ -7,6 +7,7 @@ import { phoneFiles } from './phoneFiles';
 import { phoneMediaPicker } from './phoneMediaPicker';
 import { createPhoneNetwork } from './phoneNetwork';
 import { phoneNotifications } from './phoneNotifications';
+import { phoneReceiptReader } from './phoneReceiptReader';
 import { phoneSharing } from './phoneSharing';
 import { listPhoneSignInMethods } from './phoneSignInMethods';
 import { phoneTokenStorage } from './phoneTokenStorage';
@@ -22,6 +23,7 @@ export function createPhoneAdapters(apiUrl: string): Adapters {
     mediaPicker: phoneMediaPicker,
     network: createPhoneNetwork(apiUrl),
     notifications: phoneNotifications,
+    receiptReader: phoneReceiptReader,
     sharing: phoneSharing,
     signInMethods: listPhoneSignInMethods(),
     tokenStorage: phoneTokenStorage,

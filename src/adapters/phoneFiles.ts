@@ -1,7 +1,7 @@
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { Image } from 'expo-image';
 
-import { AttachmentMissingError, type Files, type MediaVariant } from './files';
+import { AttachmentMissingError, type Files, type FormRequest, type MediaVariant } from './files';
 
 // Paths are derived on every use, since iOS moves the app's container on each update.
 const getAttachmentRoot = () => new Directory(Paths.document, 'attachments');
@@ -25,6 +25,16 @@ function findAttachment(mediaId: string, variant: MediaVariant): File | undefine
     .find((entry): entry is File => entry instanceof File && entry.name.startsWith(variant));
 }
 
+function sendForm(file: File, { url, fields, onProgress, ...options }: FormRequest) {
+  return file.upload(url, {
+    ...options,
+    uploadType: UploadType.MULTIPART,
+    fieldName: 'file',
+    parameters: fields,
+    onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / Math.max(totalBytes, 1)),
+  });
+}
+
 export const phoneFiles: Files = {
   async saveAttachment(mediaId, variant, sourceUri) {
     const source = new File(sourceUri);
@@ -38,19 +48,16 @@ export const phoneFiles: Files = {
     return findAttachment(mediaId, variant)?.uri ?? null;
   },
 
-  async uploadAttachment(mediaId, { url, spaceId, onProgress, ...options }) {
+  async uploadAttachment(mediaId, { spaceId, ...request }) {
     const file = findAttachment(mediaId, 'original');
     if (!file) throw new AttachmentMissingError(mediaId);
     // A native upload streams one file, so the small thumbnail travels as a text field.
     const thumbnail = await findAttachment(mediaId, 'thumbnail')?.base64();
-    return file.upload(url, {
-      ...options,
-      uploadType: UploadType.MULTIPART,
-      fieldName: 'file',
-      parameters: { id: mediaId, spaceId, ...(thumbnail && { thumbnail }) },
-      onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / Math.max(totalBytes, 1)),
-    });
+    const fields = { id: mediaId, spaceId, ...(thumbnail && { thumbnail }) };
+    return sendForm(file, { ...request, fields });
   },
+
+  uploadFile: (uri, request) => sendForm(new File(uri), request),
 
   async deleteAttachment(mediaId) {
     deleteDirectory(getAttachmentDirectory(mediaId));

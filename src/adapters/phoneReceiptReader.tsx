@@ -32,6 +32,8 @@ function RecognizerView() {
 export const phoneReceiptReader: DeviceReceiptReader = {
   RecognizerView,
 
+  shrinkPhoto: async (uri) => (await shrinkReceiptPhoto(uri)).uri,
+
   async readReceipt({ uri, currency, signal, onProgress }) {
     const { base64 } = await shrinkReceiptPhoto(uri, { base64: true });
     const imageDataUri = `data:image/jpeg;base64,${base64}`;

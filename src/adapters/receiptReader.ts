@@ -18,4 +18,6 @@ export interface ReceiptReader {
 export interface DeviceReceiptReader extends ReceiptReader {
   /** The invisible view in which recognition runs. It must be mounted during `readReceipt`. */
   RecognizerView: ComponentType;
+  /** Returns the URI of an upright JPEG copy without metadata, at the size that reading needs. */
+  shrinkPhoto(uri: string): Promise<string>;
 }

@@ -8,6 +8,7 @@ import { FakeFiles } from './fakeFiles';
 import { FakeMediaPicker } from './fakeMediaPicker';
 import { FakeNetwork } from './fakeNetwork';
 import { FakeNotifications } from './fakeNotifications';
+import { FakeReceiptReader } from './fakeReceiptReader';
 import type { FakeServer } from './fakeServer';
 import { FakeSharing } from './fakeSharing';
 import { FakeTokenStorage } from './fakeTokenStorage';
@@ -23,6 +24,7 @@ export function createFakeAdapters(server: FakeServer) {
     mediaPicker: new FakeMediaPicker(),
     network: new FakeNetwork(server),
     notifications: new FakeNotifications(),
+    receiptReader: new FakeReceiptReader(),
     sharing: new FakeSharing(),
     signInMethods: [] as Adapters['signInMethods'],
     tokenStorage: new FakeTokenStorage(),

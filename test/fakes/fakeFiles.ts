@@ -2,6 +2,7 @@ import {
   AttachmentMissingError,
   type Files,
   type FileSource,
+  type FormRequest,
   type MediaVariant,
   type UploadRequest,
   type UploadResponse,
@@ -13,6 +14,9 @@ const FILE_BYTE_COUNT = 1_000_000;
 export class FakeFiles implements Files {
   readonly attachments = new Map<string, Partial<Record<MediaVariant, string>>>();
   readonly uploadedMediaIds: string[] = [];
+  readonly sentForms: FormRequest[] = [];
+  /** The answer to `uploadFile`. */
+  formResponse: UploadResponse = { status: 200, body: '{}' };
   readonly textByUri = new Map<string, string>();
 
   /** Replace it to refuse, delay or fail uploads. */
@@ -35,6 +39,11 @@ export class FakeFiles implements Files {
     const response = await this.handleUpload(mediaId, request);
     if (response.status < 300) this.uploadedMediaIds.push(mediaId);
     return response;
+  }
+
+  async uploadFile(_uri: string, request: FormRequest) {
+    this.sentForms.push(request);
+    return this.formResponse;
   }
 
   async deleteAttachment(mediaId: string) {

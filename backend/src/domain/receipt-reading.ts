@@ -3,15 +3,21 @@ import { findReceiptTotal, type ReceiptTotal } from './receipt-total.ts';
 
 export type OcrLanguage = 'eng' | 'chi_sim' | 'chi_tra';
 
-/** One way to prepare a photo, which is also divided by its blurred copy to remove shadows. */
-export interface OcrPass {
-  width: number;
-  /** Below 1, tall and condensed till fonts get ordinary proportions. */
-  heightScale: number;
+/** Applied together with a division by the blurred photo, which removes shadows. */
+export interface Enhancement {
   /** Joins the dots of thermal and dot-matrix print. */
   blurSigma: number;
   /** Multiplies each pixel's distance from white, which darkens faded print. */
   contrast: number;
+}
+
+/** One way to prepare a photo. Passes differ so that their misreadings do. */
+export interface OcrPass {
+  width: number;
+  /** Below 1, tall and condensed till fonts get ordinary proportions. */
+  heightScale: number;
+  /** `null` leaves shadows to Tesseract's adaptive threshold. */
+  enhancement: Enhancement | null;
 }
 
 export interface OcrStep {
@@ -24,16 +30,33 @@ export interface OcrStep {
 export const RECEIPT_READING_TIMEOUT_MS = 90_000;
 /** The sigma of the blur that estimates the paper's brightness, relative to the width. */
 export const BACKGROUND_SIGMA_RATIO = 0.02;
-export const TESSERACT_PARAMETERS = { user_defined_dpi: '300', debug_file: '/dev/null' };
 
 const MAX_PASS_PIXELS = 6_000_000;
 const MAX_ASPECT_RATIO = 12;
-const FIRST_PASS: OcrPass = { width: 1000, heightScale: 1, blurSigma: 1.5, contrast: 2.5 };
+const FIRST_PASS: OcrPass = {
+  width: 1000,
+  heightScale: 1,
+  enhancement: { blurSigma: 1.5, contrast: 2.5 },
+};
 const PASSES: readonly OcrPass[] = [
   FIRST_PASS,
-  { width: 1500, heightScale: 0.65, blurSigma: 1.5, contrast: 2 },
-  { width: 700, heightScale: 1, blurSigma: 0.7, contrast: 2.5 },
+  { width: 1000, heightScale: 1, enhancement: null },
+  { width: 1200, heightScale: 0.6, enhancement: { blurSigma: 0.6, contrast: 1.2 } },
+  { width: 700, heightScale: 1, enhancement: { blurSigma: 0.7, contrast: 2.5 } },
 ];
+
+/** Options for tesseract.js's `recognize`, which passes unknown keys to Tesseract as parameters. */
+export function getRecognitionOptions(pass: OcrPass) {
+  return {
+    rotateAuto: true,
+    // One block of text, which keeps a label and its distant amount on one line.
+    tessedit_pageseg_mode: '6',
+    // 0 is Otsu's global threshold, and 2 is Sauvola's adaptive one.
+    thresholding_method: pass.enhancement ? '0' : '2',
+    user_defined_dpi: '300',
+    debug_file: '/dev/null',
+  };
+}
 
 function listLanguages(currency: string): OcrLanguage[] {
   if (currency === 'CNY') return ['chi_sim', 'chi_tra', 'eng'];

@@ -1,7 +1,7 @@
-import { and, eq, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 
 import { getSingleRow } from '../db/database.ts';
-import { ledgerEntries, recurringBills, type LedgerEntryRow } from '../db/schema/ledger.ts';
+import { ledgerEntries, type LedgerEntryRow } from '../db/schema/ledger.ts';
 import { getLedgerKey } from '../domain/ledger.ts';
 import { releaseMedia } from '../media/media-references.ts';
 import type { SpaceWrite } from '../sync/space-write.ts';
@@ -53,27 +53,4 @@ export async function deleteEntries(write: SpaceWrite, condition: SQL | undefine
     'ledgerEntry',
     entries.map((entry) => entry.id),
   );
-}
-
-export function involvesPerson(
-  table: typeof ledgerEntries | typeof recurringBills,
-  personId: string,
-) {
-  return or(
-    eq(table.payerPersonId, personId),
-    sql`${table.splits} @> ${JSON.stringify([{ personId }])}::jsonb`,
-  );
-}
-
-/** Whether a shared entry or bill names the person, whose balance needs them to stay in the tree. */
-export async function isPersonInLedger(write: SpaceWrite, personId: string): Promise<boolean> {
-  for (const table of [ledgerEntries, recurringBills]) {
-    const condition = and(
-      eq(table.spaceId, write.space.id),
-      eq(table.shared, true),
-      involvesPerson(table, personId),
-    );
-    if ((await write.db.$count(table, condition)) > 0) return true;
-  }
-  return false;
 }

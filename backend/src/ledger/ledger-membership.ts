@@ -1,5 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 
 import { ledgerEntries, recurringBills } from '../db/schema/ledger.ts';
 import { memberships } from '../db/schema/spaces.ts';
@@ -7,8 +7,15 @@ import { MembershipHooks } from '../spaces/membership-hooks.ts';
 import type { SpaceWrite } from '../sync/space-write.ts';
 import { postDueEntries } from './bill-posting.ts';
 import { deleteBill, listBills, updateBill } from './bills.repository.ts';
-import { deleteEntries, involvesPerson } from './entries.repository.ts';
+import { deleteEntries } from './entries.repository.ts';
 import { deleteBudgets, deleteClosedMonths } from './months.repository.ts';
+
+function involvesPerson(personId: string) {
+  return or(
+    eq(recurringBills.payerPersonId, personId),
+    sql`${recurringBills.splits} @> ${JSON.stringify([{ personId }])}::jsonb`,
+  );
+}
 
 /** Someone who has left can no longer see a bill, so none goes on changing their balance. */
 async function pauseBillsOfMember(write: SpaceWrite, userId: string): Promise<void> {
@@ -17,7 +24,7 @@ async function pauseBillsOfMember(write: SpaceWrite, userId: string): Promise<vo
     .from(memberships)
     .where(and(eq(memberships.spaceId, write.space.id), eq(memberships.userId, userId)));
   if (!membership) return;
-  for (const bill of await listBills(write, involvesPerson(recurringBills, membership.personId))) {
+  for (const bill of await listBills(write, involvesPerson(membership.personId))) {
     await updateBill(write, { ...(await postDueEntries(write, bill)), active: false });
   }
 }

@@ -8,7 +8,7 @@ import {
   BACKGROUND_SIGMA_RATIO,
   getPassSize,
   readReceiptAmount,
-  TESSERACT_PARAMETERS,
+  getRecognitionOptions,
   type OcrLanguage,
   type OcrPass,
 } from '../domain/receipt-reading.ts';
@@ -23,13 +23,14 @@ async function prepareImage(imagePath: string, pass: OcrPass): Promise<Buffer> {
     limitInputPixels: MAX_PHOTO_PIXELS,
   });
   const size = getPassSize((await image.metadata()).autoOrient, pass);
-  const pixels = await image
+  image
     .flatten({ background: 'white' })
     .grayscale()
-    .resize({ ...size, fit: 'fill' })
-    .blur(pass.blurSigma)
-    .raw()
-    .toBuffer();
+    .resize({ ...size, fit: 'fill' });
+  if (!pass.enhancement) return image.png({ compressionLevel: 1 }).toBuffer();
+
+  const { blurSigma, contrast } = pass.enhancement;
+  const pixels = await image.blur(blurSigma).raw().toBuffer();
   const raw = { ...size, channels: 1 } as const;
   const invertedBackground = await sharp(pixels, { raw })
     .blur(size.width * BACKGROUND_SIGMA_RATIO)
@@ -41,25 +42,19 @@ async function prepareImage(imagePath: string, pass: OcrPass): Promise<Buffer> {
     .composite([{ input: invertedBackground, blend: 'colour-dodge' }])
     .removeAlpha()
     .grayscale()
-    .linear(pass.contrast, (1 - pass.contrast) * WHITE)
+    .linear(contrast, (1 - contrast) * WHITE)
     .png({ compressionLevel: 1 })
     .toBuffer();
 }
 
-async function startWorker(language: OcrLanguage): Promise<Tesseract.Worker> {
+function startWorker(language: OcrLanguage): Promise<Tesseract.Worker> {
   const dataPackage = createRequire(import.meta.url).resolve(`@tesseract.js-data/${language}`);
-  const worker = await Tesseract.createWorker(language, Tesseract.OEM.LSTM_ONLY, {
+  return Tesseract.createWorker(language, Tesseract.OEM.LSTM_ONLY, {
     langPath: join(dirname(dataPackage), '4.0.0_best_int'),
     cacheMethod: 'none',
     // The job's promise rejects too; without a handler the library also throws an uncaught error.
     errorHandler: () => undefined,
   });
-  await worker.setParameters({
-    ...TESSERACT_PARAMETERS,
-    // One block keeps a label and its distant amount on one line.
-    tessedit_pageseg_mode: Tesseract.PSM.SINGLE_BLOCK,
-  });
-  return worker;
 }
 
 async function rejectOnAbort(signal: AbortSignal): Promise<never> {
@@ -88,7 +83,7 @@ export async function recognizeReceiptAmount(
       });
       const worker = workers.get(language) ?? (await startWorker(language));
       workers.set(language, worker);
-      const recognition = worker.recognize(image, { rotateAuto: true });
+      const recognition = worker.recognize(image, getRecognitionOptions(pass));
       return (await Promise.race([recognition, rejectOnAbort(signal)])).data.text;
     });
   } finally {

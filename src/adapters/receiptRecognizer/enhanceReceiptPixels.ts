@@ -1,4 +1,4 @@
-import { BACKGROUND_SIGMA_RATIO, type OcrPass } from '@domain/receipt-reading';
+import { BACKGROUND_SIGMA_RATIO, type Enhancement } from '@domain/receipt-reading';
 
 const WHITE = 255;
 const RGBA_LENGTH = 4;
@@ -39,10 +39,10 @@ function blurValues(source: Float32Array, width: number, sigma: number): Float32
   return values;
 }
 
-/** Applies `pass` to opaque RGBA `data` in place: grey, without shadows, and with darker print. */
+/** Makes opaque RGBA `data` grey in place, without shadows, and with darker print. */
 export function enhanceReceiptPixels(
   { data, width }: Pick<ImageData, 'data' | 'width'>,
-  pass: OcrPass,
+  { blurSigma, contrast }: Enhancement,
 ): void {
   const luminance = new Float32Array(data.length / RGBA_LENGTH).map((_, index) => {
     const offset = index * RGBA_LENGTH;
@@ -50,11 +50,11 @@ export function enhanceReceiptPixels(
       0.21 * (data[offset] ?? 0) + 0.72 * (data[offset + 1] ?? 0) + 0.07 * (data[offset + 2] ?? 0)
     );
   });
-  const foreground = blurValues(luminance, width, pass.blurSigma);
+  const foreground = blurValues(luminance, width, blurSigma);
   const background = blurValues(foreground, width, width * BACKGROUND_SIGMA_RATIO);
   foreground.forEach((value, index) => {
     const darkness = 1 - value / Math.max(background[index] ?? WHITE, 1);
     const offset = index * RGBA_LENGTH;
-    data[offset] = data[offset + 1] = data[offset + 2] = WHITE * (1 - darkness * pass.contrast);
+    data[offset] = data[offset + 1] = data[offset + 2] = WHITE * (1 - darkness * contrast);
   });
 }

@@ -1,9 +1,9 @@
-import { createWorker, OEM, PSM, type Worker } from 'tesseract.js';
+import { createWorker, OEM, type Worker } from 'tesseract.js';
 
 import {
   getPassSize,
   readReceiptAmount,
-  TESSERACT_PARAMETERS,
+  getRecognitionOptions,
   type OcrLanguage,
   type OcrPass,
 } from '@domain/receipt-reading';
@@ -18,8 +18,10 @@ function prepareImage(image: HTMLImageElement, pass: OcrPass): HTMLCanvasElement
   if (!context) throw new Error('The canvas has no 2d context');
   context.imageSmoothingQuality = 'high';
   context.drawImage(image, 0, 0, canvas.width, canvas.height);
+  if (!pass.enhancement) return canvas;
+
   const imageData = context.getImageData(0, 0, canvas.width, canvas.height);
-  enhanceReceiptPixels(imageData, pass);
+  enhanceReceiptPixels(imageData, pass.enhancement);
   context.putImageData(imageData, 0, 0);
   return canvas;
 }
@@ -28,7 +30,7 @@ async function startWorker(language: OcrLanguage, onProgress: (fraction: number)
   const assets = await loadOcrAssets();
   // tesseract.js requires corePath to end in .js and appends a file name to langPath. Both go into
   // the fragment, which an object URL ignores.
-  const worker = await createWorker(language, OEM.LSTM_ONLY, {
+  return createWorker(language, OEM.LSTM_ONLY, {
     workerPath: assets.worker,
     workerBlobURL: false,
     corePath: `${assets.core}#core.js`,
@@ -38,8 +40,6 @@ async function startWorker(language: OcrLanguage, onProgress: (fraction: number)
     // The job's promise rejects too; without a handler the library also throws an uncaught error.
     errorHandler: () => undefined,
   });
-  await worker.setParameters({ ...TESSERACT_PARAMETERS, tessedit_pageseg_mode: PSM.SINGLE_BLOCK });
-  return worker;
 }
 
 /** Reads the receipt in Web Workers, which end with the reading or when `signal` aborts. */
@@ -60,7 +60,8 @@ export async function recognizeReceipt({ uri, currency, signal, onProgress }: Re
       const worker = workers.get(language) ?? (await startWorker(language, reportProgress));
       workers.set(language, worker);
       signal.throwIfAborted();
-      return (await worker.recognize(prepareImage(image, pass), { rotateAuto: true })).data.text;
+      return (await worker.recognize(prepareImage(image, pass), getRecognitionOptions(pass))).data
+        .text;
     });
   } finally {
     stopWorkers();

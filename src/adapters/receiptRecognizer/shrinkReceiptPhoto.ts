@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-/** The widest reading pass. */
+/** Somewhat wider than the widest reading pass. */
 const MAX_WIDTH = 1500;
 const JPEG_QUALITY = 0.92;
 

@@ -1,0 +1,31 @@
+import type { Adapters } from '@src/adapters/adapters';
+import type { ReceiptReader } from '@src/adapters/receiptReader';
+import type { ApiClient } from '@src/lib/api/apiClient';
+import { createResponseError } from '@src/lib/api/apiError';
+import type { ReceiptReading } from '@src/lib/api/generated';
+
+/** The part of the progress bar that the upload fills; recognition reports no progress. */
+const UPLOAD_FRACTION = 0.6;
+
+/** Sends a reduced copy of the photo, without its metadata, to `POST /receipts/read`. */
+export function createServerReceiptReader(
+  api: ApiClient,
+  { files, receiptReader }: Pick<Adapters, 'files' | 'receiptReader'>,
+): ReceiptReader {
+  return {
+    async readReceipt({ uri, currency, signal, onProgress }) {
+      const reducedUri = await receiptReader.shrinkPhoto(uri);
+      return api.runAuthorized(async (headers) => {
+        const { status, body } = await files.uploadFile(reducedUri, {
+          url: `${api.apiUrl}/receipts/read`,
+          headers,
+          fields: { currency },
+          signal,
+          onProgress: (fraction) => onProgress(fraction * UPLOAD_FRACTION),
+        });
+        if (status !== 200) throw createResponseError(status, JSON.parse(body));
+        return (JSON.parse(body) as ReceiptReading).amountText;
+      });
+    },
+  };
+}

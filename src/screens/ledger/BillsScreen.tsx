@@ -1,0 +1,66 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+
+import { BillRow } from '@src/components/ledger/BillRow';
+import { QueryFallback } from '@src/components/ledger/QueryFallback';
+import { SyncBanner } from '@src/components/sync/SyncBanner';
+import { useBills } from '@src/hooks/ledger/useBills';
+import type { ScreenProps } from '@src/navigation/routes';
+import {
+  AddButton,
+  BarHeader,
+  CardGroupItem,
+  EmptyState,
+  getGroupPosition,
+  LIST_CONTENT_STYLE,
+  Screen,
+} from '@src/ui';
+
+/** Every recurring bill of one ledger. */
+export function BillsScreen({ navigation, route }: ScreenProps<'LedgerBills'>) {
+  const { t } = useTranslation('ledger');
+  const { shared } = route.params;
+  const query = useBills(shared);
+  const bills = query.data;
+  const addBill = {
+    label: t('bills.add'),
+    onPress: () => navigation.navigate('LedgerBillEditor', { shared }),
+  };
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <BarHeader
+          title={t('bills.title')}
+          subtitle={t(shared ? 'sharedLedger' : 'privateLedger')}
+        />
+      }
+      floatingAction={bills?.length ? <AddButton {...addBill} /> : undefined}
+    >
+      <SyncBanner />
+      {bills ? (
+        <FlashList
+          data={bills}
+          keyExtractor={(bill) => bill.id}
+          contentContainerStyle={LIST_CONTENT_STYLE}
+          ListEmptyComponent={
+            <EmptyState
+              illustration="calendar"
+              title={t('bills.emptyTitle')}
+              message={t('bills.emptyMessage')}
+              action={addBill}
+            />
+          }
+          renderItem={({ item, index }) => (
+            <CardGroupItem position={getGroupPosition(index, bills.length)}>
+              <BillRow bill={item} />
+            </CardGroupItem>
+          )}
+        />
+      ) : (
+        <QueryFallback query={query} className="px-4" />
+      )}
+    </Screen>
+  );
+}
