@@ -12,8 +12,10 @@ const OVERSCROLL_PAGES = 0.15;
 const TIMING = { duration: 220 };
 
 interface Options {
+  /** Counts from the page that the viewer opened on, so it may be negative. */
   index: number;
-  pageCount: number;
+  minIndex: number;
+  maxIndex: number;
   width: number;
   height: number;
   /** Pinch, double-tap and tap are off for a video, whose own controls take the touches. */
@@ -25,7 +27,8 @@ interface Options {
 
 /** The viewer's gestures: swipe between pages, pinch or double-tap to zoom, drag down to close. */
 export function useViewerGestures(options: Options) {
-  const { index, pageCount, width, height, isZoomable, onChangeIndex, onTap, onClose } = options;
+  const { index, minIndex, maxIndex, width, height, isZoomable, onChangeIndex, onTap, onClose } =
+    options;
   /** The fractional index of the page on screen. */
   const position = useSharedValue(index);
   const scale = useSharedValue(1);
@@ -34,8 +37,7 @@ export function useViewerGestures(options: Options) {
   const dragMode = useSharedValue<'page' | 'close' | 'move'>('page');
 
   useEffect(() => {
-    const isAdjacent = Math.abs(position.get() - index) <= 1;
-    position.set(isAdjacent ? withTiming(index, TIMING) : index);
+    position.set(withTiming(index, TIMING));
     scale.set(1);
     offsetX.set(0);
     offsetY.set(0);
@@ -71,8 +73,8 @@ export function useViewerGestures(options: Options) {
       } else if (dragMode.get() === 'close') {
         offsetY.set(Math.max(0, translationY));
       } else {
-        const lastPosition = pageCount - 1 + OVERSCROLL_PAGES;
-        position.set(clamp(index - translationX / width, -OVERSCROLL_PAGES, lastPosition));
+        const dragPosition = index - translationX / width;
+        position.set(clamp(dragPosition, minIndex - OVERSCROLL_PAGES, maxIndex + OVERSCROLL_PAGES));
       }
     })
     .onEnd(({ translationX, translationY, velocityX, velocityY }) => {
@@ -83,7 +85,7 @@ export function useViewerGestures(options: Options) {
       } else if (dragMode.get() === 'page') {
         const distance = translationX + velocityX * VELOCITY_PROJECTION_SECONDS;
         const step = clamp(Math.round(-distance / width), -1, 1);
-        const nextIndex = clamp(index + step, 0, pageCount - 1);
+        const nextIndex = clamp(index + step, minIndex, maxIndex);
         position.set(withTiming(nextIndex, TIMING));
         if (nextIndex !== index) scheduleOnRN(onChangeIndex, nextIndex);
       }

@@ -1,5 +1,5 @@
 import { i18n } from '@src/i18n';
-import type { AlbumItem, AlbumItemEdit } from '@src/lib/api/generated';
+import type { AlbumItem, AlbumItemEdit, MediaSummary } from '@src/lib/api/generated';
 import type { NewMutation } from '@src/lib/sync/outbox';
 import type { StoredRecord } from '@src/store/records';
 
@@ -58,6 +58,18 @@ export function createDeleteMutation(item: ItemName): NewMutation {
 
 export function createRestoreMutation(item: ItemName): NewMutation {
   return { operation: 'restoreAlbumItem', ...createPatch(item, { deletedAt: null }) };
+}
+
+export function createAttachmentDeleteMutation(
+  messageId: string,
+  media: MediaSummary,
+): NewMutation {
+  return {
+    operation: 'deleteMessageAttachment',
+    path: { messageId },
+    label: getLabel({ id: messageId, media }),
+    effects: [{ action: 'patch', type: 'message', id: messageId, fields: { media: null } }],
+  };
 }
 
 export function createEraseMutation(item: ItemName): NewMutation {

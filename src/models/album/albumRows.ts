@@ -39,22 +39,3 @@ export function listAlbumRows(months: MonthCount[], layout: AlbumLayout): AlbumR
   }
   return rows;
 }
-
-export function countItems(months: MonthCount[]): number {
-  return months.reduce((total, { itemCount }) => total + itemCount, 0);
-}
-
-/** Returns the month that holds the album's item at `index`, and the item's offset in it. */
-export function locateItem(months: MonthCount[], index: number) {
-  let offset = index;
-  for (const { month, itemCount } of months) {
-    if (offset >= 0 && offset < itemCount) return { month, offset };
-    offset -= itemCount;
-  }
-  return null;
-}
-
-/** The inverse of `locateItem`. `months` is newest first. */
-export function getItemIndex(months: MonthCount[], month: string, offset: number): number {
-  return countItems(months.filter((entry) => entry.month > month)) + offset;
-}

@@ -12,24 +12,19 @@ import { spacing, useTheme } from '@src/theme';
 import { IconButton, Text } from '@src/ui';
 
 import { ExportButtons } from './ExportButtons';
+import { StepButton, type StepDirection } from './StepButton';
 import { ViewerPage } from './ViewerPage';
 import { ViewerPhoto } from './ViewerPhoto';
 import { ViewerVideo } from './ViewerVideo';
-
-/** The files on either side of the current one, for a viewer that swipes through several. */
-export interface ViewerPaging {
-  index: number;
-  pageCount: number;
-  previous?: MediaReference;
-  next?: MediaReference;
-  onChangeIndex: (index: number) => void;
-}
 
 interface Props {
   media: MediaReference;
   title?: string;
   subtitle?: string;
-  paging?: ViewerPaging;
+  /** The files on either side, for a viewer that swipes through several. */
+  previous?: MediaReference;
+  next?: MediaReference;
+  onStep?: (direction: StepDirection) => void;
   onClose: () => void;
   /** An `IconButton` at the end of the top bar. */
   headerAction?: ReactNode;
@@ -39,36 +34,41 @@ interface Props {
   actions?: ReactNode;
 }
 
-const SINGLE_PAGE: ViewerPaging = { index: 0, pageCount: 1, onChangeIndex: () => {} };
-
 /** A photo or video on the whole screen. A tap on a photo hides the controls. */
-export function MediaViewer(props: Props) {
-  const {
-    media,
-    title,
-    subtitle,
-    paging = SINGLE_PAGE,
-    onClose,
-    headerAction,
-    details,
-    actions,
-  } = props;
-  const { index, pageCount, onChangeIndex } = paging;
+export function MediaViewer({
+  media,
+  title,
+  subtitle,
+  previous,
+  next,
+  onStep,
+  onClose,
+  headerAction,
+  details,
+  actions,
+}: Props) {
   const { t } = useTranslation(['media', 'common']);
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const [areControlsHidden, setAreControlsHidden] = useState(false);
   const [barHeights, setBarHeights] = useState({ paddingTop: 0, paddingBottom: 0 });
+  const [index, setIndex] = useState(0);
   const isVideo = media.kind === 'video';
+
+  function changeIndex(nextIndex: number) {
+    setIndex(nextIndex);
+    onStep?.(nextIndex > index ? 'next' : 'previous');
+  }
 
   const { gesture, transform } = useViewerGestures({
     index,
-    pageCount,
+    minIndex: previous ? index - 1 : index,
+    maxIndex: next ? index + 1 : index,
     width,
     height,
     isZoomable: !isVideo,
-    onChangeIndex,
+    onChangeIndex: changeIndex,
     onTap: () => setAreControlsHidden(!areControlsHidden),
     onClose,
   });
@@ -76,20 +76,6 @@ export function MediaViewer(props: Props) {
   const backdropStyle = useAnimatedStyle(() => ({
     opacity: scale.get() > 1 ? 1 : 1 - Math.abs(offsetY.get()) / height,
   }));
-
-  const renderStepButton = (direction: 'previous' | 'next', targetIndex: number) => (
-    <View className={targetIndex >= 0 && targetIndex < pageCount ? 'rounded-full bg-scrim' : ''}>
-      {targetIndex >= 0 && targetIndex < pageCount && (
-        <IconButton
-          icon={direction === 'next' ? 'chevron-forward' : 'chevron-back'}
-          variant="plain"
-          tone="inverse"
-          label={t(`viewer.${direction}`)}
-          onPress={() => onChangeIndex(targetIndex)}
-        />
-      )}
-    </View>
-  );
 
   return (
     <View className="flex-1 overflow-hidden" onAccessibilityEscape={onClose}>
@@ -99,7 +85,7 @@ export function MediaViewer(props: Props) {
       />
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
-          {[paging.previous, media, paging.next].map((pageMedia, slot) => {
+          {[previous, media, next].map((pageMedia, slot) => {
             if (!pageMedia) return null;
             const isCurrent = slot === 1;
             return (
@@ -124,7 +110,7 @@ export function MediaViewer(props: Props) {
       </GestureDetector>
 
       {(isVideo || !areControlsHidden) && (
-        <View className="pointer-events-box-none flex-1 justify-between">
+        <View pointerEvents="box-none" className="flex-1 justify-between">
           <View
             className="flex-row items-center gap-2 bg-scrim px-4 pb-2"
             style={{ paddingTop: insets.top + spacing.sm }}
@@ -156,10 +142,8 @@ export function MediaViewer(props: Props) {
             </View>
             <View className="min-w-11">{headerAction}</View>
           </View>
-          <View className="pointer-events-box-none absolute inset-x-2 top-1/2 -mt-[22px] flex-row justify-between">
-            {renderStepButton('previous', index - 1)}
-            {renderStepButton('next', index + 1)}
-          </View>
+          {previous && <StepButton direction="previous" onPress={() => changeIndex(index - 1)} />}
+          {next && <StepButton direction="next" onPress={() => changeIndex(index + 1)} />}
           <View
             className="gap-2 bg-scrim px-4 pt-3"
             style={{ paddingBottom: insets.bottom + spacing.xs }}

@@ -21,7 +21,7 @@ export function ViewerPhoto({ media, isCurrent }: Props) {
   const { source, handleError } = useImageSource(media, 'original');
   const pixelCount = (media.width ?? Infinity) * (media.height ?? Infinity);
   return (
-    <View className="pointer-events-none flex-1">
+    <View pointerEvents="none" className="flex-1">
       <MediaImage media={media} contentFit="contain" label={t('kinds.photo')} className="flex-1" />
       {isCurrent && (
         <Image
