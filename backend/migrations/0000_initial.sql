@@ -276,7 +276,7 @@ CREATE TABLE "report" (
 CREATE TABLE "audit_log" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"space_id" uuid NOT NULL,
-	"actor_id" uuid NOT NULL,
+	"actor_id" uuid,
 	"action" text NOT NULL,
 	"target_id" text,
 	"details" jsonb DEFAULT '{}'::jsonb NOT NULL,
@@ -297,6 +297,7 @@ CREATE TABLE "space" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
 	"cover_preset" smallint NOT NULL,
+	"cover_photo" jsonb,
 	"creator_id" uuid NOT NULL,
 	"currency" text NOT NULL,
 	"plan" text DEFAULT 'free' NOT NULL,

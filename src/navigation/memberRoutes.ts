@@ -1,5 +1,11 @@
 import type { ScreenDefinitions } from './screenDefinition';
 
-export type MemberRoutes = Record<never, never>;
+export type MemberRoutes = {
+  /** With `personId`, the invitee takes over that tree node. */
+  Invite: { personId: string } | undefined;
+  Members: undefined;
+  ManagementLog: undefined;
+  SpaceSettings: undefined;
+};
 
-export const MEMBER_SCREENS: ScreenDefinitions<MemberRoutes> = {};
+export const MEMBER_SCREENS: Partial<ScreenDefinitions<MemberRoutes>> = {};

@@ -21,6 +21,7 @@ export function createSpace(values: Partial<Space> = {}): Space {
     id: SPACE_ID,
     name: 'The Lin family',
     coverPreset: 0,
+    coverPhoto: null,
     creatorId: MEI.userId,
     currency: 'GBP',
     plan: 'household',

@@ -1,4 +1,10 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { MembershipsService } from './memberships.service.ts';
+import { SpacePlansService } from './space-plans.service.ts';
+
+@Module({
+  providers: [MembershipsService, SpacePlansService],
+  exports: [MembershipsService, SpacePlansService],
+})
 export class MembersModule {}

@@ -4,12 +4,14 @@ import type { SpaceRow } from '../db/schema/spaces.ts';
 import { idSchema, instantSchema } from '../domain/fields.ts';
 import { PLAN_NAMES } from '../domain/plans.ts';
 import { ROLES } from '../domain/spaces.ts';
+import { mediaSummarySchema } from '../media/media.schemas.ts';
 
 export const spaceRecordSchema = z
   .object({
     id: idSchema,
     name: z.string(),
     coverPreset: z.int(),
+    coverPhoto: mediaSummarySchema.nullable(),
     creatorId: idSchema,
     currency: z.string(),
     plan: z.enum(PLAN_NAMES),

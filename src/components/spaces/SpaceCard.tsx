@@ -5,7 +5,9 @@ import { useUnreadCount } from '@src/hooks/chat/useUnreadCount';
 import { useTodayPlanCount } from '@src/hooks/memos/useTodayPlanCount';
 import { useMemberPersons } from '@src/hooks/spaces/useMemberPersons';
 import type { Space } from '@src/lib/api/generated';
-import { AvatarStack, Card, CoverArt, Text } from '@src/ui';
+import { AvatarStack, Card, Text } from '@src/ui';
+
+import { SpaceCover } from './SpaceCover';
 
 interface Props {
   space: Space;
@@ -25,7 +27,7 @@ export function SpaceCard({ space, onPress }: Props) {
 
   return (
     <Card isPadded={false} onPress={onPress} accessibilityLabel={`${space.name}, ${summary}`}>
-      <CoverArt preset={space.coverPreset} className="h-28" />
+      <SpaceCover space={space} className="h-28" />
       <View className="flex-row items-center gap-3 px-3.5 py-3">
         <View className="flex-1 gap-0.5">
           <Text variant="barTitle" numberOfLines={2}>

@@ -12,12 +12,15 @@ import {
 import type { AuditAction } from '../../audit/audit-actions.ts';
 import { PLAN_NAMES } from '../../domain/plans.ts';
 import { ROLES } from '../../domain/spaces.ts';
+import type { MediaSummary } from '../../media/media.schemas.ts';
 import { createCreatedAtColumn, createInstantColumn } from '../columns.ts';
 
 export const spaces = pgTable('space', {
   id: uuid().primaryKey(),
   name: text().notNull(),
   coverPreset: smallint().notNull(),
+  /** Shown in place of the preset. */
+  coverPhoto: jsonb().$type<MediaSummary>(),
   creatorId: uuid().notNull(),
   currency: text().notNull(),
   plan: text({ enum: PLAN_NAMES }).notNull().default('free'),
@@ -58,7 +61,8 @@ export const auditEntries = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     spaceId: createSpaceIdColumn(),
-    actorId: uuid().notNull(),
+    /** Null for an action that no member took, such as the operator's. */
+    actorId: uuid(),
     action: text().$type<AuditAction>().notNull(),
     targetId: text(),
     details: jsonb().$type<Record<string, string>>().notNull().default({}),
