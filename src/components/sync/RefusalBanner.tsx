@@ -3,16 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '@src/hooks/auth/useSession';
 import { getErrorCodeMessage } from '@src/lib/api/errorMessage';
 import type { Mutation } from '@src/store/outboxTable';
-import { Banner, showConfirmDialog } from '@src/ui';
+import { Banner, showConfirmDialog, type LabelledAction } from '@src/ui';
 
 interface Props {
   /** Refused writes, such as those of `useFailedMutations`. With none, nothing is drawn. */
   mutations: Mutation[];
   onDiscarded?: () => void;
+  /** Replaces Retry, where sending the same write again cannot succeed. */
+  action?: LabelledAction;
 }
 
 /** Says why the server refused a write, with Retry and Discard. */
-export function RefusalBanner({ mutations, onDiscarded }: Props) {
+export function RefusalBanner({ mutations, onDiscarded, action }: Props) {
   const { t } = useTranslation('sync');
   const { outbox } = useSession().sync;
   const [firstMutation] = mutations;
@@ -34,7 +36,7 @@ export function RefusalBanner({ mutations, onDiscarded }: Props) {
     <Banner
       variant="danger"
       message={getErrorCodeMessage(firstMutation.errorCode ?? 'INTERNAL')}
-      action={{ label: t('retry'), onPress: () => void outbox.retryMutations(mutations) }}
+      action={action ?? { label: t('retry'), onPress: () => void outbox.retryMutations(mutations) }}
       secondaryAction={{ label: t('discard'), onPress: () => void confirmDiscard() }}
     />
   );

@@ -43,11 +43,13 @@ function convertScript(text: string, language: Language): string {
   );
 }
 
-function formatMonth(month: number, isLeapMonth: boolean): string {
-  return `${isLeapMonth ? '闰' : ''}${MONTH_NAMES.charAt(month - 1)}月`;
+/** 腊月, for `month` 12. */
+export function formatLunarMonth(month: number, language: Language, isLeapMonth = false): string {
+  return convertScript(`${isLeapMonth ? '闰' : ''}${MONTH_NAMES.charAt(month - 1)}月`, language);
 }
 
-function formatDay(day: number): string {
+/** 初五, for `day` 5. */
+export function formatLunarDay(day: number): string {
   if (day === 20) return '二十';
   if (day === 30) return '三十';
   return '初十廿'.charAt(Math.floor((day - 1) / 10)) + DIGITS.charAt((day - 1) % 10);
@@ -67,19 +69,23 @@ function findFestival(date: string): string | undefined {
   return isLeapMonth ? undefined : FESTIVALS[`${month}-${day}`];
 }
 
-/** The lunar month and day of a Gregorian `date`, in Chinese: 腊月初五. */
-export function formatLunarDate(date: string, language: Language): string {
+/** The lunar month and day of a Gregorian `date`: numerals in English, and 腊月 and 初五 in Chinese. */
+export function getLunarDateNames(date: string, language: Language) {
   const { month, day, isLeapMonth } = convertGregorianToLunar(date);
-  return convertScript(formatMonth(month, isLeapMonth) + formatDay(day), language);
+  return language === 'en'
+    ? { month: String(month), day: String(day) }
+    : { month: formatLunarMonth(month, language, isLeapMonth), day: formatLunarDay(day) };
 }
 
 /** What a printed Chinese calendar shows under `date`: festival, solar term, month or day. */
 export function getLunarDayLabel(date: string, language: Language): LunarDayLabel {
   const { month, day, isLeapMonth } = convertGregorianToLunar(date);
   const notableText =
-    findFestival(date) ?? findSolarTerm(date) ?? (day === 1 && formatMonth(month, isLeapMonth));
+    findFestival(date) ??
+    findSolarTerm(date) ??
+    (day === 1 && formatLunarMonth(month, language, isLeapMonth));
   return {
-    text: convertScript(notableText || formatDay(day), language),
+    text: convertScript(notableText || formatLunarDay(day), language),
     isNotable: Boolean(notableText),
   };
 }

@@ -1,4 +1,4 @@
-import { createMemoDraft, getDefaultStart } from './memoDraft';
+import { createMemoDraft, getDefaultStart, listEditScopes, suggestStart } from './memoDraft';
 
 const NOW_LOCAL = '2027-01-12T09:45';
 const ZONE = 'Europe/London';
@@ -32,5 +32,37 @@ describe('createMemoDraft', () => {
 describe('getDefaultStart', () => {
   it('uses 09:00 on a day other than today', () => {
     expect(getDefaultStart('2027-01-20', NOW_LOCAL)).toBe('2027-01-20T09:00');
+  });
+});
+
+describe('suggestStart', () => {
+  const draft = createMemoDraft({ title: 'Rent on the 15th' }, NOW_LOCAL, ZONE);
+
+  it('keeps a chosen time when the title names only a day', () => {
+    expect(suggestStart(draft, NOW_LOCAL, true)?.startLocal).toBe('2027-01-15T10:00');
+  });
+
+  it('offers nothing once the memo is on that day', () => {
+    expect(suggestStart({ ...draft, startLocal: '2027-01-15T18:00' }, NOW_LOCAL, true)).toBeNull();
+  });
+});
+
+describe('listEditScopes', () => {
+  const daily = { ...createMemoDraft({}, NOW_LOCAL, ZONE), repeat: 'daily' as const };
+
+  it('offers every scope for a new time', () => {
+    const schedule = { ...daily, startLocal: '2027-01-12T18:00' };
+
+    expect(listEditScopes(daily, { schedule })).toEqual(['this', 'following', 'all']);
+  });
+
+  it('does not offer a single occurrence for a new repeat rule', () => {
+    const schedule = { ...daily, repeatInterval: 2 };
+
+    expect(listEditScopes(daily, { schedule })).toEqual(['following', 'all']);
+  });
+
+  it('applies privacy to the whole series', () => {
+    expect(listEditScopes(daily, { private: true })).toEqual(['all']);
   });
 });

@@ -5,16 +5,26 @@ import {
   isValidLocalDateTime,
   padNumber,
 } from '@domain/local-date';
-import { MAX_TITLE_LENGTH, type MemoInput } from '@domain/memos/memo-input';
+import { isSameValue, pickSchedule } from '@domain/memos/memo-edits';
+import {
+  MAX_TITLE_LENGTH,
+  MEMO_SCOPES,
+  type MemoChanges,
+  type MemoInput,
+  type MemoSchedule,
+  type MemoScope,
+} from '@domain/memos/memo-input';
+import { ALL_DATES } from '@domain/memos/memo-series';
+import { iterateOccurrenceDates } from '@domain/recurrence';
 
 import { suggestKind } from './kindKeywords';
 import { getKindByKey } from './memoKinds';
+import { suggestDate, type DateSuggestion } from './suggestDate';
 
 /** Values with which another screen opens the editor for a new memo. */
 export interface MemoPrefill {
   title?: string;
   notes?: string;
-  place?: string;
   kind?: number;
   /** 'YYYY-MM-DDTHH:mm' in the device's zone. */
   startLocal?: string;
@@ -60,7 +70,7 @@ export function createMemoDraft(prefill: MemoPrefill, nowLocal: string, zone: st
     repeatWeekdays: [],
     repeatEndDate: null,
     isLunar: false,
-    place: prefill.place ?? null,
+    place: null,
     notes: [overflowText, prefill.notes].filter(Boolean).join('\n') || null,
     assigneePersonId: null,
     reminderOffsets: [0],
@@ -68,4 +78,47 @@ export function createMemoDraft(prefill: MemoPrefill, nowLocal: string, zone: st
     photoId: null,
     private: false,
   };
+}
+
+/**
+ * The start that the title names, unless `input` already has it. Where the title names only a day,
+ * the time stays if `keepsTime`, and is otherwise that day's default.
+ */
+export function suggestStart(
+  input: MemoInput,
+  nowLocal: string,
+  keepsTime: boolean,
+): DateSuggestion | null {
+  const suggestion = suggestDate(input.title, nowLocal);
+  if (!suggestion) return null;
+  if (suggestion.hasTime) {
+    return suggestion.startLocal === input.startLocal && !input.isAllDay ? null : suggestion;
+  }
+  const date = getDatePart(suggestion.startLocal);
+  if (date === getDatePart(input.startLocal)) return null;
+  const startLocal = keepsTime
+    ? `${date}T${getTimePart(input.startLocal)}`
+    : getDefaultStart(date, nowLocal);
+  return { startLocal, hasTime: false };
+}
+
+export function listFirstDates(schedule: MemoSchedule, count: number): string[] {
+  const dates: string[] = [];
+  for (const date of iterateOccurrenceDates(pickSchedule(schedule), ALL_DATES)) {
+    if (dates.push(date) === count) break;
+  }
+  return dates;
+}
+
+/**
+ * The scopes to which an edit of a series can apply. The photo and privacy belong to the whole
+ * series, and one occurrence has no repeat rule of its own.
+ */
+export function listEditScopes(original: MemoInput, changes: MemoChanges): readonly MemoScope[] {
+  if (Object.keys(changes).every((field) => field === 'photoId' || field === 'private')) {
+    return ['all'];
+  }
+  const { startLocal, zone, isAllDay } = original;
+  const rule = pickSchedule({ ...original, ...changes.schedule, startLocal, zone, isAllDay });
+  return isSameValue(rule, pickSchedule(original)) ? MEMO_SCOPES : ['following', 'all'];
 }

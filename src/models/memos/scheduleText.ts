@@ -2,9 +2,13 @@ import type { TFunction } from 'i18next';
 
 import { getDatePart, getWeekday } from '@domain/local-date';
 import type { MemoSchedule } from '@domain/memos/memo-input';
+import type { MemoOccurrence } from '@domain/memos/memo-occurrences';
+import { convertInstantToLocal } from '@domain/time-zone';
 import type { Formatter, Language } from '@src/i18n';
 
+import { getLunarDateNames } from './lunarLabels';
 import { listWeekdays } from './monthGrid';
+import { getZoneCity } from './timeZones';
 
 /** What a sentence about a memo is built with. */
 export interface TextContext {
@@ -66,4 +70,42 @@ export function describeOtherTime(local: string, referenceLocal: string, { forma
   const time = format.formatTime(local);
   if (getDatePart(local) === getDatePart(referenceLocal)) return time;
   return `${format.formatWeekday(getWeekday(local))} ${time}`;
+}
+
+/** The start's time and city in the memo's own zone, or null where the viewer's clock agrees. */
+export function describeHomeTime(
+  { details, startAt }: MemoOccurrence,
+  viewerZone: string,
+  context: TextContext,
+): { time: string; city: string } | null {
+  if (details.isAllDay) return null;
+  const homeLocal = convertInstantToLocal(startAt, details.zone);
+  const viewerLocal = convertInstantToLocal(startAt, viewerZone);
+  if (homeLocal === viewerLocal) return null;
+  return {
+    time: describeOtherTime(homeLocal, viewerLocal, context),
+    city: getZoneCity(details.zone, context.language),
+  };
+}
+
+/** "10:30" in the viewer's zone, or "All day". */
+export function describeStartTime(
+  { details, startAt }: MemoOccurrence,
+  { t, format }: TextContext,
+) {
+  return details.isAllDay ? t('row.allDay') : format.formatTime(startAt);
+}
+
+/** The heading of a day in the list: "Today" with its date, or the date; in Chinese, the lunar date. */
+export function describeDay(date: string, today: string, { format, language }: TextContext) {
+  const dayName = format.getRelativeDayName(date, today);
+  const lunarNames = language === 'en' ? null : getLunarDateNames(date, language);
+  const details = [
+    dayName && format.formatShortDay(date, today),
+    lunarNames && lunarNames.month + lunarNames.day,
+  ];
+  return {
+    title: dayName ?? format.formatLongDay(date, today),
+    detail: details.filter(Boolean).join(' · '),
+  };
 }

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RefusalBanner } from '@src/components/sync/RefusalBanner';
+import { MemoRefusalBanner } from '@src/components/memos/MemoRefusalBanner';
 import { useMutations } from '@src/hooks/sync/useOutbox';
 import { BarHeader, Card, EmptyState, LIST_CONTENT_STYLE, Screen, Text } from '@src/ui';
 
@@ -26,7 +26,7 @@ export function UnsentChangesScreen() {
                 <Text variant="bodyStrong" numberOfLines={6} selectable>
                   {item.label}
                 </Text>
-                <RefusalBanner mutations={[item]} />
+                <MemoRefusalBanner mutations={[item]} />
               </Card>
             </View>
           )}

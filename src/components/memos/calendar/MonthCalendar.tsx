@@ -71,7 +71,7 @@ export function MonthCalendar({ selectedDate, today, marksByDate, onSelect }: Pr
     });
 
   return (
-    <Card isPadded={false} className="px-2 pb-2 pt-1">
+    <Card isPadded={false} className="mt-1 px-2 pb-2 pt-1">
       <View className="flex-row items-center pl-2.5">
         <Text role="heading" aria-live="polite" variant="barTitle" className="flex-1">
           {format.formatMonthYear(selectedDate)}

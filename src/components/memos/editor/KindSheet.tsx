@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { matchesKindQuery } from '@src/models/memos/kindKeywords';
+import { getKind, KIND_GROUPS, listGroupKinds } from '@src/models/memos/memoKinds';
+import { Card, EmptyState, SearchField, SectionHeader, Sheet, Text, Touchable } from '@src/ui';
+
+import { KindTile } from '../KindTile';
+
+interface Props {
+  isVisible: boolean;
+  selectedKind: number;
+  /** Most recent first. */
+  recentKinds: number[];
+  onSelect: (kind: number) => void;
+  onClose: () => void;
+}
+
+/** The 39 kinds by group, with search and the recently used ones first. */
+export function KindSheet({ isVisible, selectedKind, recentKinds, onSelect, onClose }: Props) {
+  const { t } = useTranslation('memos');
+  const [query, setQuery] = useState('');
+  const sections = [
+    { title: t('kindPicker.recent'), kinds: query === '' ? recentKinds.map(getKind) : [] },
+    ...KIND_GROUPS.map((group) => ({
+      title: t(`kindGroups.${group}`),
+      kinds: listGroupKinds(group).filter((kind) =>
+        matchesKindQuery(kind, t(`kinds.${kind.key}`), query),
+      ),
+    })),
+  ].filter(({ kinds }) => kinds.length > 0);
+
+  function close() {
+    setQuery('');
+    onClose();
+  }
+
+  return (
+    <Sheet isVisible={isVisible} title={t('kindPicker.title')} isScrollable={false} onClose={close}>
+      <SearchField
+        label={t('kindPicker.search')}
+        value={query}
+        onChangeText={setQuery}
+        className="mx-4 mb-1"
+      />
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="px-4 pb-6">
+        {sections.map(({ title, kinds }) => (
+          <View key={title}>
+            <SectionHeader title={title} />
+            <Card isPadded={false} className="flex-row flex-wrap p-1.5">
+              {kinds.map(({ id, key }) => (
+                <Touchable
+                  key={id}
+                  role="radio"
+                  aria-checked={id === selectedKind}
+                  aria-label={t(`kinds.${key}`)}
+                  onPress={() => {
+                    onSelect(id);
+                    close();
+                  }}
+                  className={`w-1/4 items-center gap-1.5 rounded-tile border-2 py-2 ${
+                    id === selectedKind ? 'border-primary' : 'border-transparent'
+                  }`}
+                >
+                  <KindTile kind={id} size={44} />
+                  <Text variant="caption" className="max-w-full text-center">
+                    {t(`kinds.${key}`)}
+                  </Text>
+                </Touchable>
+              ))}
+            </Card>
+          </View>
+        ))}
+        {sections.length === 0 && (
+          <EmptyState
+            isCompact
+            illustration="search"
+            title={t('kindPicker.noResultsTitle')}
+            message={t('kindPicker.noResultsMessage')}
+          />
+        )}
+      </ScrollView>
+    </Sheet>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAgenda } from '@src/hooks/memos/useAgenda';
+import { useSpaceQuery } from '@src/hooks/sync/useRecords';
+import { useIsSpaceLoaded } from '@src/hooks/sync/useSyncStatus';
+import { useClock } from '@src/hooks/useClock';
+import { useAppNavigation } from '@src/navigation/routes';
+import { AddButton, ErrorState, ListSkeleton, Screen } from '@src/ui';
+
+import { AgendaList } from './AgendaList';
+import { FirstMemoPrompt } from './FirstMemoPrompt';
+
+interface Props {
+  header: ReactNode;
+}
+
+/** The Memos tab as a list, in each of its states. */
+export function AgendaView({ header }: Props) {
+  const { t } = useTranslation('memos');
+  const navigation = useAppNavigation();
+  const clock = useClock();
+  const { query, ...agendaProps } = useAgenda(clock);
+  const isSpaceLoaded = useIsSpaceLoaded();
+  const { data: hasMemos } = useSpaceQuery({
+    key: ['hasMemos'],
+    topics: ['memo'],
+    readData: async (reader) => (await reader.listRecords('memo', { limit: 1 })).length > 0,
+  });
+
+  if (hasMemos === false && isSpaceLoaded) {
+    return (
+      <Screen header={header}>
+        <FirstMemoPrompt />
+      </Screen>
+    );
+  }
+
+  function renderContent() {
+    if (query.isError) return <ErrorState onRetry={() => void query.refetch()} />;
+    if (query.data && hasMemos)
+      return <AgendaList agenda={query.data} clock={clock} {...agendaProps} />;
+    return (
+      <View className="px-4 pt-1">
+        <ListSkeleton hasHero />
+      </View>
+    );
+  }
+
+  return (
+    <Screen
+      header={header}
+      isScrollable={false}
+      floatingAction={
+        <AddButton label={t('add')} onPress={() => navigation.navigate('MemoEditor')} />
+      }
+    >
+      {renderContent()}
+    </Screen>
+  );
+}
