@@ -48,6 +48,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['**/*.test.ts'],
       setupFiles: [`${SUPPORT_DIRECTORY}/mockDeviceServices.ts`],
+      setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/teardown.ts`],
     },
     createScreenProject('ios'),
     createScreenProject('android'),

@@ -134,6 +134,21 @@ describe('snapshot', () => {
   });
 });
 
+describe('lost records', () => {
+  it('lists a record that the server never had, and not one that it deleted', async () => {
+    const { spaceId, creator } = await server.createSpace();
+    const [relation] = await publishRelations(spaceId, 1);
+    await server.applyWrite(spaceId, async (write) => write.deleteRecord('relation', relation.id));
+    const lostKey = { type: 'relation', id: randomUUID() };
+
+    const response = await creator.sendRequest('POST', `/spaces/${spaceId}/lost-records`, {
+      keys: [{ type: 'relation', id: relation.id }, lostKey],
+    });
+
+    expect(response.json().keys).toEqual([lostKey]);
+  });
+});
+
 describe('SpaceWriter', () => {
   it('applies simultaneous writes with one idempotency key once', async () => {
     const { spaceId, creator } = await server.createSpace();

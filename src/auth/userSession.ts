@@ -32,7 +32,14 @@ export async function openUserSession(
   const database = await LocalDatabase.openDatabase(
     await databases.openDatabase(getDatabaseName(tokens.userId)),
   );
-  const sync = new SyncEngine({ api, database, files, network, tokenSource: tokens });
+  const sync = new SyncEngine({
+    api,
+    database,
+    files,
+    network,
+    tokenSource: tokens,
+    userId: tokens.userId,
+  });
   return { userId: tokens.userId, api, database, sync, tokens };
 }
 

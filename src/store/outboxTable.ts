@@ -58,7 +58,11 @@ export async function listMutations(
 
 export async function insertMutation(
   transaction: Transaction,
-  { spaceId, idempotencyKey }: Pick<Mutation, 'spaceId' | 'idempotencyKey'>,
+  {
+    spaceId,
+    idempotencyKey,
+    errorCode,
+  }: Pick<Mutation, 'spaceId' | 'idempotencyKey' | 'errorCode'>,
   content: MutationContent,
   effects: Effect[],
 ): Promise<void> {
@@ -74,11 +78,13 @@ export async function insertMutation(
 
   const recordKeys = effects.map(getEffectKey);
   const [inserted] = await transaction.runStatement<{ sequence: number }>(
-    `insert into outbox (idempotency_key, space_id, state, content, needs_upload)
-     values (?, ?, 'pending', ?, ?) returning sequence`,
+    `insert into outbox (idempotency_key, space_id, state, error_code, content, needs_upload)
+     values (?, ?, ?, ?, ?, ?) returning sequence`,
     [
       idempotencyKey,
       spaceId,
+      errorCode ? 'failed' : 'pending',
+      errorCode,
       JSON.stringify({ ...content, recordKeys, createdIds }),
       Number(content.attachmentIds.length > 0),
     ],

@@ -4,6 +4,7 @@ import {
   desc,
   eq,
   gt,
+  inArray,
   isNotNull,
   lt,
   lte,
@@ -113,4 +114,26 @@ export async function findVisibleRecord<Type extends RecordType>(
       ),
     );
   return row?.record as RecordOf<Type> | undefined;
+}
+
+/** Returns those of `keys` that the user has ever been able to read, deleted ones included. */
+export function listKnownKeys(
+  db: Executor,
+  { spaceId, userId }: Reader,
+  keys: { type: RecordType; id: string }[],
+) {
+  return db
+    .select({ type: recordChanges.type, id: recordChanges.recordId })
+    .from(recordChanges)
+    .where(
+      and(
+        eq(recordChanges.spaceId, spaceId),
+        inArray(recordChanges.type, [...new Set(keys.map((key) => key.type))]),
+        inArray(
+          recordChanges.recordId,
+          keys.map((key) => key.id),
+        ),
+        includesUser(recordChanges.pastAudience, userId),
+      ),
+    );
 }

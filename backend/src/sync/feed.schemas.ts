@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { idSchema } from '../domain/fields.ts';
 import { changeSchema, RECORD_TYPES } from './record-types.ts';
 
 /** `<epoch>.<version>`. */
@@ -29,3 +30,12 @@ export const snapshotPageSchema = z
     next: z.object({ type: recordTypeSchema, beforeVersion: z.int() }).nullable(),
   })
   .meta({ id: 'SnapshotPage' });
+
+const MAX_RECORD_KEYS = 1000;
+
+export const recordKeysSchema = z
+  .object({
+    keys: z.array(z.object({ type: recordTypeSchema, id: idSchema })).max(MAX_RECORD_KEYS),
+  })
+  .meta({ id: 'RecordKeys' });
+export type RecordKeys = z.infer<typeof recordKeysSchema>;

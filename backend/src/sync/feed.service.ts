@@ -6,8 +6,13 @@ import { formatCursor, parseCursor } from '../domain/cursor.ts';
 import { ApiError } from '../errors/api-error.ts';
 import type { MemberContext } from '../http/request-context.ts';
 import { getSpace } from '../spaces/spaces.repository.ts';
-import { listChangeRows, listVisibleChanges, toChange } from './changes.repository.ts';
-import type { SnapshotQuery } from './feed.schemas.ts';
+import {
+  listChangeRows,
+  listKnownKeys,
+  listVisibleChanges,
+  toChange,
+} from './changes.repository.ts';
+import type { RecordKeys, SnapshotQuery } from './feed.schemas.ts';
 import { ON_DEMAND_TYPES, RECORD_TYPES, type Change } from './record-types.ts';
 
 const PAGE_SIZE = 1000;
@@ -64,5 +69,12 @@ export class FeedService {
     }
     changes.push(...(await listLatestMessageChanges(db, member)));
     return { changes, cursor, next: null };
+  }
+
+  /** After a restore, tells a device which of its records the server lost, as opposed to deleted. */
+  async listLostRecords(member: MemberContext, { keys }: RecordKeys): Promise<RecordKeys> {
+    const knownKeys = await listKnownKeys(this.database.db, member, keys);
+    const knownNames = new Set(knownKeys.map(({ type, id }) => `${type}/${id}`));
+    return { keys: keys.filter(({ type, id }) => !knownNames.has(`${type}/${id}`)) };
   }
 }

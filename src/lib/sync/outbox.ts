@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import type { AppErrorCode } from '@src/lib/api/apiError';
 import type { OperationOptions, WriteOperation } from '@src/lib/api/operations';
 import { Emitter } from '@src/lib/async/emitter';
 import type { LocalDatabase, Transaction } from '@src/store/localDatabase';
@@ -33,6 +34,23 @@ export type NewMutation<Name extends WriteOperation = WriteOperation> = {
     };
 }[Name];
 
+/** Stores a mutation as pending or, with `errorCode`, as failed. */
+export function storeMutation(
+  transaction: Transaction,
+  spaceId: string,
+  mutation: NewMutation,
+  errorCode: AppErrorCode | null = null,
+): Promise<void> {
+  const { operation, path = {}, body, label, effects, attachmentIds = [] } = mutation;
+  const content = { operation, path, body, label, attachmentIds };
+  return insertMutation(
+    transaction,
+    { spaceId, idempotencyKey: randomUUID(), errorCode },
+    content,
+    effects,
+  );
+}
+
 /** The durable queue of writes. `OutboxSender` sends them. */
 export class Outbox {
   /** There may be something new to send. */
@@ -49,16 +67,10 @@ export class Outbox {
     await this.removeMutations(async (transaction) => {
       const replaced: Mutation[] = [];
       for (const mutation of mutations) {
-        const { operation, path = {}, body, label, effects, attachmentIds = [] } = mutation;
-        if (mutation.replacesFailed)
-          replaced.push(...(await deleteFailedMutations(transaction, spaceId, effects)));
-        const content = { operation, path, body, label, attachmentIds };
-        await insertMutation(
-          transaction,
-          { spaceId, idempotencyKey: randomUUID() },
-          content,
-          effects,
-        );
+        if (mutation.replacesFailed) {
+          replaced.push(...(await deleteFailedMutations(transaction, spaceId, mutation.effects)));
+        }
+        await storeMutation(transaction, spaceId, mutation);
       }
       return replaced;
     });

@@ -5,6 +5,7 @@ import type { Change } from '@src/lib/api/generated';
 import { createSingleFlight } from '@src/lib/async/singleFlight';
 import type { LocalDatabase } from '@src/store/localDatabase';
 import { listMutations, updateMutation } from '@src/store/outboxTable';
+import { RecordReader } from '@src/store/recordReader';
 import { applyChanges, deleteSpaceRecords } from '@src/store/recordWriter';
 import {
   deleteSpaceState,
@@ -13,7 +14,8 @@ import {
   type SpaceState,
 } from '@src/store/spaceStateTable';
 
-import type { Outbox } from './outbox';
+import { storeMutation, type NewMutation, type Outbox } from './outbox';
+import { listRecoveryMutations } from './recoveryMutations';
 
 export interface PushedChange {
   change: Change;
@@ -33,6 +35,7 @@ export class SpaceSync {
 
   constructor(
     private readonly spaceId: string,
+    private readonly userId: string,
     private readonly api: ApiClient,
     private readonly database: LocalDatabase,
     private readonly outbox: Outbox,
@@ -79,13 +82,22 @@ export class SpaceSync {
         hasMore = page.hasMore;
       } catch (error) {
         if (!hasErrorCode(error, 'CURSOR_RESET')) throw error;
-        return this.loadFirstPage();
+        return this.loadFirstPage(
+          await listRecoveryMutations(
+            this.api,
+            new RecordReader(this.database, spaceId),
+            this.userId,
+          ),
+        );
       }
     }
   }
 
-  /** Replaces whatever the device holds of the space. Queued writes stay. */
-  private async loadFirstPage(): Promise<void> {
+  /**
+   * Replaces whatever the device holds of the space. Queued writes stay. `recoveryMutations` wait as refused
+   * writes, so that the user chooses whether to send each again.
+   */
+  private async loadFirstPage(recoveryMutations: NewMutation[] = []): Promise<void> {
     const { spaceId } = this;
     const page = await this.api.sendRequest('listSnapshot', { path: { spaceId } });
     await this.outbox.commitAndConfirm(async (transaction) => {
@@ -108,6 +120,8 @@ export class SpaceSync {
         ...parseCursor(page.cursor),
         nextPage: page.next,
       });
+      for (const mutation of recoveryMutations)
+        await storeMutation(transaction, spaceId, mutation, 'CURSOR_RESET');
     });
     this.outbox.onQueued.emit();
   }

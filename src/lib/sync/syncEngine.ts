@@ -37,6 +37,7 @@ interface Dependencies {
   files: Files;
   network: Network;
   tokenSource: TokenSource;
+  userId: string;
 }
 
 /** Keeps one user's local database in step with the server, in both directions. */
@@ -185,8 +186,9 @@ export class SyncEngine {
   }
 
   private getSpaceSync(spaceId: string): SpaceSync {
-    const { api, database } = this.dependencies;
-    const space = this.spaces.get(spaceId) ?? new SpaceSync(spaceId, api, database, this.outbox);
+    const { api, database, userId } = this.dependencies;
+    const space =
+      this.spaces.get(spaceId) ?? new SpaceSync(spaceId, userId, api, database, this.outbox);
     this.spaces.set(spaceId, space);
     return space;
   }
