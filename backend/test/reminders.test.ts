@@ -3,6 +3,7 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { FakePushSender } from '../dev/fakePush.ts';
 import { PushSender } from '../src/adapters/push-sender.ts';
 import { SessionsService } from '../src/auth/sessions.service.ts';
+import { insertBlock } from '../src/safety/blocks.repository.ts';
 import { getSpace } from '../src/spaces/spaces.repository.ts';
 import { MEMO_DATE, MEMO_FIELDS, MemoClient } from './support/memo-client.ts';
 import { setUpTestServer, type TestMember } from './support/test-server.ts';
@@ -245,6 +246,14 @@ describe('memo notifications', () => {
         data: { spaceId, type: 'memo', id: memo.id, occurrenceDate: MEMO_DATE },
       },
     ]);
+  });
+
+  it('tells nothing to a member who has blocked the actor', async () => {
+    await insertBlock(server.db, { userId: member.id, blockedUserId: creator.id });
+
+    await createMemo({ assigneePersonId: member.personId });
+
+    expect(listBodies(member)).toEqual([]);
   });
 
   it('tells the author of a completion, and the one who completed it of the confirmation', async () => {

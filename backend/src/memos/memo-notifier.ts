@@ -7,6 +7,7 @@ import {
   type MemoOccurrence,
 } from '../domain/memos/memo-occurrences.ts';
 import type { Memo, OccurrenceState } from '../domain/memos/memo-records.ts';
+import { listBlockerIds } from '../safety/blocks.repository.ts';
 import { listActiveMembers } from '../spaces/memberships.repository.ts';
 import type { MemberWrite, SpaceWrite } from '../sync/space-write.ts';
 import { formatStart, getPublicTitle, MEMO_TEXTS } from './memo.texts.ts';
@@ -72,10 +73,11 @@ export class MemoNotifier {
     if (occurrence.memo.private) return;
     const members = await listActiveMembers(write.db, write.space.id);
     const actor = members.find(({ userId }) => userId === write.member.userId);
-    for (const member of members) {
-      if (actor && member !== actor && isRecipient(member)) {
-        this.sendAfterCommit(write, occurrence, member, getBody(member, actor.displayName));
-      }
+    const recipients = members.filter((member) => member !== actor && isRecipient(member));
+    if (!actor || recipients.length === 0) return;
+    const blockerIds = await listBlockerIds(write.db, actor.userId);
+    for (const member of recipients.filter(({ userId }) => !blockerIds.includes(userId))) {
+      this.sendAfterCommit(write, occurrence, member, getBody(member, actor.displayName));
     }
   }
 

@@ -119,7 +119,9 @@ export class NotificationScheduler {
 
   private async runReconcile(): Promise<void> {
     this.isAwaitingFirstLoad = await this.isAnySpaceLoading();
-    this.report = await reconcileReminders(this.adapters.notifications, this.session);
+    this.report = await reconcileReminders(this.adapters.notifications, this.session, {
+      isFirstRun: !this.report,
+    });
     runInBackground(this.sendReport());
     await this.askAtFirstReminder();
   }

@@ -6,7 +6,8 @@ import type { Destination } from '@src/store/navigationRequest';
 import { RecordReader } from '@src/store/recordReader';
 
 /** The screen that a tap opens in the notification's space. */
-export function getDestination(_data: NotificationData): Destination {
+export function getDestination({ type, id, occurrenceDate }: NotificationData): Destination {
+  if (type === 'memo' && id) return { name: 'MemoDetail', params: { memoId: id, occurrenceDate } };
   return { name: 'Home' };
 }
 

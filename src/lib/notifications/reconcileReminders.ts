@@ -41,6 +41,7 @@ async function readSchedule(
 async function updatePending(
   notifications: Notifications,
   expected: LocalNotification[],
+  isFirstRun: boolean,
 ): Promise<void> {
   const expectedFingerprints = new Map(expected.map(({ id, data }) => [id, data.fingerprint]));
   const currentIds = new Set<string>();
@@ -50,18 +51,24 @@ async function updatePending(
   }
   for (const notification of expected) {
     const isAhead = (notification.fireAtMs ?? 0) > Date.now();
-    if (isAhead && !currentIds.has(notification.id)) await notifications.schedule(notification);
+    // Android drops the alarms of a force-stopped app, yet still lists them as pending.
+    const isSet = currentIds.has(notification.id) && !isFirstRun;
+    if (isAhead && !isSet) await notifications.schedule(notification);
   }
 }
 
-/** Takes down the reminders of occurrences that have since been done, deleted or hidden. */
+/** Takes down the reminders of occurrences that are no longer open, and a lost space's content. */
 async function dismissObsolete(
   notifications: Notifications,
   { database }: UserSession,
+  spaceIds: string[],
 ): Promise<void> {
-  for (const { id, data } of (await notifications.listPresented()).filter(isReminderAlert)) {
-    const occurrence = await readNotifiedOccurrence(database, data);
-    if (occurrence?.status !== 'open') await notifications.dismiss(id);
+  for (const entry of await notifications.listPresented()) {
+    const { spaceId = '', chatId, occurrenceDate } = entry.data;
+    const isObsolete = isReminderAlert(entry)
+      ? (await readNotifiedOccurrence(database, entry.data))?.status !== 'open'
+      : Boolean(chatId ?? occurrenceDate) && !spaceIds.includes(spaceId);
+    if (isObsolete) await notifications.dismiss(entry.id);
   }
 }
 
@@ -69,23 +76,22 @@ async function dismissObsolete(
 export async function reconcileReminders(
   notifications: Notifications,
   session: UserSession,
+  { isFirstRun }: { isFirstRun: boolean },
 ): Promise<DeviceReport> {
   // Read before the records, so that a report never claims a version that the schedule lacks.
   const spaceStates = await listSpaceStates(session.database);
   const zone = getDeviceTimeZone();
-  const { alerts, coveredUntilMs } = await readSchedule(
-    session,
-    spaceStates.map(({ spaceId }) => spaceId),
-    zone,
-  );
+  const spaceIds = spaceStates.map(({ spaceId }) => spaceId);
+  const { alerts, coveredUntilMs } = await readSchedule(session, spaceIds, zone);
   const permission = await notifications.getPermission();
   const allowsNotifications = permission === 'granted';
 
   await updatePending(
     notifications,
     allowsNotifications ? alerts.map((alert) => buildAlertNotification(alert, zone)) : [],
+    isFirstRun,
   );
-  await dismissObsolete(notifications, session);
+  await dismissObsolete(notifications, session, spaceIds);
   notificationStateStore.setState({
     permission,
     scheduledOccurrenceIds: new Set(alerts.map(({ occurrence }) => occurrence.id)),

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { buildDoneState, buildTestMemo } from '../../../test/support/memo-builders.ts';
+import { applyMemoEdit } from './memo-edits.ts';
 import type { Memo, MemoSubscription } from './memo-records.ts';
 import { findNextReminderBound, listReminders, type ReminderSource } from './memo-reminders.ts';
 
@@ -38,6 +39,17 @@ describe('listReminders', () => {
     const source = buildSource(buildTestMemo({ assigneePersonId: 'child-person' }));
 
     expect(listFireTimes(source, 'author')).toEqual(['03-01T09:00']);
+  });
+
+  it('reminds the assignee of a single occurrence in place of the author', () => {
+    const series = buildTestMemo({ repeat: 'daily', repeatEndDate: '2027-03-02' });
+    const changes = { assigneePersonId: 'assignee-person' };
+    const source = buildSource(
+      applyMemoEdit(series, { scope: 'this', occurrenceDate: '2027-03-02', changes }, null),
+    );
+
+    expect(listFireTimes(source, 'author')).toEqual(['03-01T09:00']);
+    expect(listFireTimes(source, 'assignee')).toEqual(['03-02T09:00']);
   });
 
   it('gives a subscriber their own offsets and follow-up', () => {

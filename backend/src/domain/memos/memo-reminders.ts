@@ -7,6 +7,7 @@ import {
   type MemoOccurrence,
 } from './memo-occurrences.ts';
 import type { Memo, MemoDetails, MemoSubscription, OccurrenceState } from './memo-records.ts';
+import { getOccurrenceDetails } from './memo-series.ts';
 
 /** The wall-clock time, in the recipient's zone, that stands for the start of an all-day memo. */
 export const ALL_DAY_REMINDER_TIME = '09:00';
@@ -65,11 +66,10 @@ type OffsetResolver = ReturnType<typeof createOffsetResolver>;
 
 /** Every offset that the user has for some part of the series. */
 function listSeriesOffsets(memo: Memo, resolveOffsets: OffsetResolver): number[] {
-  const segments = [memo, ...memo.revisions];
-  const variants = segments.flatMap((segment) => [
-    segment,
-    ...memo.exceptions.map(({ overrides }) => ({ ...segment, ...overrides })),
-  ]);
+  const exceptionDetails = memo.exceptions
+    .filter(({ overrides }) => 'assigneePersonId' in overrides || overrides.reminderOffsets)
+    .map(({ occurrenceDate }) => getOccurrenceDetails(memo, occurrenceDate));
+  const variants = [memo, ...memo.revisions, ...exceptionDetails];
   return [...new Set(variants.flatMap((details) => resolveOffsets(memo, details)))];
 }
 
