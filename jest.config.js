@@ -50,6 +50,13 @@ module.exports = {
       setupFiles: [`${SUPPORT_DIRECTORY}/mockDeviceServices.ts`],
       setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/teardown.ts`],
     },
+    {
+      ...sharedOptions,
+      displayName: 'simulation',
+      testEnvironment: 'node',
+      testMatch: ['**/*.simulation.ts'],
+      setupFiles: [`${SUPPORT_DIRECTORY}/mockDeviceServices.ts`],
+    },
     createScreenProject('ios'),
     createScreenProject('android'),
   ],
