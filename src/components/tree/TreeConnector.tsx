@@ -4,7 +4,7 @@ import { View, type ViewStyle } from 'react-native';
 import type { Connector } from '@src/models/tree/layout/connectors';
 import { useTheme } from '@src/theme';
 
-const LINE_WIDTH = 1.5;
+const LINE_WIDTH = 2;
 
 interface Props {
   connector: Connector;

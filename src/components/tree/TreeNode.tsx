@@ -9,7 +9,12 @@ import { Icon, Text, Touchable } from '@src/ui';
 
 import { PersonAvatar } from './PersonAvatar';
 
-const AVATAR_SIZE = 38;
+const AVATAR_SIZE = 40;
+const TEXT_WIDTH = NODE_WIDTH - 8;
+const LATIN_EM_WIDTH = 0.61;
+const MAX_FONT_SIZE = 14;
+const WRAPPED_FONT_SIZE = 11;
+const MIN_FONT_SIZE = 10;
 
 interface Props {
   person: Relative;
@@ -17,11 +22,20 @@ interface Props {
   onPress: (personId: string) => void;
 }
 
-/** A card has a fixed size, so a long term gets a smaller font. A Chinese character counts double. */
+/** Returns the font size at which `text` fills one line. A Chinese character is a full em wide. */
+function getFittingFontSize(text: string): number {
+  const emCount = [...text].reduce(
+    (sum, character) => sum + (character >= '\u2e80' ? 1 : LATIN_EM_WIDTH),
+    0,
+  );
+  return TEXT_WIDTH / emCount;
+}
+
+/** A long term shrinks, and then wraps between its words. */
 function getTermFontSize(term: string): number {
-  const width = term.replace(/[\u2e80-\uffff]/g, 'xx').length;
-  if (width <= 10) return 14;
-  return width <= 11 ? 12 : 10.5;
+  const singleLineSize = Math.min(getFittingFontSize(term), MAX_FONT_SIZE);
+  const wordSizes = term.match(/[a-z']+/gi)?.map(getFittingFontSize) ?? [];
+  return Math.max(singleLineSize, Math.min(WRAPPED_FONT_SIZE, ...wordSizes), MIN_FONT_SIZE);
 }
 
 /** One person's card. The canvas's zoom follows the text-size settings, so its text does not. */

@@ -92,7 +92,7 @@ export function describePath(path: readonly PathStep[], language: Language): str
   const { findTerm, joinTerms, formatTerm, generic } = VOCABULARIES[language];
   const terms = path.map((step) => findTerm({ viewerGender: 'unknown', path: [step] }) ?? generic);
   const phrase = terms.reduce((owner, relative) => joinTerms(owner, relative));
-  return formatTerm(phrase.replace('哥哥/弟弟', '兄弟').replace('姐姐/妹妹', '姐妹'));
+  return formatTerm(phrase.replaceAll('哥哥/弟弟', '兄弟').replaceAll('姐姐/妹妹', '姐妹'));
 }
 
 /**

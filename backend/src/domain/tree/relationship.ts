@@ -99,7 +99,7 @@ const KIN_CODES: Record<RelationshipKind, string | KinCodeBySide> = {
   relative: '',
 };
 
-const MAX_LINK_COUNT = 20;
+const MAX_LINK_COUNT = 50;
 
 /** A direct relation: the subject is the `step` (parent, child, spouse or sibling) of `personId`. */
 export const directLinkSchema = z
@@ -116,7 +116,7 @@ export const relationshipSchema = z
     age: z.enum(RELATIVE_AGES).optional(),
     /** The last person before the subject on the path, where several people fit. */
     viaPersonId: idSchema.optional(),
-    /** Further relations that the user confirmed, such as a child's second parent. */
+    /** The results of `listSuggestedLinks` that the user confirmed, such as a second parent. */
     links: z.array(directLinkSchema).max(MAX_LINK_COUNT).optional(),
   })
   .refine(

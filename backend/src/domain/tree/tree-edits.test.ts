@@ -102,6 +102,29 @@ describe('placing a relative', () => {
     expect(family.graph.listChildIds('wei')).toEqual(['leo']);
   });
 
+  it('skips a confirmed link that no longer fits the tree', () => {
+    const family = new TestFamily().addRelative('leo', { kind: 'son' });
+    const links = listSuggestedLinks(family.graph, 'me', { kind: 'husband' });
+
+    family
+      .addRelative('tom', { kind: 'father' }, 'leo')
+      .addRelative('wei', { kind: 'husband', links });
+
+    expect(links).toHaveLength(1);
+    expect(family.graph.listChildIds('wei')).toEqual([]);
+  });
+
+  it('suggests the marriage and the siblings when a second parent is added', () => {
+    const family = new TestFamily()
+      .addRelative('dad', { kind: 'father' })
+      .addRelative('jun', { kind: 'brother' });
+
+    expect(listSuggestedLinks(family.graph, 'me', { kind: 'mother' })).toEqual([
+      { step: 'spouse', personId: 'dad' },
+      { step: 'parent', personId: 'jun' },
+    ]);
+  });
+
   it('uses viaPersonId where two brothers could be the parent', () => {
     const family = new TestFamily()
       .addRelative('jun', { kind: 'brother' })

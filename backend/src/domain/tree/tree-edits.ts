@@ -142,6 +142,13 @@ function placePerson(
   if (!lastStep) return;
 
   draft.assertDistinctPeople(personId, anchorPersonId);
+  // An invitation can be days old, so a link that the tree no longer suggests is skipped.
+  const confirmedLinks = listSuggestedLinks(draft.graph, anchorPersonId, relationship).filter(
+    (link) =>
+      relationship.links?.some(
+        ({ step, personId: linkedId }) => step === link.step && linkedId === link.personId,
+      ),
+  );
   const viaId =
     findViaPersonId(draft.graph, anchorPersonId, relationship) ??
     path.slice(0, -1).reduce((id, step) => findOrAddRelative(draft, id, step), anchorPersonId);
@@ -153,10 +160,7 @@ function placePerson(
   if (lastStep.age === 'older') draft.setAgeOrder(personId, viaId);
   if (lastStep.age === 'younger') draft.setAgeOrder(viaId, personId);
 
-  // An invitation can be days old, so a link to a person who has since been removed is skipped.
-  for (const link of relationship.links ?? []) {
-    if (draft.graph.people.has(link.personId)) draft.addLink(personId, link);
-  }
+  confirmedLinks.forEach((link) => draft.addLink(personId, link));
 }
 
 /** Where several people fit `step`, a placeholder is added: a guess could be the wrong person. */

@@ -1,8 +1,8 @@
 /** All lengths are in points at a zoom of 1. */
-export const NODE_WIDTH = 84;
-export const NODE_HEIGHT = 96;
+export const NODE_WIDTH = 88;
+export const NODE_HEIGHT = 100;
 export const COLUMN_PITCH = NODE_WIDTH + 12;
-export const ROW_GAP = 44;
+export const ROW_GAP = 42;
 export const ROW_PITCH = NODE_HEIGHT + ROW_GAP;
 
 export interface Point {

@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+
+import type { PersonDetails } from '@domain/tree/person';
+import { usePersonForm } from '@src/hooks/tree/usePersonForm';
+import { useTreeActions } from '@src/hooks/tree/useTreeActions';
+import { getBirthday } from '@src/models/tree/birthdays';
+import { useAppNavigation } from '@src/navigation/routes';
+import type { StoredRecord } from '@src/store/records';
+import { CardGroup, EditorShell, FieldError, ListRow } from '@src/ui';
+
+import { NameRow } from './NameRow';
+import { PersonDetailsCard } from './PersonDetailsCard';
+
+const EDITABLE_FIELDS = ['name', 'gender', 'birthday', 'isDeceased'] as const;
+
+interface Props {
+  /** The record as it was when the editor opened. */
+  person: StoredRecord<'person'>;
+  /** The viewer's term for the person. */
+  term: string;
+  isViewer: boolean;
+}
+
+/** Edits an existing person, and saves only the fields that changed. */
+export function PersonEditorForm({ person, term, isViewer }: Props) {
+  const { t } = useTranslation('tree');
+  const navigation = useAppNavigation();
+  const { editPerson } = useTreeActions();
+  const { name, gender, isDeceased } = person;
+  const initialDetails: PersonDetails = { name, gender, isDeceased, birthday: getBirthday(person) };
+
+  // The person already has a position in the tree, so the form's relationship stays neutral.
+  const { form, nameError, saveError, submitForm } = usePersonForm(
+    { ...initialDetails, relationship: { kind: 'relative' } },
+    async (values) => {
+      const changedFields = EDITABLE_FIELDS.filter(
+        (field) => JSON.stringify(values[field]) !== JSON.stringify(initialDetails[field]),
+      );
+      if (changedFields.length > 0) {
+        await editPerson(
+          person,
+          Object.fromEntries(changedFields.map((field) => [field, values[field]])),
+        );
+      }
+      navigation.goBack();
+    },
+  );
+
+  return (
+    <EditorShell
+      title={t('editor.editTitle')}
+      subtitle={term}
+      isDirty={form.formState.isDirty}
+      isSaving={form.formState.isSubmitting}
+      onSave={submitForm}
+    >
+      <CardGroup>
+        {isViewer ? (
+          <ListRow icon="person-outline" title={name} subtitle={t('editor.ownNameHint')} />
+        ) : (
+          <NameRow control={form.control} error={nameError} />
+        )}
+      </CardGroup>
+      <PersonDetailsCard control={form.control} hasGender hasDeceased={!isViewer} />
+      <FieldError message={saveError} />
+    </EditorShell>
+  );
+}
