@@ -100,6 +100,22 @@ CREATE TABLE "message" (
 	CONSTRAINT "message_space_id_id_pk" PRIMARY KEY("space_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "invitation" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"space_id" uuid NOT NULL,
+	"channel" text NOT NULL,
+	"status" text NOT NULL,
+	"inviter_id" uuid,
+	"invitee_id" uuid,
+	"token_hash" text,
+	"anchor_person_id" uuid NOT NULL,
+	"relationship" jsonb NOT NULL,
+	"person_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "invitation_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "ledger_budget" (
 	"space_id" uuid NOT NULL,
 	"ledger_key" text NOT NULL,
@@ -377,6 +393,8 @@ ALTER TABLE "album_item" ADD CONSTRAINT "album_item_space_id_space_id_fk" FOREIG
 ALTER TABLE "chat_state" ADD CONSTRAINT "chat_state_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat" ADD CONSTRAINT "chat_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "message" ADD CONSTRAINT "message_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitation" ADD CONSTRAINT "invitation_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitation" ADD CONSTRAINT "invitation_invitee_id_app_user_id_fk" FOREIGN KEY ("invitee_id") REFERENCES "public"."app_user"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_budget" ADD CONSTRAINT "ledger_budget_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_closed_month" ADD CONSTRAINT "ledger_closed_month_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entry" ADD CONSTRAINT "ledger_entry_space_id_space_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."space"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -417,6 +435,8 @@ CREATE INDEX "album_item_space_id_source_message_id_index" ON "album_item" USING
 CREATE INDEX "album_item_space_id_deleted_at_index" ON "album_item" USING btree ("space_id","deleted_at") WHERE "album_item"."deleted_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "message_space_id_chat_id_sequence_index" ON "message" USING btree ("space_id","chat_id","sequence");--> statement-breakpoint
 CREATE INDEX "message_nudge_index" ON "message" USING btree ("space_id","sender_id","nudged_user_id","sent_at") WHERE "message"."nudged_user_id" is not null;--> statement-breakpoint
+CREATE INDEX "invitation_space_id_status_index" ON "invitation" USING btree ("space_id","status");--> statement-breakpoint
+CREATE INDEX "invitation_invitee_id_index" ON "invitation" USING btree ("invitee_id");--> statement-breakpoint
 CREATE INDEX "ledger_entry_space_id_owner_id_index" ON "ledger_entry" USING btree ("space_id","owner_id");--> statement-breakpoint
 CREATE INDEX "recurring_bill_space_id_index" ON "recurring_bill" USING btree ("space_id");--> statement-breakpoint
 CREATE INDEX "recurring_bill_next_post_at_index" ON "recurring_bill" USING btree ("next_post_at") WHERE active;--> statement-breakpoint

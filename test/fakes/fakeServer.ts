@@ -1,5 +1,12 @@
 import { formatCursor, parseCursor } from '@domain/cursor';
-import type { Change, ErrorCode, SocketEvent, User, WriteResult } from '@src/lib/api/generated';
+import type {
+  Change,
+  ErrorCode,
+  OwnInvitation,
+  SocketEvent,
+  User,
+  WriteResult,
+} from '@src/lib/api/generated';
 import type { Operation, OperationOptions, OperationResult } from '@src/lib/api/operations';
 import { Emitter } from '@src/lib/async/emitter';
 import type { RecordOf, RecordType } from '@src/store/records';
@@ -34,11 +41,13 @@ export class FakeServer {
   private readonly requests: { operation: Operation; request: object }[] = [];
   private readonly handlers = new Map<Operation, (request: never) => unknown>();
   private readonly changesBySpace = new Map<string, Change[]>();
+  private ownInvitations: OwnInvitation[] = [];
 
   constructor(public user: User) {
     const getAccount = () => ({
       user: this.user,
       spaces: [...this.changesBySpace.keys()].map((id) => ({ id, cursor: this.getCursor(id) })),
+      invitations: this.ownInvitations,
     });
     this.handleOperation('getAccount', getAccount);
     this.handleOperation('updateAccount', ({ body }) => {
@@ -91,6 +100,11 @@ export class FakeServer {
 
   deleteRecord(spaceId: string, type: RecordType, id: string): WriteResult {
     return this.appendChange(spaceId, { type, id, record: null });
+  }
+
+  setOwnInvitations(invitations: OwnInvitation[]): void {
+    this.ownInvitations = invitations;
+    this.onSocketEvent.emit({ event: 'account.changed' });
   }
 
   /** Ends the user's membership of a space. */

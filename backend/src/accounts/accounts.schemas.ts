@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { displayNameSchema } from '../domain/accounts.ts';
 import { idSchema, languageSchema, themeNameSchema, timeZoneSchema } from '../domain/fields.ts';
+import { ownInvitationSchema } from '../invitations/invitations.schemas.ts';
 
 const userSchema = z
   .object({
@@ -20,6 +21,7 @@ export const accountSchema = z
     user: userSchema,
     /** `cursor` is the end of the space's change feed: a device that holds it has nothing to pull. */
     spaces: z.array(z.object({ id: idSchema, cursor: z.string() })),
+    invitations: z.array(ownInvitationSchema),
   })
   .meta({ id: 'Account' });
 

@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { Database } from '../db/database.ts';
 import { formatCursor } from '../domain/cursor.ts';
 import { signalUser } from '../events/server-events.ts';
+import { listOwnInvitations } from '../invitations/invitations.repository.ts';
 import { findActiveMembership, saveMembership } from '../spaces/memberships.repository.ts';
 import { listUserSpaces } from '../spaces/spaces.repository.ts';
 import { SpaceWriter } from '../sync/space-writer.ts';
@@ -19,10 +20,15 @@ export class AccountsService {
 
   async getAccount(userId: string) {
     const { db } = this.database;
-    const [user, userSpaces] = await Promise.all([getUser(db, userId), listUserSpaces(db, userId)]);
+    const [user, userSpaces, invitations] = await Promise.all([
+      getUser(db, userId),
+      listUserSpaces(db, userId),
+      listOwnInvitations(db, userId, new Date()),
+    ]);
     return {
       user,
       spaces: userSpaces.map(({ space }) => ({ id: space.id, cursor: formatCursor(space) })),
+      invitations,
     };
   }
 

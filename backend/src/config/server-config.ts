@@ -2,10 +2,14 @@ import { z } from 'zod';
 
 import { StartupError } from '../errors/startup-error.ts';
 
-const clientIdsSchema = z
+const listSchema = z
   .string()
   .default('')
   .transform((text) => text.split(/[\s,]+/).filter(Boolean));
+
+const installUrlSchema = z
+  .url({ protocol: /^https$/, error: 'must be the https address where the app is installed from' })
+  .optional();
 
 const environmentSchema = z
   .object({
@@ -29,8 +33,12 @@ const environmentSchema = z
     MAIL_FROM: z.string('must be the sender address of mail').includes('@', 'must contain @'),
     MEDIA_DIRECTORY: z.string('must be a writable directory for uploads'),
     PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(3000),
-    APPLE_CLIENT_IDS: clientIdsSchema,
-    GOOGLE_CLIENT_IDS: clientIdsSchema,
+    APPLE_CLIENT_IDS: listSchema,
+    GOOGLE_CLIENT_IDS: listSchema,
+    APPLE_TEAM_ID: z.string().optional(),
+    ANDROID_CERT_FINGERPRINTS: listSchema,
+    IOS_APP_URL: installUrlSchema,
+    ANDROID_APP_URL: installUrlSchema,
     OPERATOR_EMAIL: z.email('must be an email address').optional(),
     TRUSTED_PROXY: z.string().optional(),
     S3_BUCKET_URL: z

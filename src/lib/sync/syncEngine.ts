@@ -22,6 +22,7 @@ import { SpaceSync } from './spaceSync';
 import { Uploader } from './uploader';
 
 export const USER_SETTING_KEY = 'user';
+export const INVITATIONS_SETTING_KEY = 'invitations';
 
 export interface SyncStatus {
   isOffline: boolean;
@@ -126,6 +127,7 @@ export class SyncEngine {
     try {
       const account = await api.sendRequest('getAccount');
       await writeSetting(database, USER_SETTING_KEY, account.user);
+      await writeSetting(database, INVITATIONS_SETTING_KEY, account.invitations);
       const states = await listSpaceStates(database);
       const knownSpaceIds = new Set([
         ...states.map((state) => state.spaceId),

@@ -1,0 +1,35 @@
+import { Injectable } from '@nestjs/common';
+
+import { getUser } from '../accounts/users.repository.ts';
+import { PushSender } from '../adapters/push-sender.ts';
+import { listBlockerIds } from '../safety/blocks.repository.ts';
+import type { SpaceWrite } from '../sync/space-write.ts';
+import { INVITATION_TEXTS, type InvitationEvent } from './invitation.texts.ts';
+
+interface InvitationNotice {
+  event: InvitationEvent;
+  invitationId: string;
+  /** The user whom the text names. Those who have blocked them are not notified. */
+  actorId: string;
+  recipientIds: string[];
+}
+
+@Injectable()
+export class InvitationNotifier {
+  constructor(private readonly pushSender: PushSender) {}
+
+  /** Sends the notifications once `write` has committed. */
+  async notifyUsers(write: SpaceWrite, notice: InvitationNotice): Promise<void> {
+    const { event, invitationId, actorId, recipientIds } = notice;
+    const { db, space } = write;
+    const actor = await getUser(db, actorId);
+    const blockerIds = await listBlockerIds(db, actorId);
+    const type = event === 'requested' ? 'joinRequest' : 'invitation';
+    const data = { spaceId: space.id, type, id: invitationId };
+
+    for (const userId of recipientIds.filter((id) => !blockerIds.includes(id))) {
+      const body = INVITATION_TEXTS[(await getUser(db, userId)).language][event](actor.displayName);
+      write.runAfterCommit(() => this.pushSender.sendNotification(userId, space.name, body, data));
+    }
+  }
+}
