@@ -3,10 +3,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFamilyServer, createPerson, LEO, MEI, SPACE_ID, WEI } from '@test/fakes/fakeFamily';
 import { renderApp } from '@test/support/renderApp';
 
+const UNKNOWN_PERSON_ID = '00000000-0000-4000-8000-999999999999';
 const TREE_TAB = { name: 'Home', params: { screen: 'Tree' } };
 
 async function pressControl(role: 'button' | 'radio' | 'switch', name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
 }
 
 /** The dialog is drawn last, after any button of the same name on the screen. */
@@ -163,6 +165,33 @@ describe('a profile', () => {
     expect(await screen.findByRole('button', { name: 'Lele' })).toBeOnTheScreen();
   });
 
+  it('explains why a link would make a cycle', async () => {
+    const server = createFamilyServer();
+    const grandson = createPerson({ id: UNKNOWN_PERSON_ID, name: 'Bao' });
+    const relation = { id: 'r', type: 'parent', fromPersonId: LEO.personId, toPersonId: grandson.id, isFormer: false } as const;
+    server.publishRecord(SPACE_ID, 'person', grandson);
+    server.publishRecord(SPACE_ID, 'relation', relation);
+    await renderApp({ server, destination: { name: 'Profile', params: { personId: MEI.personId } } });
+
+    await pressControl('button', 'Link someone already in the tree');
+    await pressControl('button', 'Link a parent');
+    await pressControl('radio', 'Bao');
+
+    expect(await screen.findByText(/their own ancestor/)).toBeOnTheScreen();
+  });
+
+  it('links an unlinked person by their relationship to the viewer', async () => {
+    const server = createFamilyServer();
+    server.publishRecord(SPACE_ID, 'person', createPerson({ id: UNKNOWN_PERSON_ID, name: 'Qi', gender: 'f' }));
+    await renderApp({ server, destination: { name: 'Profile', params: { personId: UNKNOWN_PERSON_ID } } });
+
+    await pressControl('button', 'Say how you’re related');
+    await pressControl('radio', 'Sister');
+    await pressControl('button', 'Save');
+
+    expect(await screen.findByText('Qi’s close family')).toBeOnTheScreen();
+  });
+
   it('marks a marriage as ended', async () => {
     await openProfile(MEI.personId);
 
@@ -184,8 +213,21 @@ describe('a profile', () => {
   });
 
   it('says when the person is no longer in the tree', async () => {
-    await openProfile('00000000-0000-4000-8000-999999999999');
+    await openProfile(UNKNOWN_PERSON_ID);
 
     expect(await screen.findByText('No longer in the tree')).toBeOnTheScreen();
+  });
+});
+
+describe('the person picker', () => {
+  it('adds a child and selects them without leaving the form', async () => {
+    await renderApp({ destination: { name: 'MemoEditor' } });
+
+    await pressControl('button', 'Add a child');
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Max');
+    await pressControl('radio', /^Grandson$/);
+    await pressControl('button', 'Add');
+
+    expect(await screen.findByRole('radio', { name: 'Max · Grandson' })).toBeChecked();
   });
 });

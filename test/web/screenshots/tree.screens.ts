@@ -117,3 +117,11 @@ test('a new space', async ({ devApi, openApp, t }) => {
   await page.getByRole('button', { name: /^Guo/ }).click();
   await captureScreen(page, 'age-question');
 });
+
+test('adding a child from the person picker', async ({ family, openApp, t }) => {
+  const page = await openApp({ user: family.mei });
+  await page.getByRole('button', { name: t('memos:add') }).first().click();
+  await page.getByRole('button', { name: t('tree:personPicker.addChild') }).click();
+  await page.getByRole('radio', { name: t('tree:relationship.kinds.son'), exact: true }).last().click();
+  await captureScreen(page, 'add-child');
+});
