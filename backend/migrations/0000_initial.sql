@@ -369,6 +369,7 @@ CREATE TABLE "person" (
 	"name" text NOT NULL,
 	"gender" text DEFAULT 'unknown' NOT NULL,
 	"color_index" smallint NOT NULL,
+	"photo_id" uuid,
 	"birth_month" smallint,
 	"birth_day" smallint,
 	"is_lunar_birthday" boolean DEFAULT false NOT NULL,

@@ -58,6 +58,7 @@ export function createPerson(values: Pick<Person, 'id' | 'name'> & Partial<Perso
     isDeceased: false,
     isPlaceholder: false,
     isRemoved: false,
+    photoId: null,
     ...values,
   };
 }

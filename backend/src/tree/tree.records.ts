@@ -11,6 +11,7 @@ const personRecordSchema = z
     name: z.string(),
     gender: z.enum(GENDERS),
     colorIndex: z.int(),
+    photoId: idSchema.nullable(),
     birthMonth: z.int().nullable(),
     birthDay: z.int().nullable(),
     isLunarBirthday: z.boolean(),

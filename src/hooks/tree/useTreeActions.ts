@@ -30,6 +30,7 @@ function createPersonRecord(values: TreePerson & Partial<Person>): Person {
     colorIndex: 0,
     isDeceased: false,
     isRemoved: false,
+    photoId: null,
     ...toBirthdayFields(null),
     ...values,
   };

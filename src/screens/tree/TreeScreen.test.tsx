@@ -168,10 +168,19 @@ describe('a profile', () => {
   it('explains why a link would make a cycle', async () => {
     const server = createFamilyServer();
     const grandson = createPerson({ id: UNKNOWN_PERSON_ID, name: 'Bao' });
-    const relation = { id: 'r', type: 'parent', fromPersonId: LEO.personId, toPersonId: grandson.id, isFormer: false } as const;
+    const relation = {
+      id: 'r',
+      type: 'parent',
+      fromPersonId: LEO.personId,
+      toPersonId: grandson.id,
+      isFormer: false,
+    } as const;
     server.publishRecord(SPACE_ID, 'person', grandson);
     server.publishRecord(SPACE_ID, 'relation', relation);
-    await renderApp({ server, destination: { name: 'Profile', params: { personId: MEI.personId } } });
+    await renderApp({
+      server,
+      destination: { name: 'Profile', params: { personId: MEI.personId } },
+    });
 
     await pressControl('button', 'Link someone already in the tree');
     await pressControl('button', 'Link a parent');
@@ -182,8 +191,15 @@ describe('a profile', () => {
 
   it('links an unlinked person by their relationship to the viewer', async () => {
     const server = createFamilyServer();
-    server.publishRecord(SPACE_ID, 'person', createPerson({ id: UNKNOWN_PERSON_ID, name: 'Qi', gender: 'f' }));
-    await renderApp({ server, destination: { name: 'Profile', params: { personId: UNKNOWN_PERSON_ID } } });
+    server.publishRecord(
+      SPACE_ID,
+      'person',
+      createPerson({ id: UNKNOWN_PERSON_ID, name: 'Qi', gender: 'f' }),
+    );
+    await renderApp({
+      server,
+      destination: { name: 'Profile', params: { personId: UNKNOWN_PERSON_ID } },
+    });
 
     await pressControl('button', 'Say how you’re related');
     await pressControl('radio', 'Sister');

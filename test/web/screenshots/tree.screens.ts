@@ -120,8 +120,14 @@ test('a new space', async ({ devApi, openApp, t }) => {
 
 test('adding a child from the person picker', async ({ family, openApp, t }) => {
   const page = await openApp({ user: family.mei });
-  await page.getByRole('button', { name: t('memos:add') }).first().click();
+  await page
+    .getByRole('button', { name: t('memos:add') })
+    .first()
+    .click();
   await page.getByRole('button', { name: t('tree:personPicker.addChild') }).click();
-  await page.getByRole('radio', { name: t('tree:relationship.kinds.son'), exact: true }).last().click();
+  await page
+    .getByRole('radio', { name: t('tree:relationship.kinds.son'), exact: true })
+    .last()
+    .click();
   await captureScreen(page, 'add-child');
 });

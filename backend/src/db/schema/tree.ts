@@ -24,6 +24,8 @@ export const persons = pgTable(
     name: text().notNull(),
     gender: text({ enum: GENDERS }).notNull().default('unknown'),
     colorIndex: smallint().notNull(),
+    /** A member's profile photo. */
+    photoId: uuid(),
     birthMonth: smallint(),
     birthDay: smallint(),
     isLunarBirthday: boolean().notNull().default(false),

@@ -4,6 +4,10 @@ import type { Unit } from './rowOrder';
 
 const SWEEP_COUNT = 3;
 
+/** A tree that can fit a phone's width stays as narrow as its fullest row. Others get more room. */
+const MAX_COMPACT_ROW_LENGTH = 5;
+const WIDE_TREE_FACTOR = 1.5;
+
 /** A unit with no relative in the adjacent row yields to those that have one. */
 const UNANCHORED_WEIGHT = 0.001;
 
@@ -31,12 +35,12 @@ function fitNonDecreasing(targets: Target[]): number[] {
   return pools.flatMap(({ value, count }) => Array<number>(count).fill(value));
 }
 
-/**
- * Returns each person's column, which may be fractional. Rows keep their order and stay within the
- * widest row, which keeps the tree narrow; within that, children centre under their parents.
- */
+/** Returns each person's column, which may be fractional. Children centre under their parents. */
 export function assignColumns(graph: FamilyGraph, rows: Unit[][]): Map<string, number> {
-  const columnCount = Math.max(...rows.map((row) => row.flat().length));
+  const rowLengths = rows.map((row) => row.flat().length);
+  const maxRowLength = Math.max(...rowLengths);
+  const columnCount =
+    maxRowLength > MAX_COMPACT_ROW_LENGTH ? maxRowLength * WIDE_TREE_FACTOR : maxRowLength;
   const columns = new Map<string, number>();
   const getColumn = (personId: string) => columns.get(personId) ?? 0;
   const getOffsetFromParents = (childId: string) =>
@@ -74,5 +78,10 @@ export function assignColumns(graph: FamilyGraph, rows: Unit[][]): Map<string, n
     bottomUpRows.forEach((row) => positionRow(row, listShiftsToChildren));
     rows.forEach((row) => positionRow(row, listShiftsToParents));
   }
-  return columns;
+  // The fullest row has the least room to move, so the rows above it follow it.
+  const upperRows = rows.slice(0, rowLengths.indexOf(maxRowLength)).reverse();
+  upperRows.forEach((row) => positionRow(row, listShiftsToChildren));
+
+  const minColumn = Math.min(...columns.values());
+  return new Map([...columns].map(([id, column]) => [id, column - minColumn]));
 }

@@ -8,6 +8,7 @@ import {
   type Rectangle,
 } from './geometry';
 
+const PREFERRED_LANE_COUNT = 4;
 const CORNER_RADIUS = 10;
 const FORMER_MARRIAGE_BREAK = 5;
 
@@ -76,19 +77,29 @@ function drawBar({ points, left, right }: Bar, y: number): Connector[] {
   return [...connectors, createLine({ x: span.left, y }, { x: span.right, y })];
 }
 
-/** Bars that overlap horizontally take different heights in the gap, so that they stay distinct. */
+/** A bar must run below the next one in its direction, or it would cross that one's drop lines. */
+function getLanePriority({ points, left }: Bar): number {
+  const [firstPoint] = points;
+  return firstPoint?.x === left ? left : -left;
+}
+
+/** Bars that overlap horizontally take different heights in the gap. Lane 0 is the lowest. */
 function drawBarsAboveRow(bars: Bar[]): Connector[] {
-  const laneEnds: number[] = [];
-  const barsWithLanes = [...bars]
-    .sort((first, second) => first.left - second.left)
-    .map((bar) => {
-      const freeLane = laneEnds.findIndex((laneEnd) => laneEnd < bar.left);
-      const lane = freeLane >= 0 ? freeLane : laneEnds.length;
-      laneEnds[lane] = bar.right;
-      return { bar, lane };
-    });
-  return barsWithLanes.flatMap(({ bar, lane }) =>
-    drawBar(bar, bar.rowTop - (ROW_GAP * (lane + 1)) / (laneEnds.length + 1)),
+  const placedBars: { bar: Bar; lane: number }[] = [];
+  for (const bar of [...bars].sort(
+    (first, second) => getLanePriority(first) - getLanePriority(second),
+  )) {
+    const usedLanes = placedBars
+      .filter((other) => other.bar.left <= bar.right && other.bar.right >= bar.left)
+      .map(({ lane }) => lane);
+    let lane = Math.max(-1, ...usedLanes) + 1;
+    if (lane >= PREFERRED_LANE_COUNT) lane = 0;
+    while (usedLanes.includes(lane)) lane += 1;
+    placedBars.push({ bar, lane });
+  }
+  const laneCount = Math.max(...placedBars.map(({ lane }) => lane)) + 1;
+  return placedBars.flatMap(({ bar, lane }) =>
+    drawBar(bar, bar.rowTop - (ROW_GAP * (lane + 1)) / (laneCount + 1)),
   );
 }
 

@@ -1,5 +1,7 @@
 import type { FamilyGraph } from '@domain/tree/family-graph';
 
+import { getMean } from './geometry';
+
 /** Partners who stay side by side, as person IDs from left to right. */
 export type Unit = string[];
 
@@ -23,6 +25,9 @@ class UnitOrderer {
     const ancestors = this.reserveAncestors(originUnit, originId);
     const units = [originUnit, ...this.collectDescendants(originUnit)];
     for (const { personId, parentUnit, side } of ancestors) {
+      if (parentUnit && personId === originId) {
+        units.push(...this.collectRightHalfSiblings(parentUnit, personId));
+      }
       const branch = parentUnit
         ? [parentUnit, ...this.collectDescendants(parentUnit)]
         : this.collectBranches(this.graph.listLinkedSiblingIds(personId));
@@ -69,14 +74,27 @@ class UnitOrderer {
       .sort((first, second) => isFather(second) - isFather(first));
   }
 
-  private collectDescendants(unit: Unit): Unit[] {
-    const childIds = [...new Set(unit.flatMap((id) => this.graph.listChildIds(id)))];
-    const getParentIndexSum = (childId: string) => {
-      const indexes = this.graph.listParentIds(childId).map((id) => unit.indexOf(id));
-      const presentIndexes = indexes.filter((index) => index >= 0);
-      return Math.min(...presentIndexes) + Math.max(...presentIndexes);
-    };
-    return this.collectBranches(childIds, getParentIndexSum);
+  private listChildIds(unit: Unit): string[] {
+    return [...new Set(unit.flatMap((id) => this.graph.listChildIds(id)))];
+  }
+
+  /** Returns the midpoint of a child's parents within `unit`, which groups full siblings. */
+  private getParentMidpoint(unit: Unit, childId: string): number {
+    const indexes = this.graph.listParentIds(childId).map((id) => unit.indexOf(id));
+    return getMean(indexes.filter((index) => index >= 0));
+  }
+
+  private collectDescendants(unit: Unit, childIds = this.listChildIds(unit)): Unit[] {
+    return this.collectBranches(childIds, (childId) => this.getParentMidpoint(unit, childId));
+  }
+
+  /** Returns the branches of the half-siblings whose parents stand to the right of `childId`'s. */
+  private collectRightHalfSiblings(unit: Unit, childId: string): Unit[] {
+    const midpoint = this.getParentMidpoint(unit, childId);
+    const childIds = this.listChildIds(unit).filter(
+      (id) => this.getParentMidpoint(unit, id) > midpoint,
+    );
+    return this.collectDescendants(unit, childIds);
   }
 
   /** Returns each person's unit, descendants and in-laws: by group, and oldest first within one. */

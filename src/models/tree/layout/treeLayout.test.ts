@@ -101,6 +101,25 @@ describe('layOutTree', () => {
     ]);
   });
 
+  it("puts the mother's other children on her side of the viewer", () => {
+    const graph = createFamilyGraph({
+      men: ['dad', 'stepfather', 'brother', 'halfBrother'],
+      women: ['me', 'mum'],
+      households: [
+        [
+          ['dad', 'mum'],
+          ['me', 'brother'],
+        ],
+        [['mum', 'stepfather'], ['halfBrother']],
+      ],
+    });
+
+    expect(listRows(layOutTree(graph, 'me'))).toEqual([
+      ['dad', 'mum', 'stepfather'],
+      ['brother', 'me', 'halfBrother'],
+    ]);
+  });
+
   it('keeps 100 couples side by side without overlap', () => {
     const layout = layOutTree(createLargeFamilyGraph(100), 'man-20');
     const getX = (personId: string) => layout.centres.get(personId)?.x ?? NaN;
