@@ -1,33 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { readdir } from 'node:fs/promises';
 import http from 'node:http';
-import path from 'node:path';
 import { json } from 'node:stream/consumers';
 
 import sharp from 'sharp';
 import { describe, expect, it, vi } from 'vitest';
 
+import { HOUR_MS } from '../src/domain/local-date.ts';
 import { PLAN_LIMITS } from '../src/domain/plans.ts';
 import { MembershipHooks } from '../src/spaces/membership-hooks.ts';
 import { saveMembership } from '../src/spaces/memberships.repository.ts';
 import { createJpeg, createVideo, createVoiceRecording } from './support/media-files.ts';
 import { encodeForm, readStorageUsed, sendUpload, uploadMedia } from './support/media-uploads.ts';
+import { listMediaDirectory, listStoredFiles } from './support/stored-files.ts';
 import { setUpTestServer } from './support/test-server.ts';
 import type { TestUser } from './support/test-user.ts';
 
-const HOUR_MS = 3_600_000;
 const server = setUpTestServer();
-
-function listFiles(directoryName: string): Promise<string[]> {
-  const directory = path.join(server.config.settings.MEDIA_DIRECTORY, directoryName);
-  return readdir(directory).catch(() => []);
-}
-
-async function listStoredFiles(spaceId: string): Promise<string[]> {
-  await server.jobs.runDueJobs();
-  return listFiles(spaceId);
-}
 
 async function openUpload(user: TestUser, headers: http.OutgoingHttpHeaders) {
   const authorization = `Bearer ${await user.getAccessToken()}`;
@@ -59,7 +48,7 @@ describe('POST /media', () => {
 
     expect(responses.map((response) => response.json().id)).toEqual([id, id, id]);
     expect(await readStorageUsed(creator, spaceId)).toBe(file.length);
-    expect(await listStoredFiles(spaceId)).toHaveLength(1);
+    expect(await listStoredFiles(server, spaceId)).toHaveLength(1);
   });
 
   it('never exceeds the plan with simultaneous uploads', async () => {
@@ -77,7 +66,7 @@ describe('POST /media', () => {
     const refusals = responses.filter((response) => response.json().code === 'STORAGE_FULL');
     expect(refusals.map((response) => response.statusCode)).toEqual([409, 409, 409]);
     expect(await readStorageUsed(creator, spaceId)).toBe(limit);
-    expect(await listStoredFiles(spaceId)).toHaveLength(2);
+    expect(await listStoredFiles(server, spaceId)).toHaveLength(2);
   });
 
   it('applies the free limit once the plan has lapsed', async () => {
@@ -102,7 +91,7 @@ describe('POST /media', () => {
 
     expect(response.json().code).toBe(code);
     expect(await readStorageUsed(creator, spaceId)).toBe(0);
-    expect([...(await listFiles(spaceId)), ...(await listFiles('temporary'))]).toEqual([]);
+    expect([...(await listMediaDirectory(server, spaceId)), ...(await listMediaDirectory(server, 'temporary'))]).toEqual([]);
   });
 
   it('refuses a body over 200 MB before reading it', async () => {
@@ -127,10 +116,10 @@ describe('POST /media', () => {
     const request = await openUpload(creator, { ...headers, 'content-length': payload.length });
 
     request.write(payload.subarray(0, 100_000));
-    await expect.poll(() => listFiles('temporary'), { timeout: 10_000 }).toHaveLength(1);
+    await expect.poll(() => listMediaDirectory(server, 'temporary'), { timeout: 10_000 }).toHaveLength(1);
     request.destroy();
 
-    await expect.poll(() => listFiles('temporary'), { timeout: 10_000 }).toEqual([]);
+    await expect.poll(() => listMediaDirectory(server, 'temporary'), { timeout: 10_000 }).toEqual([]);
     expect(await readStorageUsed(creator, spaceId)).toBe(0);
   });
 
@@ -230,7 +219,7 @@ describe('cleanup', () => {
     vi.setSystemTime(Date.now() + hours * HOUR_MS);
     await server.jobs.runCronJob('purge_unreferenced_media');
 
-    expect(await listStoredFiles(spaceId)).toHaveLength(objectCount);
+    expect(await listStoredFiles(server, spaceId)).toHaveLength(objectCount);
     expect(await readStorageUsed(creator, spaceId)).toBe(objectCount === 0 ? 0 : byteCount);
   });
 
@@ -242,6 +231,6 @@ describe('cleanup', () => {
       server.app.get(MembershipHooks).runHooks('spaceDeleted', write, creator.id),
     );
 
-    expect(await listStoredFiles(spaceId)).toEqual([]);
+    expect(await listStoredFiles(server, spaceId)).toEqual([]);
   });
 });

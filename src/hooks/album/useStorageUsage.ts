@@ -14,7 +14,7 @@ export function useStorageUsage() {
   const limitBytes = getPlanLimits(space, new Date()).storageLimitBytes;
   const fraction = usedBytes / limitBytes;
   const isAlmostFull = fraction >= ALMOST_FULL_FRACTION;
-  const isFull = fraction >= 1 || (isAlmostFull && refusedMutations.length > 0);
+  const isFull = fraction >= 1 || refusedMutations.length > 0;
   const warning = isFull ? ('full' as const) : isAlmostFull ? ('almostFull' as const) : null;
   return { usedBytes, limitBytes, fraction, warning, refusedMutations };
 }
