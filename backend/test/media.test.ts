@@ -91,7 +91,10 @@ describe('POST /media', () => {
 
     expect(response.json().code).toBe(code);
     expect(await readStorageUsed(creator, spaceId)).toBe(0);
-    expect([...(await listMediaDirectory(server, spaceId)), ...(await listMediaDirectory(server, 'temporary'))]).toEqual([]);
+    expect([
+      ...(await listMediaDirectory(server, spaceId)),
+      ...(await listMediaDirectory(server, 'temporary')),
+    ]).toEqual([]);
   });
 
   it('refuses a body over 200 MB before reading it', async () => {
@@ -116,10 +119,14 @@ describe('POST /media', () => {
     const request = await openUpload(creator, { ...headers, 'content-length': payload.length });
 
     request.write(payload.subarray(0, 100_000));
-    await expect.poll(() => listMediaDirectory(server, 'temporary'), { timeout: 10_000 }).toHaveLength(1);
+    await expect
+      .poll(() => listMediaDirectory(server, 'temporary'), { timeout: 10_000 })
+      .toHaveLength(1);
     request.destroy();
 
-    await expect.poll(() => listMediaDirectory(server, 'temporary'), { timeout: 10_000 }).toEqual([]);
+    await expect
+      .poll(() => listMediaDirectory(server, 'temporary'), { timeout: 10_000 })
+      .toEqual([]);
     expect(await readStorageUsed(creator, spaceId)).toBe(0);
   });
 

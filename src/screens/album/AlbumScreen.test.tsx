@@ -1,11 +1,17 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { useVideoPlayer } from 'expo-video';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import type { AlbumItem, Member } from '@src/lib/api/generated';
 import { createAlbumItem, createMediaSummary } from '@test/fakes/fakeAlbum';
 import { confirmPickerValue } from '@test/fakes/fakeDatePicker';
-import { createFamilyServer, createSpace, SPACE_ID, WEI } from '@test/fakes/fakeFamily';
+import {
+  createFamilyServer,
+  createSpace,
+  createTokens,
+  SPACE_ID,
+  WEI,
+} from '@test/fakes/fakeFamily';
 import { createPickedMedia } from '@test/fakes/fakeMediaPicker';
 import { renderApp } from '@test/support/renderApp';
 
@@ -26,7 +32,7 @@ async function renderAlbum(items: AlbumItem[] = [picnic, walk], role?: Member['r
 async function pressButton(name: string | RegExp) {
   const buttons = await screen.findAllByRole('button', { name });
   // A dialog's button comes after the one that opened it.
-  fireEvent.press(buttons[buttons.length - 1]!);
+  await act(async () => fireEvent.press(buttons[buttons.length - 1]!));
 }
 
 async function confirmDialog(title: string | RegExp, label: string) {
@@ -38,9 +44,28 @@ describe('browsing', () => {
   it('groups items by month, with the adder and the length of a video', async () => {
     await renderAlbum();
 
-    expect(await screen.findByRole('button', { name: /^Walk, .*added by Wei · Husband$/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: /^Walk, .*added by Wei · Husband$/ }),
+    ).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'March 2026' })).toBeOnTheScreen();
     expect(screen.getByText('0:42')).toBeOnTheScreen();
+  });
+
+  it('requests a picture again with the new token after the old one is refused', async () => {
+    const { server, session } = await renderAlbum([picnic]);
+    const tile = await screen.findByRole('button', { name: /^Picnic/ });
+    const getImage = () => within(tile).UNSAFE_getByProps({ recyclingKey: picnic.media.id });
+    const tokens = { ...createTokens(), accessToken: `${createTokens().accessToken}-rotated` };
+    server.handleOperation('refreshSession', () => tokens);
+    await session?.tokens.replaceAccessToken(createTokens().accessToken);
+
+    await act(() => getImage().props.onError());
+
+    expect(getImage().props.source).toEqual({
+      uri: `https://kinyard.test/media/${picnic.media.id}/thumbnail`,
+      headers: { Authorization: `Bearer ${tokens.accessToken}` },
+      cacheKey: `${picnic.media.id}/thumbnail`,
+    });
   });
 
   it('searches by address term while offline', async () => {
@@ -72,7 +97,9 @@ describe('adding', () => {
   it('offers the trimmer for a video over 60 s, and uploads the trimmed one', async () => {
     const { adapters } = await renderAlbum([]);
     adapters.mediaPicker.selection = [createPickedMedia({ kind: 'video', durationMs: 90_000 })];
-    adapters.mediaPicker.pickTrimmedVideo = async () => [createPickedMedia({ kind: 'video', durationMs: 59_000 })];
+    adapters.mediaPicker.pickTrimmedVideo = async () => [
+      createPickedMedia({ kind: 'video', durationMs: 59_000 }),
+    ];
 
     await pressButton('Add photos');
     await confirmDialog('That video is too long', 'Choose and trim');
@@ -82,7 +109,14 @@ describe('adding', () => {
 
   it('leads from a refused upload to the largest files', async () => {
     const { adapters, server } = await renderAlbum();
-    act(() => void server.publishRecord(SPACE_ID, 'space', createSpace({ storageUsedBytes: 9_999_000_000 })));
+    act(
+      () =>
+        void server.publishRecord(
+          SPACE_ID,
+          'space',
+          createSpace({ storageUsedBytes: 9_999_000_000 }),
+        ),
+    );
     adapters.files.handleUpload = async () => ({ status: 409, body: '{"code":"STORAGE_FULL"}' });
     server.handleOperation('listLargeFiles', () => ({
       files: [{ media: walk.media, albumItemId: null, messageId: walk.id }],
@@ -96,7 +130,9 @@ describe('adding', () => {
 
     expect(screen.getByText('1 item is waiting for space.')).toBeOnTheScreen();
     await waitFor(() =>
-      expect(server.listRequests('deleteMessageAttachment')[0]?.path).toMatchObject({ messageId: walk.id }),
+      expect(server.listRequests('deleteMessageAttachment')[0]?.path).toMatchObject({
+        messageId: walk.id,
+      }),
     );
   });
 });
@@ -107,7 +143,12 @@ describe('the viewer', () => {
     await pressButton(/^Picnic/);
     await screen.findByRole('button', { name: 'Delete' });
 
-    act(() => fireGestureHandler(getByGestureTestId('viewer-pan'), [{ velocityX: -900 }, { translationX: -400, velocityX: -900 }]));
+    act(() =>
+      fireGestureHandler(getByGestureTestId('viewer-pan'), [
+        { velocityX: -900 },
+        { translationX: -400, velocityX: -900 },
+      ]),
+    );
 
     expect(await screen.findByText('Added by Wei · Husband')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
@@ -139,7 +180,9 @@ describe('the viewer', () => {
     await pressButton('Save');
 
     await waitFor(() =>
-      expect(server.listRequests('editAlbumItem')[0]?.body.changes).toEqual({ takenLocal: '1998-07-04T12:00:00' }),
+      expect(server.listRequests('editAlbumItem')[0]?.body.changes).toEqual({
+        takenLocal: '1998-07-04T12:00:00',
+      }),
     );
   });
 });

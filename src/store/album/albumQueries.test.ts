@@ -9,14 +9,30 @@ import { SPACE_ID, WEI } from '@test/fakes/fakeFamily';
 
 import { listMonthCounts, readItemWindow } from './albumQueries';
 
-const dumplings = createAlbumItem({ caption: '奶奶在家包饺子2027', takenLocal: '2026-03-05T12:00:00' });
-const picnic = createAlbumItem({ caption: '100% picnic', takenLocal: '2025-07-01T12:00:00', adderId: WEI.userId });
-const deleted = createAlbumItem({ caption: '饺子', takenLocal: '2025-03-01T12:00:00', deletedAt: '2026-04-01T00:00:00.000Z' });
+const dumplings = createAlbumItem({
+  caption: '奶奶在家包饺子2027',
+  takenLocal: '2026-03-05T12:00:00',
+});
+const picnic = createAlbumItem({
+  caption: '100% picnic',
+  takenLocal: '2025-07-01T12:00:00',
+  adderId: WEI.userId,
+});
+const deleted = createAlbumItem({
+  caption: '饺子',
+  takenLocal: '2025-03-01T12:00:00',
+  deletedAt: '2026-04-01T00:00:00.000Z',
+});
 const oldest = createAlbumItem({ takenLocal: '2024-03-09T12:00:00' });
 
 async function createReader(items: AlbumItem[]): Promise<RecordReader> {
   const database = await LocalDatabase.openDatabase(await new FakeDatabases().openDatabase('test'));
-  const changes = items.map((record) => ({ type: 'albumItem' as const, id: record.id, version: 1, record }));
+  const changes = items.map((record) => ({
+    type: 'albumItem' as const,
+    id: record.id,
+    version: 1,
+    record,
+  }));
   await database.runTransaction((transaction) => applyChanges(transaction, SPACE_ID, changes));
   return new RecordReader(database, SPACE_ID);
 }

@@ -69,7 +69,7 @@ export function startPreviewServer(): Promise<RunningServer> {
 }
 
 /** Starts the development server on a new database and media directory, which `stop` deletes. */
-export async function startApiServer(): Promise<RunningServer> {
+export async function startApiServer(): Promise<RunningServer & { processId?: number }> {
   const { url, stop: releasePort } = await listenOnFreePort();
   await releasePort();
   const databaseName = `kinyard_web_${randomBytes(6).toString('hex')}`;
@@ -98,7 +98,8 @@ export async function startApiServer(): Promise<RunningServer> {
     await dropDatabase(databaseName);
   }
 
-  if (await waitUntilHealthy(url, () => child.exitCode === null)) return { url, stop };
+  if (await waitUntilHealthy(url, () => child.exitCode === null))
+    return { url, stop, processId: child.pid };
 
   // The log names the cause. If that is an unreachable database, dropping it fails as well.
   await Promise.allSettled([stop()]);
