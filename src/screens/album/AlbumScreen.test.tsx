@@ -32,7 +32,7 @@ async function renderAlbum(items: AlbumItem[] = [picnic, walk], role?: Member['r
 async function pressButton(name: string | RegExp) {
   const buttons = await screen.findAllByRole('button', { name });
   // A dialog's button comes after the one that opened it.
-  await act(async () => fireEvent.press(buttons[buttons.length - 1]!));
+  await act(async () => void fireEvent.press(buttons[buttons.length - 1]!));
 }
 
 async function confirmDialog(title: string | RegExp, label: string) {
