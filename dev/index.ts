@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { createPhoneAdapters } from '@src/adapters/phoneAdapters';
 import { createApp } from '@src/createApp';
 
+import { fakeBilling } from './fakeBilling';
 import { createPreviewAdapters } from './preview/previewAdapters';
 import { TestLogins } from './TestLogins';
 
@@ -20,4 +21,6 @@ const adapters =
     ? createPreviewAdapters(localStorage.getItem('kinyard.apiUrl') ?? getApiUrl(location.hostname))
     : createPhoneAdapters(getApiUrl(Constants.expoConfig?.hostUri?.split(':')[0]));
 
-registerRootComponent(createApp({ ...adapters, SignInAccessory: TestLogins }));
+registerRootComponent(
+  createApp({ ...adapters, billing: fakeBilling, SignInAccessory: TestLogins }),
+);

@@ -5,15 +5,17 @@ import { Mailer } from '../src/adapters/mailer.ts';
 import { AppModule } from '../src/app.module.ts';
 import { AuthModule } from '../src/auth/auth.module.ts';
 import type { ServerConfig } from '../src/config/server-config.ts';
+import { MembersModule } from '../src/members/members.module.ts';
 import { SpacesModule } from '../src/spaces/spaces.module.ts';
 import { DemoSeeder } from './demo/demo-seeder.ts';
 import { DevController } from './dev.controller.ts';
+import { FakeBillingController } from './fake-billing.controller.ts';
 import { RecordingMailer } from './recording-mailer.ts';
 
 /** The production app, with mail printed to the console and the routes under /dev. */
 @Module({
-  imports: [AuthModule, SpacesModule],
-  controllers: [DevController],
+  imports: [AuthModule, MembersModule, SpacesModule],
+  controllers: [DevController, FakeBillingController],
   providers: [DemoSeeder],
 })
 export class DevModule {

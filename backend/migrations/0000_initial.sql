@@ -36,6 +36,7 @@ CREATE TABLE "app_user" (
 	"account_id" text NOT NULL,
 	"email" text NOT NULL,
 	"display_name" text NOT NULL,
+	"photo_id" uuid,
 	"birth_year" smallint NOT NULL,
 	"language" text NOT NULL,
 	"theme" text DEFAULT 'modern' NOT NULL,

@@ -1,4 +1,5 @@
 import type { Adapters } from '@src/adapters/adapters';
+import { phoneBilling } from '@src/adapters/phoneBilling';
 import { phoneDatabases } from '@src/adapters/phoneDatabases';
 import { phoneReceiptReader } from '@src/adapters/phoneReceiptReader';
 import { phoneVoiceRecorder } from '@src/adapters/phoneVoiceRecorder';
@@ -16,6 +17,7 @@ import { previewTokenStorage } from './previewTokenStorage';
 export function createPreviewAdapters(apiUrl: string): Adapters {
   return {
     backgroundTask: previewBackgroundTask,
+    billing: phoneBilling,
     camera: previewCamera,
     databases: phoneDatabases,
     datePicker: previewDatePicker,

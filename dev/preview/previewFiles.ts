@@ -2,6 +2,7 @@ import axios from 'axios';
 
 import {
   AttachmentMissingError,
+  type DownloadOptions,
   type Files,
   type FileSource,
   type FormRequest,
@@ -19,8 +20,16 @@ async function findAttachment(mediaId: string, variant: MediaVariant): Promise<B
   return response?.blob();
 }
 
-async function fetchBlob({ uri, headers }: FileSource): Promise<Blob> {
-  const response = await axios.get<Blob>(uri, { headers, responseType: 'blob' });
+async function fetchBlob(
+  { uri, headers }: FileSource,
+  { onProgress, signal }: DownloadOptions = {},
+): Promise<Blob> {
+  const response = await axios.get<Blob>(uri, {
+    headers,
+    signal,
+    responseType: 'blob',
+    onDownloadProgress: ({ loaded }) => onProgress?.(loaded),
+  });
   return response.data;
 }
 
@@ -77,7 +86,8 @@ export const previewFiles: Files = {
     await cache.delete(getCacheKey(mediaId, 'thumbnail'));
   },
 
-  downloadFile: async (source, fileName) => createNamedUri(await fetchBlob(source), fileName),
+  downloadFile: async (source, fileName, options) =>
+    createNamedUri(await fetchBlob(source, options), fileName),
 
   writeTextFile: async (fileName, text) => createNamedUri(new Blob([text]), fileName),
 

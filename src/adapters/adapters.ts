@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { BackgroundTask } from './backgroundTask';
+import type { Billing } from './billing';
 import type { Camera } from './camera';
 import type { Databases } from './databases';
 import type { DatePicker } from './datePicker';
@@ -17,6 +18,7 @@ import type { VoiceRecorder } from './voiceRecorder';
 /** What differs between a phone, the browser preview and a test. */
 export interface Adapters {
   backgroundTask: BackgroundTask;
+  billing: Billing;
   camera: Camera;
   databases: Databases;
   datePicker: DatePicker;

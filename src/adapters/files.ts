@@ -25,6 +25,12 @@ export interface UploadRequest {
 /** A multipart form whose part `file` follows the text parts in `fields`. */
 export type FormRequest = Omit<UploadRequest, 'spaceId'> & { fields: Record<string, string> };
 
+export interface DownloadOptions {
+  /** Receives the number of bytes received so far. */
+  onProgress?: (byteCount: number) => void;
+  signal?: AbortSignal;
+}
+
 export interface UploadResponse {
   status: number;
   body: string;
@@ -52,7 +58,7 @@ export interface Files {
   uploadFile(uri: string, request: FormRequest): Promise<UploadResponse>;
   deleteAttachment(mediaId: string): Promise<void>;
   /** Downloads to a temporary file named `fileName`, and returns its URI. */
-  downloadFile(source: FileSource, fileName: string): Promise<string>;
+  downloadFile(source: FileSource, fileName: string, options?: DownloadOptions): Promise<string>;
   /** Writes a temporary UTF-8 file named `fileName`, and returns its URI. */
   writeTextFile(fileName: string, text: string): Promise<string>;
   /** Returns a source that this platform's audio and video players can open. */

@@ -1,5 +1,6 @@
 import type { Adapters } from './adapters';
 import { phoneBackgroundTask } from './phoneBackgroundTask';
+import { phoneBilling } from './phoneBilling';
 import { phoneCamera } from './phoneCamera';
 import { phoneDatabases } from './phoneDatabases';
 import { phoneDatePicker } from './phoneDatePicker';
@@ -16,6 +17,7 @@ import { phoneVoiceRecorder } from './phoneVoiceRecorder';
 export function createPhoneAdapters(apiUrl: string): Adapters {
   return {
     backgroundTask: phoneBackgroundTask,
+    billing: phoneBilling,
     camera: phoneCamera,
     databases: phoneDatabases,
     datePicker: phoneDatePicker,

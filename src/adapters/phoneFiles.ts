@@ -63,9 +63,14 @@ export const phoneFiles: Files = {
     deleteDirectory(getAttachmentDirectory(mediaId));
   },
 
-  async downloadFile({ uri, headers }, fileName) {
+  async downloadFile({ uri, headers }, fileName, { onProgress, signal } = {}) {
     const file = createFile(getTemporaryDirectory(), fileName);
-    await File.downloadFileAsync(uri, file, { headers, idempotent: true });
+    await File.downloadFileAsync(uri, file, {
+      headers,
+      idempotent: true,
+      signal,
+      onProgress: onProgress && (({ bytesWritten }) => onProgress(bytesWritten)),
+    });
     return file.uri;
   },
 

@@ -53,6 +53,11 @@ export class Authenticator {
     await session.api
       .sendRequest('deleteSession', { timeout: SIGN_OUT_TIMEOUT_MS })
       .catch(() => undefined);
+    await this.eraseSession(session);
+  }
+
+  /** The device's half of `signOut`, for a sign-in that the server has ended. It may have expired. */
+  async eraseSession(session: UserSession): Promise<void> {
     await this.closeSession(session, 'signedOut');
     await this.adapters.databases.deleteDatabase(getDatabaseName(session.userId));
     await this.adapters.files.deleteAllFiles();

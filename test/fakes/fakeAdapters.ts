@@ -1,6 +1,7 @@
 import type { Adapters } from '@src/adapters/adapters';
 
 import { FakeBackgroundTask } from './fakeBackgroundTask';
+import { FakeBilling } from './fakeBilling';
 import { FakeCamera } from './fakeCamera';
 import { FakeDatabases } from './fakeDatabases';
 import { fakeDatePicker } from './fakeDatePicker';
@@ -17,6 +18,7 @@ import { FakeVoiceRecorder } from './fakeVoiceRecorder';
 export function createFakeAdapters(server: FakeServer) {
   return {
     backgroundTask: new FakeBackgroundTask(),
+    billing: new FakeBilling(),
     camera: new FakeCamera(),
     databases: new FakeDatabases(),
     datePicker: fakeDatePicker,

@@ -75,6 +75,7 @@ export function createAccountServer(): FakeServer {
   return new FakeServer({
     id: MEI.userId,
     ...names,
+    photoId: null,
     language: 'en',
     theme: 'modern',
     timeZone: 'UTC',

@@ -10,6 +10,7 @@ const userSchema = z
     accountId: z.string(),
     email: z.string(),
     displayName: z.string(),
+    photoId: idSchema.nullable(),
     language: languageSchema,
     theme: themeNameSchema,
     timeZone: z.string(),

@@ -15,6 +15,12 @@ export async function getUser(db: Executor, userId: string): Promise<UserRow> {
   return requireFound(user, `userId ${userId}`);
 }
 
+/** Orders changes to one account. Take this lock before any space's. */
+export async function lockUser(db: Executor, userId: string): Promise<UserRow> {
+  const [user] = await db.select().from(users).where(eq(users.id, userId)).for('no key update');
+  return requireFound(user, `userId ${userId}`);
+}
+
 export async function findUserIdByEmail(db: Executor, email: string): Promise<string | undefined> {
   const [user] = await db.select({ id: users.id }).from(users).where(eq(users.email, email));
   return user?.id;

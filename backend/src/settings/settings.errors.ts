@@ -1,2 +1,2 @@
 /** HTTP status by error code. */
-export const SETTINGS_ERROR_STATUSES = {} as const;
+export const SETTINGS_ERROR_STATUSES = { SPACES_CHANGED: 409 } as const;

@@ -8,6 +8,8 @@ export const users = pgTable('app_user', {
   accountId: text().notNull().unique(),
   email: text().notNull().unique(),
   displayName: text().notNull(),
+  /** Names the profile photo in the media store. */
+  photoId: uuid(),
   birthYear: smallint().notNull(),
   language: text({ enum: LANGUAGES }).notNull(),
   theme: text({ enum: THEME_NAMES }).notNull().default('modern'),

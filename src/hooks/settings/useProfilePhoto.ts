@@ -1,0 +1,35 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useAdapters } from '@src/adapters/AdaptersContext';
+import { useSession } from '@src/hooks/auth/useSession';
+import { ApiError, createResponseError } from '@src/lib/api/apiError';
+import { getErrorMessage } from '@src/lib/api/errorMessage';
+import { showSnackbar } from '@src/ui';
+
+/** Replaces the profile photo with a picked attachment, given by its ID. Null removes the photo. */
+export function useProfilePhoto() {
+  const { files } = useAdapters();
+  const { api, sync } = useSession();
+
+  async function uploadPhoto(attachmentId: string): Promise<void> {
+    const uri = await files.findAttachmentUri(attachmentId, 'original');
+    if (!uri) throw new Error(`attachmentId ${attachmentId} has no local file`);
+    await api.runAuthorized(async (headers) => {
+      const url = `${api.apiUrl}/profile-photos`;
+      const { status, body } = await files
+        .uploadFile(uri, { url, headers, fields: {}, onProgress: () => undefined })
+        .catch((error: unknown) => Promise.reject(new ApiError('NETWORK', 0, String(error))));
+      if (status >= 300) throw createResponseError(status, JSON.parse(body));
+    });
+  }
+
+  return useMutation({
+    async mutationFn(attachmentId: string | null) {
+      if (attachmentId)
+        await uploadPhoto(attachmentId).finally(() => files.deleteAttachment(attachmentId));
+      else await api.sendRequest('deleteProfilePhoto');
+      await sync.pullAccount();
+    },
+    onError: (error) => showSnackbar({ message: getErrorMessage(error) }),
+  });
+}

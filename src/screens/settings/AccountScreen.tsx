@@ -1,0 +1,60 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+
+import { formatAccountId } from '@domain/invitations';
+import { DataRows } from '@src/components/settings/DataRows';
+import { Footnote } from '@src/components/settings/Footnote';
+import { PreferenceRows } from '@src/components/settings/PreferenceRows';
+import { ProfilePhoto } from '@src/components/settings/ProfilePhoto';
+import { useUser } from '@src/hooks/auth/useUser';
+import type { ScreenProps } from '@src/navigation/routes';
+import { BarHeader, Button, CardGroup, ListRow, ListSkeleton, Screen, showSnackbar } from '@src/ui';
+
+/** The profile, and every setting that needs no open space. */
+export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
+  const { t } = useTranslation(['settings', 'common']);
+  const user = useUser();
+
+  async function copyAccountId(accountId: string) {
+    await setStringAsync(formatAccountId(accountId));
+    showSnackbar({ message: t('common:states.copied') });
+  }
+
+  return (
+    <Screen header={<BarHeader title={t('account.title')} />}>
+      {user ? (
+        <>
+          <ProfilePhoto user={user} />
+          <CardGroup>
+            <ListRow
+              icon="person-outline"
+              title={t('account.name')}
+              value={user.displayName}
+              onPress={() => navigation.navigate('NameEditor', { name: user.displayName })}
+            />
+            <ListRow icon="mail-outline" title={t('account.email')} value={user.email} />
+            <ListRow
+              icon="id-card-outline"
+              title={t('account.id')}
+              subtitle={formatAccountId(user.accountId)}
+              trailing={
+                <Button
+                  size="small"
+                  variant="tonal"
+                  label={t('common:actions.copy')}
+                  accessibilityLabel={t('account.copyId')}
+                  onPress={() => copyAccountId(user.accountId)}
+                />
+              }
+            />
+          </CardGroup>
+          <Footnote>{t('account.idHint')}</Footnote>
+        </>
+      ) : (
+        <ListSkeleton rowCount={3} />
+      )}
+      <PreferenceRows />
+      <DataRows />
+    </Screen>
+  );
+}
