@@ -1,0 +1,270 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { addDays } from '@domain/local-date';
+import type { Memo } from '@domain/memos/memo-records';
+import { getLocalDate } from '@domain/time-zone';
+import type { Destination } from '@src/store/navigationRequest';
+import { confirmPickerValue } from '@test/fakes/fakeDatePicker';
+import { createFamilyServer, LEO, MEI, SPACE_ID, WEI } from '@test/fakes/fakeFamily';
+import { createDoneState, createMemo } from '@test/fakes/fakeMemos';
+import { Refusal, type FakeServer } from '@test/fakes/fakeServer';
+import { renderApp } from '@test/support/renderApp';
+
+const TOMORROW = addDays(getLocalDate(Date.now(), 'UTC'), 1);
+const DENTIST = createMemo({
+  title: 'Dentist with Leo',
+  startLocal: `${TOMORROW}T10:30`,
+  place: 'Riverside Clinic',
+  notes: 'Bring the red book',
+  assigneePersonId: MEI.personId,
+});
+const PRESENT = createMemo({ title: 'Order a present', startLocal: `${TOMORROW}T20:00`, private: true });
+
+function createServer(memos: Memo[], role?: 'member'): FakeServer {
+  const server = createFamilyServer(role);
+  for (const memo of memos) server.publishRecord(SPACE_ID, 'memo', memo);
+  return server;
+}
+
+function renderMemos(memos: Memo[], destination?: Destination) {
+  return renderApp({ server: createServer(memos), destination });
+}
+
+function renderDetail(memo: Memo, server = createServer([memo])) {
+  return renderApp({ server, destination: { name: 'MemoDetail', params: { memoId: memo.id } } });
+}
+
+async function press(role: string, name: string | RegExp) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function typeText(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+async function waitForRequest<Name extends Parameters<FakeServer['listRequests']>[0]>(server: FakeServer, operation: Name) {
+  await waitFor(() => expect(server.listRequests(operation)).not.toHaveLength(0));
+  return server.listRequests(operation)[0];
+}
+
+describe('memo list', () => {
+  it('starts the first memo from a common kind', async () => {
+    await renderApp();
+
+    await press('button', 'Medicine');
+
+    expect(await screen.findByRole('button', { name: 'Kind, Medicine' })).toBeOnTheScreen();
+  });
+
+  it('marks a memo done with one tap, and undoes it', async () => {
+    await renderMemos([DENTIST, PRESENT]);
+
+    await press('checkbox', 'Mark Order a present done');
+    expect(await screen.findByText('Done by you')).toBeOnTheScreen();
+    await press('button', 'Undo');
+
+    expect(await screen.findByRole('checkbox', { name: /Order a present/, checked: false })).toBeOnTheScreen();
+  });
+
+  it('says when a filter matches nothing', async () => {
+    await renderMemos([DENTIST]);
+
+    await press('radio', 'Private');
+
+    expect(await screen.findByRole('heading', { name: 'No private memos' })).toBeOnTheScreen();
+  });
+});
+
+describe('calendar', () => {
+  it('lists the plans of a marked day', async () => {
+    await renderMemos([createMemo({ title: 'Pay the rent', startLocal: '2020-01-15T09:00', repeat: 'monthly' })]);
+    await press('button', 'Show the calendar');
+    await press('button', 'Previous month');
+
+    await press('button', /15.*, 1 plan$/);
+
+    expect(await screen.findByText('Pay the rent')).toBeOnTheScreen();
+    expect(screen.getByText('Missed')).toBeOnTheScreen();
+  });
+});
+
+describe('search', () => {
+  it('finds a memo by its notes', async () => {
+    await renderMemos([DENTIST, PRESENT], { name: 'MemoSearch' });
+
+    fireEvent.changeText(await screen.findByRole('searchbox'), 'RED book');
+
+    expect(await screen.findByText('Dentist with Leo')).toBeOnTheScreen();
+    expect(screen.queryByText('Order a present')).toBeNull();
+  });
+});
+
+describe('memo editor', () => {
+  const NEW_MEMO: Destination = { name: 'MemoEditor' };
+
+  it('saves time, zone, place, assignee, notes and repeat from one view', async () => {
+    const { server } = await renderMemos([], NEW_MEMO);
+    await typeText('Title', ' Piano lesson ');
+    await press('button', /^Date, /);
+    confirmPickerValue('2030-03-04');
+    await press('button', /^Time, /);
+    confirmPickerValue('17:00');
+    await press('button', /^Time zone, /);
+    await typeText('City or country', 'beijing');
+    await press('radio', /Shanghai/);
+    await typeText('Place', 'Music room');
+    await press('radio', /Leo/);
+    await typeText('Notes', 'Grade 2 book');
+    await press('button', /Repeat/);
+    await press('radio', 'Weekly');
+    await press('button', 'Done');
+    expect(await screen.findByText(/9:00.* for you/)).toBeOnTheScreen();
+
+    await press('button', 'Save');
+
+    expect((await waitForRequest(server, 'createMemo'))?.body).toMatchObject({
+      title: 'Piano lesson',
+      kind: 22,
+      startLocal: '2030-03-04T17:00',
+      zone: 'Asia/Shanghai',
+      place: 'Music room',
+      assigneePersonId: LEO.personId,
+      notes: 'Grade 2 book',
+      repeat: 'weekly',
+    });
+  });
+
+  it('applies the time in the title only when its chip is pressed', async () => {
+    await renderMemos([], { name: 'MemoEditor', params: { title: 'Dentist 4 March 2030 3:25pm' } });
+    expect(await screen.findByRole('button', { name: /^Time, .*:00/ })).toBeOnTheScreen();
+
+    await press('button', /^Set to/);
+
+    expect(await screen.findByRole('button', { name: /^Time, .*:25/ })).toBeOnTheScreen();
+  });
+
+  it('keeps a title that is too long, and saves it at 100 characters', async () => {
+    const { server } = await renderMemos([], NEW_MEMO);
+    const longTitle = `${'a'.repeat(98)}yiyuan`;
+    await typeText('Title', longTitle);
+    await press('button', 'Save');
+    expect(await screen.findByText(/Keep the title to 100 characters/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue(longTitle);
+
+    await typeText('Title', `${'a'.repeat(98)}医院`);
+    await press('button', 'Save');
+
+    expect((await waitForRequest(server, 'createMemo'))?.body.title).toHaveLength(100);
+  });
+
+  it('drops another assignee when the memo becomes private', async () => {
+    const { server } = await renderMemos([], { name: 'MemoEditor', params: { title: 'Surprise' } });
+    await press('radio', /Wei/);
+
+    await press('switch', 'Only me');
+    await press('button', 'Save');
+
+    expect((await waitForRequest(server, 'createMemo'))?.body).toMatchObject({ private: true, assigneePersonId: null });
+  });
+
+  it('sends only the changed field, for the chosen part of a series', async () => {
+    const series = { ...DENTIST, repeat: 'weekly' as const };
+    const occurrenceDate = addDays(TOMORROW, 7);
+    const { server } = await renderMemos([series], { name: 'MemoEditor', params: { memoId: series.id, occurrenceDate } });
+
+    await typeText('Place', '');
+    await press('button', 'Save');
+    await press('button', 'This and following');
+
+    const body = (await waitForRequest(server, 'editMemo'))?.body;
+    expect(body).toMatchObject({ scope: 'following', occurrenceDate });
+    expect(body?.changes).toEqual({ place: null });
+  });
+
+  it('offers to save a refused edit of a deleted memo as a new memo', async () => {
+    const { server } = await renderDetail(DENTIST);
+    server.handleOperation('editMemo', () => {
+      server.deleteRecord(SPACE_ID, 'memo', DENTIST.id);
+      throw new Refusal('RECORD_DELETED');
+    });
+    await press('button', 'Edit');
+    await typeText('Notes', 'Ask about braces');
+    await press('button', 'Save');
+
+    await press('button', 'Save as a new memo');
+
+    const body = (await waitForRequest(server, 'createMemo'))?.body;
+    expect(body).toMatchObject({ title: 'Dentist with Leo', notes: 'Ask about braces' });
+    expect(body?.id).not.toBe(DENTIST.id);
+  });
+});
+
+describe('memo detail', () => {
+  it('offers no Confirm to the member who completed the memo', async () => {
+    await renderDetail(DENTIST);
+
+    await press('button', 'Mark done');
+
+    expect(await screen.findByText('Someone else in the family can confirm it.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Confirm it’s done' })).toBeNull();
+  });
+
+  it('shows both names once another member’s completion is confirmed', async () => {
+    const server = createServer([{ ...DENTIST, status: 'done' }]);
+    server.publishRecord(SPACE_ID, 'occurrenceState', createDoneState(DENTIST, WEI.userId));
+    await renderDetail(DENTIST, server);
+
+    await press('button', 'Confirm it’s done');
+
+    expect(await screen.findByText('Confirmed by you')).toBeOnTheScreen();
+    expect(screen.getByText('Done by Wei')).toBeOnTheScreen();
+  });
+
+  it('deletes a memo, and brings it back on Undo', async () => {
+    await renderDetail(DENTIST);
+
+    await press('button', 'Delete memo');
+    await screen.findByText('Nothing planned yet');
+    await press('button', 'Undo');
+
+    expect(await screen.findByText('Dentist with Leo')).toBeOnTheScreen();
+  });
+
+  it('offers no Delete to a member who is not the author', async () => {
+    const memo = { ...DENTIST, authorId: WEI.userId };
+    await renderDetail(memo, createServer([memo], 'member'));
+
+    await screen.findByRole('heading', { name: 'Dentist with Leo' });
+
+    expect(screen.queryByRole('button', { name: 'Delete memo' })).toBeNull();
+  });
+
+  it('says when the memo is deleted on another device', async () => {
+    const { server } = await renderDetail(DENTIST);
+    await screen.findByRole('heading', { name: 'Dentist with Leo' });
+
+    act(() => void server.deleteRecord(SPACE_ID, 'memo', DENTIST.id));
+
+    expect(await screen.findByText('This memo is gone')).toBeOnTheScreen();
+  });
+
+  it('opens the history with the old and new values of an edit', async () => {
+    const server = createServer([DENTIST]);
+    server.publishRecord(SPACE_ID, 'memoEvent', {
+      id: 'event',
+      memoId: DENTIST.id,
+      type: 'edited',
+      actorId: WEI.userId,
+      at: '2026-06-01T09:00:00.000Z',
+      scope: 'all',
+      occurrenceDate: null,
+      before: { place: 'High Street' },
+      after: { place: 'Riverside Clinic' },
+    });
+    await renderDetail(DENTIST, server);
+
+    await press('button', 'See all');
+
+    expect(await screen.findByText('Place: “High Street” → “Riverside Clinic”')).toBeOnTheScreen();
+  });
+});
