@@ -1,23 +1,31 @@
 import * as Haptics from 'expo-haptics';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MemoScope, OccurrenceAction } from '@domain/memos/memo-input';
 import type { MemoOccurrence } from '@domain/memos/memo-occurrences';
 import { useSession } from '@src/hooks/auth/useSession';
-import { useSpaceId } from '@src/hooks/spaces/useSpaceId';
+import { useSpace } from '@src/hooks/spaces/useSpace';
 import { useEnqueueMutation } from '@src/hooks/sync/useOutbox';
-import { buildActionMutation, buildDeleteMutations } from '@src/lib/memos/memoMutations';
+import { buildActionMutation, buildDeleteMutations, buildEditMutation } from '@src/lib/memos/memoMutations';
 import type { NewMutation } from '@src/lib/sync/outbox';
 import { readLastCompletedDate, readOccurrence } from '@src/store/memos/occurrenceQueries';
 import { RecordReader } from '@src/store/recordReader';
 import { showSnackbar } from '@src/ui';
 
+import type { StoredOccurrence } from './useOccurrence';
+
+/** An action replaces the control under the finger, so a double tap would act a second time. */
+const DOUBLE_TAP_WINDOW_MS = 400;
+
 /** Returns the writes to an existing occurrence. Each resolves to whether it was stored. */
 export function useMemoActions() {
   const { t } = useTranslation(['memos', 'common']);
   const { userId, database } = useSession();
-  const reader = new RecordReader(database, useSpaceId());
+  const { space, member } = useSpace();
+  const reader = new RecordReader(database, space.id);
   const enqueueMutation = useEnqueueMutation();
+  const lastActionMsRef = useRef(-Infinity);
 
   async function commitMutation(mutation: NewMutation): Promise<boolean> {
     try {
@@ -44,6 +52,8 @@ export function useMemoActions() {
   }
 
   async function applyAction(occurrence: MemoOccurrence, action: OccurrenceAction) {
+    if (performance.now() - lastActionMsRef.current < DOUBLE_TAP_WINDOW_MS) return false;
+    lastActionMsRef.current = performance.now();
     const isStored = await commitMutation(buildActionMutation(occurrence, action, userId));
     if (isStored && (action === 'complete' || action === 'confirm')) {
       void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
@@ -59,6 +69,13 @@ export function useMemoActions() {
       const isStored = await applyAction(occurrence, 'complete');
       if (isStored) offerUndo(t('toast.complete'), () => reopenOccurrence(occurrence));
       return isStored;
+    },
+
+    /** Makes the viewer responsible for this one occurrence. */
+    assignToViewer({ memo, occurrenceDate }: StoredOccurrence) {
+      const changes = { assigneePersonId: member.personId };
+      const edit = { scope: 'this', occurrenceDate, changes, baseVersion: memo.version } as const;
+      return commitMutation(buildEditMutation(memo, edit, member.personId));
     },
 
     async deleteWithUndo({ memo, occurrenceDate }: MemoOccurrence, scope: MemoScope) {

@@ -4,12 +4,13 @@ import { useForm, useWatch, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { getDatePart } from '@domain/local-date';
 import { diffMemoInput } from '@domain/memos/memo-edits';
 import { getMemoInputErrorKey, memoInputSchema, type MemoInput } from '@domain/memos/memo-input';
 import { convertInstantToLocal } from '@domain/time-zone';
 import { useSpace } from '@src/hooks/spaces/useSpace';
 import { useClock } from '@src/hooks/useClock';
-import { getDefaultKind, suggestStart } from '@src/models/memos/memoDraft';
+import { getDefaultKind, getDefaultStart, suggestStart } from '@src/models/memos/memoDraft';
 import { showSnackbar } from '@src/ui';
 
 /** The API's schema makes fields optional, whereas the form always holds all of them. */
@@ -24,6 +25,7 @@ export function useMemoForm(initialInput: MemoInput, isNew: boolean) {
   const { now } = useClock();
   const form = useForm({ defaultValues: initialInput, resolver: zodResolver(formSchema) });
   const input = useWatch({ control: form.control, compute: (values) => values });
+  const nowLocal = convertInstantToLocal(now, input.zone);
   const { errors, isSubmitted } = form.formState;
   const [isKindChosen, setIsKindChosen] = useState(
     !isNew || initialInput.kind !== getDefaultKind(initialInput.title),
@@ -40,6 +42,9 @@ export function useMemoForm(initialInput: MemoInput, isNew: boolean) {
     if (fields.title !== undefined && !isKindChosen) changes.kind = getDefaultKind(fields.title);
     if (fields.private && input.assigneePersonId !== member.personId)
       changes.assigneePersonId = null;
+    if (input.isAllDay && fields.isAllDay === false && input.startLocal.endsWith('T00:00')) {
+      changes.startLocal ??= getDefaultStart(getDatePart(input.startLocal), nowLocal);
+    }
     for (const [field, value] of Object.entries(changes))
       form.setValue(field as keyof MemoInput, value);
     if (isSubmitted) void form.trigger();
@@ -61,7 +66,7 @@ export function useMemoForm(initialInput: MemoInput, isNew: boolean) {
     },
     isDirty: Object.keys(diffMemoInput(initialInput, input)).length > 0,
     suggestion: hasTitleToScan
-      ? suggestStart(input, convertInstantToLocal(now, input.zone), keepsTime)
+      ? suggestStart(input, nowLocal, keepsTime)
       : null,
     /** Calls `saveInput` with the parsed input if it is valid. */
     submitForm: (saveInput: (input: MemoInput) => Promise<void>) =>

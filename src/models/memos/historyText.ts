@@ -3,11 +3,12 @@ import { isSameValue } from '@domain/memos/memo-edits';
 import type { MemoSchedule } from '@domain/memos/memo-input';
 import { getMemoKindKey } from '@domain/memos/memo-kinds';
 import type { MemoEvent } from '@domain/memos/memo-records';
+import { getLocalDate } from '@domain/time-zone';
 
 import { describeOffsets, describeRepeat, type TextContext } from './scheduleText';
 import { getZoneCity } from './timeZones';
 
-export interface HistoryContext extends TextContext {
+export interface SentenceContext extends TextContext {
   /** `position` selects the form of the viewer's pronoun: "You" or "you". */
   getUserName: (userId: string, position: 'subject' | 'object') => string;
   getPersonName: (personId: string) => string;
@@ -21,6 +22,8 @@ export interface EventDescription {
 
 type FieldValues = MemoEvent['before'];
 type Field = keyof FieldValues;
+
+const STATUS_EVENT_TYPES: MemoEvent['type'][] = ['completed', 'skipped', 'confirmed', 'reopened'];
 
 const FIELDS: Field[] = [
   'title',
@@ -56,7 +59,7 @@ function describeValue(
   field: Field,
   values: FieldValues,
   otherValues: FieldValues,
-  context: HistoryContext,
+  context: SentenceContext,
 ): string | null {
   const { t } = context;
   switch (field) {
@@ -82,7 +85,7 @@ function describeValue(
   }
 }
 
-function describeChange(field: Field, { before, after }: MemoEvent, context: HistoryContext) {
+function describeChange(field: Field, { before, after }: MemoEvent, context: SentenceContext) {
   const noneText = context.t('history.values.none');
   const label = context.t(`history.fields.${field}`);
   return {
@@ -101,21 +104,23 @@ function isMove({ before, after }: MemoEvent, fields: Field[]): boolean {
   );
 }
 
-function describeScope({ scope, occurrenceDate }: MemoEvent, { t, format }: TextContext): string[] {
+/** A completion on the occurrence's own day needs no date. */
+function describeScope({ scope, occurrenceDate, type, at }: MemoEvent, zone: string, { t, format }: TextContext): string[] {
   if (occurrenceDate === null || scope === 'all') return [];
+  if (STATUS_EVENT_TYPES.includes(type) && getLocalDate(at, zone) === occurrenceDate) return [];
   const day = format.formatShortDay(occurrenceDate);
   return [t(scope === 'this' ? 'history.forDay' : 'history.fromDay', { day })];
 }
 
-/** Puts one history event into words. `isSeries` adds the occurrence that it concerns. */
+/** Puts one history event into words. `isSeries` adds its occurrence; `zone` is the viewer's. */
 export function describeEvent(
   event: MemoEvent,
-  isSeries: boolean,
-  context: HistoryContext,
+  { isSeries, zone }: { isSeries: boolean; zone: string },
+  context: SentenceContext,
 ): EventDescription {
   const { t, format } = context;
   const name = context.getUserName(event.actorId, event.type === 'conflict' ? 'object' : 'subject');
-  const scopeLines = isSeries ? describeScope(event, context) : [];
+  const scopeLines = isSeries ? describeScope(event, zone, context) : [];
   if (event.type !== 'edited' && event.type !== 'conflict') {
     return { summary: t(`history.${event.type}`, { name }), details: scopeLines };
   }

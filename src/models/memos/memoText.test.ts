@@ -6,10 +6,10 @@ import { createFormatter } from '@src/i18n/formatter';
 import type { Language } from '@src/i18n/languages';
 import { resources } from '@src/i18n/resources';
 
-import { describeEvent, type HistoryContext } from './historyText';
+import { describeEvent, type SentenceContext } from './historyText';
 import { describeOffsets, describeOtherTime, describeRepeat } from './scheduleText';
 
-function createContext(language: Language = 'en'): HistoryContext {
+function createContext(language: Language = 'en'): SentenceContext {
   const i18n = createInstance();
   void i18n.init({
     resources,
@@ -38,6 +38,8 @@ const SCHEDULE: MemoSchedule = {
   repeatEndDate: null,
   isLunar: false,
 };
+
+const ONE_OFF_VIEW = { isSeries: false, zone: 'UTC' };
 
 const EDIT: MemoEvent = {
   id: 'event',
@@ -93,7 +95,7 @@ describe('describeEvent', () => {
       after: { schedule: { ...SCHEDULE, startLocal: '2027-01-12T17:00' } },
     };
 
-    expect(describeEvent(event, false, createContext())).toEqual({
+    expect(describeEvent(event, ONE_OFF_VIEW, createContext())).toEqual({
       summary: 'Wei moved 18:00 to 17:00',
       details: [],
     });
@@ -106,10 +108,21 @@ describe('describeEvent', () => {
       after: { place: null, assigneePersonId: 'grandma' },
     };
 
-    expect(describeEvent(event, false, createContext())).toEqual({
+    expect(describeEvent(event, ONE_OFF_VIEW, createContext())).toEqual({
       summary: 'Wei changed the place and person responsible',
       details: ['Place: “Kitchen” → none', 'Person responsible: none → Grandma'],
     });
+  });
+
+  it.each([
+    ['2027-01-10', []],
+    ['2027-01-08', [expect.stringMatching(/^For Fri,? 8 Jan/)]],
+  ])('dates a completion for %s only if that is another day', (occurrenceDate, expectedLines) => {
+    const event: MemoEvent = { ...EDIT, type: 'completed', scope: 'this', occurrenceDate };
+
+    const { details } = describeEvent(event, { isSeries: true, zone: 'UTC' }, createContext());
+
+    expect(details).toEqual(expectedLines);
   });
 
   it('keeps the text that lost a conflict readable', () => {
@@ -120,7 +133,7 @@ describe('describeEvent', () => {
       after: { notes: 'One tablet' },
     };
 
-    expect(describeEvent(event, false, createContext())).toEqual({
+    expect(describeEvent(event, ONE_OFF_VIEW, createContext())).toEqual({
       summary: 'A later edit replaced a change by Wei',
       details: ['Notes: kept “One tablet”, not “Two tablets”'],
     });

@@ -83,7 +83,7 @@ export function MemoHistoryScreen({
               <HistoryRow
                 event={row.event}
                 when={context.format.formatTime(row.event.at)}
-                isSeries={isSeries(memo)}
+                isSeries={isSeries(memo)} zone={zone}
               />
             </CardGroupItem>
           )

@@ -220,6 +220,14 @@ describe('memo detail', () => {
     expect(screen.getByText('Done by Wei')).toBeOnTheScreen();
   });
 
+  it('lets the viewer take an unassigned memo', async () => {
+    await renderDetail({ ...DENTIST, assigneePersonId: null });
+
+    await press('button', 'I’ll do it');
+
+    expect(await screen.findByText(/^Mei/)).toBeOnTheScreen();
+  });
+
   it('deletes a memo, and brings it back on Undo', async () => {
     await renderDetail(DENTIST);
 

@@ -1,17 +1,18 @@
 import { View } from 'react-native';
 
-import type { MemoOccurrence } from '@domain/memos/memo-occurrences';
 import { MediaImage } from '@src/components/media/MediaImage';
 import { PersonAvatar } from '@src/components/tree/PersonAvatar';
+import { useMemoActions } from '@src/hooks/memos/useMemoActions';
+import type { StoredOccurrence } from '@src/hooks/memos/useOccurrence';
 import { useTextContext } from '@src/hooks/memos/useTextContext';
 import { usePeople } from '@src/hooks/tree/usePeople';
 import { useClock } from '@src/hooks/useClock';
 import { describeHomeTime } from '@src/models/memos/scheduleText';
 import { useAppNavigation } from '@src/navigation/routes';
-import { CardGroup, Icon, ListRow, Text, Touchable } from '@src/ui';
+import { Button, CardGroup, Icon, ListRow, Text, Touchable } from '@src/ui';
 
 interface Props {
-  occurrence: MemoOccurrence;
+  occurrence: StoredOccurrence;
 }
 
 /** The time, place, responsible person, notes and photo of an occurrence, in one card. */
@@ -20,14 +21,19 @@ export function FactsCard({ occurrence }: Props) {
   const { t, format } = context;
   const navigation = useAppNavigation();
   const { zone, today } = useClock();
+  const { assignToViewer } = useMemoActions();
   const { getPerson } = usePeople();
-  const { memo, details, startAt, viewerDate } = occurrence;
+  const { memo, details, status, startAt, viewerDate } = occurrence;
   const assignee = getPerson(details.assigneePersonId);
   const photo = memo.photoId === null ? null : { id: memo.photoId };
   const homeTime = describeHomeTime(occurrence, zone, context);
   const when = details.isAllDay
     ? `${format.formatRelativeDay(viewerDate, today)} · ${t('row.allDay')}`
     : format.formatDayAndTime(startAt, today);
+  const canTake = details.assigneePersonId === null && status === 'open' && memo.syncState !== 'failed';
+  const takeButton = canTake && (
+    <Button size="small" variant="tonal" label={t('detail.take')} onPress={() => void assignToViewer(occurrence)} />
+  );
 
   return (
     <CardGroup>
@@ -44,7 +50,7 @@ export function FactsCard({ occurrence }: Props) {
         <ListRow
           icon="person-outline"
           title={assignee?.label ?? t('detail.unassigned')}
-          trailing={assignee && <PersonAvatar person={assignee} size={28} />}
+          trailing={assignee ? <PersonAvatar person={assignee} size={28} /> : takeButton}
         />
       )}
       {details.notes !== null && (

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import type { MemoEvent } from '@domain/memos/memo-records';
-import { useHistoryContext } from '@src/hooks/memos/useHistoryContext';
+import { useSentenceContext } from '@src/hooks/memos/useSentenceContext';
 import { describeEvent } from '@src/models/memos/historyText';
 import type { Tone } from '@src/theme';
 import { Icon, Text, type IconName } from '@src/ui';
@@ -12,6 +12,8 @@ interface Props {
   when: string;
   /** Names the occurrence that the event concerns. */
   isSeries: boolean;
+  /** The viewer's time zone. */
+  zone: string;
   /** Shows the summary without the old and new values. */
   isCompact?: boolean;
 }
@@ -29,8 +31,8 @@ const EVENT_ICONS: Record<MemoEvent['type'], [IconName, Tone]> = {
 };
 
 /** One event of a memo's history. Its lines are selectable, so that replaced text can be copied. */
-export function HistoryRow({ event, when, isSeries, isCompact = false }: Props) {
-  const { summary, details } = describeEvent(event, isSeries, useHistoryContext());
+export function HistoryRow({ event, when, isSeries, zone, isCompact = false }: Props) {
+  const { summary, details } = describeEvent(event, { isSeries, zone }, useSentenceContext());
   const [icon, tone] = EVENT_ICONS[event.type];
 
   return (

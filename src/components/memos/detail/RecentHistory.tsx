@@ -51,7 +51,7 @@ export function RecentHistory({ memo }: Props) {
                 ? formatTime(event.at)
                 : formatRelativeDay(event.at)
             }
-            isSeries={isSeries(memo)}
+            isSeries={isSeries(memo)} zone={zone}
           />
         ))}
       </CardGroup>

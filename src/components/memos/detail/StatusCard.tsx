@@ -1,5 +1,5 @@
 import type { OccurrenceState } from '@domain/memos/memo-records';
-import { useHistoryContext } from '@src/hooks/memos/useHistoryContext';
+import { useSentenceContext } from '@src/hooks/memos/useSentenceContext';
 import { CardGroup, ListRow, StatusBadge } from '@src/ui';
 
 interface Props {
@@ -8,7 +8,7 @@ interface Props {
 
 /** Who completed or skipped an occurrence, and who confirmed it. An open one draws nothing. */
 export function StatusCard({ state: { status, doneBy, doneAt, confirmedBy, confirmedAt } }: Props) {
-  const { t, format, getUserName } = useHistoryContext();
+  const { t, format, getUserName } = useSentenceContext();
   const isSkipped = status === 'skipped';
   return (
     <CardGroup>

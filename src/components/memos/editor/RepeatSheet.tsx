@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import {
   addMonths,
@@ -53,10 +54,23 @@ export function RepeatSheet({ isVisible, input, onChange, getError, onClose }: P
       isVisible={isVisible}
       title={t('repeat.title')}
       onClose={onClose}
-      footer={<Button label={translateCommon('actions.done')} onPress={onClose} />}
+      footer={
+        <View className="flex-row flex-wrap gap-2.5">
+          <Button
+            variant="secondary"
+            label={t('repeat.clear')}
+            onPress={() => {
+              onChange({ repeat: 'none' });
+              onClose();
+            }}
+            className="grow"
+          />
+          {hasOptions && <Button label={translateCommon('actions.done')} onPress={onClose} className="grow-[3]" />}
+        </View>
+      }
     >
       <ChipRow>
-        {REPEAT_FREQUENCIES.map((frequency) => (
+        {REPEAT_FREQUENCIES.filter((frequency) => frequency !== 'none').map((frequency) => (
           <Chip
             key={frequency}
             role="radio"

@@ -42,12 +42,14 @@ export function ZoneSheet({ isVisible, selectedZone, onSelect, onClose }: Props)
     // An old phone's zone database can lack a listed zone.
     const isSupported = isValidTimeZone(zone);
     const local = isSupported ? convertInstantToLocal(now, zone) : null;
+    const city = getZoneCity(zone, language);
+    const region = getZoneRegion(zone, language);
     return (
       <CardGroupItem position={getGroupPosition(index, zones.length)}>
         <ListRow
-          title={getZoneCity(zone, language)}
+          title={city}
           subtitle={[
-            getZoneRegion(zone, language),
+            region !== city && region,
             local && describeOtherTime(local, nowLocal, context),
           ]
             .filter(Boolean)

@@ -42,7 +42,7 @@ export function NextUpCard({ occurrence, clock }: Props) {
 
   function describeResponsibility(): string {
     if (memo.private) return t('row.onlyYou');
-    if (!assignee) return t('next.anyone');
+    if (!assignee) return t('detail.unassigned');
     return assignee.isViewer ? t('next.yours') : t('next.theirs', { name: assignee.spokenName });
   }
 

@@ -1,7 +1,5 @@
-import { View } from 'react-native';
-
 import { isCompleted, type MemoOccurrence } from '@domain/memos/memo-occurrences';
-import { useHistoryContext } from '@src/hooks/memos/useHistoryContext';
+import { useSentenceContext } from '@src/hooks/memos/useSentenceContext';
 import type { Clock } from '@src/hooks/useClock';
 import { describeHomeTime, describeStartTime } from '@src/models/memos/scheduleText';
 import { Icon, Text } from '@src/ui';
@@ -15,9 +13,11 @@ interface Props {
   showsDate: boolean;
 }
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** The lines below a row's title: time and place, then the notes or who completed it. */
 export function OccurrenceSummary({ occurrence, clock, showsDate }: Props) {
-  const context = useHistoryContext();
+  const context = useSentenceContext();
   const { t, format, getUserName } = context;
   const { memo, details, status, state, viewerDate, startAt } = occurrence;
   const homeTime = describeHomeTime(occurrence, clock.zone, context);
@@ -29,32 +29,33 @@ export function OccurrenceSummary({ occurrence, clock, showsDate }: Props) {
     describeStartTime(occurrence, context),
   ];
   const whereText = homeTime ? t('row.timeInCity', homeTime) : details.place;
+  const openLine = [showsDate && whereText, details.notes?.replace(/\s+/g, ' ')];
   const secondLine =
     status === 'done' && state?.doneBy
       ? t('detail.doneBy', { name: getUserName(state.doneBy, 'object') })
-      : !isCompleted(status) && details.notes?.replace(/\s+/g, ' ');
+      : !isCompleted(status) && openLine.filter(Boolean).join(' · ');
 
   return (
     <>
-      <View className="flex-row items-center gap-1">
-        <Text variant="secondary" tone="muted" numberOfLines={2} className="shrink">
-          <Text variant="secondary" tone={isLate ? 'warning' : 'muted'}>
-            {when.filter(Boolean).join(' · ')}
-          </Text>
-          {whereText && ` · ${whereText}`}
+      <Text variant="secondary" tone="muted" numberOfLines={3}>
+        <Text variant="secondary" tone={isLate ? 'warning' : 'muted'}>
+          {when.filter(Boolean).join(' · ')}
         </Text>
+        {!showsDate && whereText && ` · ${whereText}`}
         {details.repeat !== 'none' && (
-          <Icon name="repeat-outline" size={14} tone="muted" label={t('row.repeats')} />
+          <>
+            {NO_BREAK_SPACE}
+            <Icon name="repeat-outline" size={14} tone="muted" label={t('row.repeats')} />
+          </>
         )}
         {memo.private && (
           <>
+            {' '}
             <Icon name="lock-closed" size={12} tone="muted" />
-            <Text variant="secondary" tone="muted" className="shrink">
-              {t('row.onlyYou')}
-            </Text>
+            {NO_BREAK_SPACE + t('row.onlyYou')}
           </>
         )}
-      </View>
+      </Text>
       {Boolean(secondLine) && (
         <Text variant="secondary" tone="muted" numberOfLines={1}>
           {secondLine}

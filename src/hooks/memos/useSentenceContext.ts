@@ -1,11 +1,11 @@
 import { useSession } from '@src/hooks/auth/useSession';
 import { usePeople } from '@src/hooks/tree/usePeople';
-import type { HistoryContext } from '@src/models/memos/historyText';
+import type { SentenceContext } from '@src/models/memos/historyText';
 
 import { useTextContext } from './useTextContext';
 
 /** Returns the text context with the viewer's names for people, as a sentence needs them. */
-export function useHistoryContext(): HistoryContext {
+export function useSentenceContext(): SentenceContext {
   const context = useTextContext();
   const { t } = context;
   const { userId: viewerId } = useSession();
