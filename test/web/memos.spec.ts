@@ -24,8 +24,14 @@ async function openMemo(page: Page, title: string) {
   await page.getByRole('button').filter({ hasText: title }).tap();
 }
 
-test('acceptance check 10: only another member confirms a memo, and both names show', async ({ openApp, family }) => {
-  const [annaPage, weiPage] = await Promise.all([openApp({ user: family.anna }), openApp({ user: family.wei })]);
+test('acceptance check 10: only another member confirms a memo, and both names show', async ({
+  openApp,
+  family,
+}) => {
+  const [annaPage, weiPage] = await Promise.all([
+    openApp({ user: family.anna }),
+    openApp({ user: family.wei }),
+  ]);
   await openMemo(annaPage, 'Car service');
   await openMemo(weiPage, 'Car service');
 
@@ -39,9 +45,15 @@ test('acceptance check 10: only another member confirms a memo, and both names s
   await expect(annaPage.getByText('Confirmed by Dad')).toBeVisible();
 });
 
-test('a memo written offline survives a restart, is stored once when the response is lost, and reaches another member', async ({ openApp, family }) => {
+test('a memo written offline survives a restart, is stored once when the response is lost, and reaches another member', async ({
+  openApp,
+  family,
+}) => {
   const title = 'Water the tomatoes';
-  const [page, weiPage] = await Promise.all([openApp({ user: family.mei }), openApp({ user: family.wei })]);
+  const [page, weiPage] = await Promise.all([
+    openApp({ user: family.mei }),
+    openApp({ user: family.wei }),
+  ]);
   await expect(page.getByText('Family dinner')).toBeVisible();
   await getButton(weiPage, 'Search memos').tap();
   await weiPage.getByRole('searchbox').fill('tomatoes');
@@ -75,7 +87,9 @@ test('a reminder at a typed time takes three taps', async ({ openApp, family }) 
   const page = await openApp({ user: family.mei });
   const request = page.waitForRequest(MEMOS_URL);
 
-  await addMemo(page, 'Call the plumber tomorrow 3pm', () => getButton(page, 'Set to Tomorrow, 15:00').tap());
+  await addMemo(page, 'Call the plumber tomorrow 3pm', () =>
+    getButton(page, 'Set to Tomorrow, 15:00').tap(),
+  );
 
   expect((await request).postDataJSON()).toMatchObject({
     startLocal: expect.stringMatching(/T15:00$/),

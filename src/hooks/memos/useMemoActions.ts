@@ -7,7 +7,11 @@ import type { MemoOccurrence } from '@domain/memos/memo-occurrences';
 import { useSession } from '@src/hooks/auth/useSession';
 import { useSpace } from '@src/hooks/spaces/useSpace';
 import { useEnqueueMutation } from '@src/hooks/sync/useOutbox';
-import { buildActionMutation, buildDeleteMutations, buildEditMutation } from '@src/lib/memos/memoMutations';
+import {
+  buildActionMutation,
+  buildDeleteMutations,
+  buildEditMutation,
+} from '@src/lib/memos/memoMutations';
 import type { NewMutation } from '@src/lib/sync/outbox';
 import { readLastCompletedDate, readOccurrence } from '@src/store/memos/occurrenceQueries';
 import { RecordReader } from '@src/store/recordReader';

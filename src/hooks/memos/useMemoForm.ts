@@ -65,9 +65,7 @@ export function useMemoForm(initialInput: MemoInput, isNew: boolean) {
       getError: (field: keyof MemoInput) => translateError(errors[field]?.message),
     },
     isDirty: Object.keys(diffMemoInput(initialInput, input)).length > 0,
-    suggestion: hasTitleToScan
-      ? suggestStart(input, nowLocal, keepsTime)
-      : null,
+    suggestion: hasTitleToScan ? suggestStart(input, nowLocal, keepsTime) : null,
     /** Calls `saveInput` with the parsed input if it is valid. */
     submitForm: (saveInput: (input: MemoInput) => Promise<void>) =>
       form.handleSubmit(saveInput, announceError)(),

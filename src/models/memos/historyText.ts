@@ -105,7 +105,11 @@ function isMove({ before, after }: MemoEvent, fields: Field[]): boolean {
 }
 
 /** A completion on the occurrence's own day needs no date. */
-function describeScope({ scope, occurrenceDate, type, at }: MemoEvent, zone: string, { t, format }: TextContext): string[] {
+function describeScope(
+  { scope, occurrenceDate, type, at }: MemoEvent,
+  zone: string,
+  { t, format }: TextContext,
+): string[] {
   if (occurrenceDate === null || scope === 'all') return [];
   if (STATUS_EVENT_TYPES.includes(type) && getLocalDate(at, zone) === occurrenceDate) return [];
   const day = format.formatShortDay(occurrenceDate);

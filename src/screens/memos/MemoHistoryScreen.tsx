@@ -83,7 +83,8 @@ export function MemoHistoryScreen({
               <HistoryRow
                 event={row.event}
                 when={context.format.formatTime(row.event.at)}
-                isSeries={isSeries(memo)} zone={zone}
+                isSeries={isSeries(memo)}
+                zone={zone}
               />
             </CardGroupItem>
           )

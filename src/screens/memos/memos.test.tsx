@@ -18,7 +18,11 @@ const DENTIST = createMemo({
   notes: 'Bring the red book',
   assigneePersonId: MEI.personId,
 });
-const PRESENT = createMemo({ title: 'Order a present', startLocal: `${TOMORROW}T20:00`, private: true });
+const PRESENT = createMemo({
+  title: 'Order a present',
+  startLocal: `${TOMORROW}T20:00`,
+  private: true,
+});
 
 function createServer(memos: Memo[], role?: 'member'): FakeServer {
   const server = createFamilyServer(role);
@@ -42,7 +46,10 @@ async function typeText(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
-async function waitForRequest<Name extends Parameters<FakeServer['listRequests']>[0]>(server: FakeServer, operation: Name) {
+async function waitForRequest<Name extends Parameters<FakeServer['listRequests']>[0]>(
+  server: FakeServer,
+  operation: Name,
+) {
   await waitFor(() => expect(server.listRequests(operation)).not.toHaveLength(0));
   return server.listRequests(operation)[0];
 }
@@ -63,7 +70,9 @@ describe('memo list', () => {
     expect(await screen.findByText('Done by you')).toBeOnTheScreen();
     await press('button', 'Undo');
 
-    expect(await screen.findByRole('checkbox', { name: /Order a present/, checked: false })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('checkbox', { name: /Order a present/, checked: false }),
+    ).toBeOnTheScreen();
   });
 
   it('says when a filter matches nothing', async () => {
@@ -77,7 +86,9 @@ describe('memo list', () => {
 
 describe('calendar', () => {
   it('lists the plans of a marked day', async () => {
-    await renderMemos([createMemo({ title: 'Pay the rent', startLocal: '2020-01-15T09:00', repeat: 'monthly' })]);
+    await renderMemos([
+      createMemo({ title: 'Pay the rent', startLocal: '2020-01-15T09:00', repeat: 'monthly' }),
+    ]);
     await press('button', 'Show the calendar');
     await press('button', 'Previous month');
 
@@ -164,13 +175,19 @@ describe('memo editor', () => {
     await press('switch', 'Only me');
     await press('button', 'Save');
 
-    expect((await waitForRequest(server, 'createMemo'))?.body).toMatchObject({ private: true, assigneePersonId: null });
+    expect((await waitForRequest(server, 'createMemo'))?.body).toMatchObject({
+      private: true,
+      assigneePersonId: null,
+    });
   });
 
   it('sends only the changed field, for the chosen part of a series', async () => {
     const series = { ...DENTIST, repeat: 'weekly' as const };
     const occurrenceDate = addDays(TOMORROW, 7);
-    const { server } = await renderMemos([series], { name: 'MemoEditor', params: { memoId: series.id, occurrenceDate } });
+    const { server } = await renderMemos([series], {
+      name: 'MemoEditor',
+      params: { memoId: series.id, occurrenceDate },
+    });
 
     await typeText('Place', '');
     await press('button', 'Save');

@@ -15,9 +15,20 @@ import { readAgenda, searchMemos, type AgendaQuery } from './agendaQueries';
 import { readOccurrences } from './occurrenceQueries';
 
 const TODAY = '2027-01-12';
-const QUERY: AgendaQuery = { ...MEI, filter: 'all', today: TODAY, zone: 'Europe/London', pageCount: 1, overdueLimit: 3 };
+const QUERY: AgendaQuery = {
+  ...MEI,
+  filter: 'all',
+  today: TODAY,
+  zone: 'Europe/London',
+  pageCount: 1,
+  overdueLimit: 3,
+};
 
-async function createReader(memos: Memo[], states: OccurrenceState[] = [], subscriptions: MemoSubscription[] = []) {
+async function createReader(
+  memos: Memo[],
+  states: OccurrenceState[] = [],
+  subscriptions: MemoSubscription[] = [],
+) {
   const database = await LocalDatabase.openDatabase(await new FakeDatabases().openDatabase('test'));
   const recordsByType = { memo: memos, occurrenceState: states, memoSubscription: subscriptions };
   const changes = Object.entries(recordsByType).flatMap(([type, records]) =>
@@ -53,7 +64,9 @@ describe('readAgenda', () => {
   });
 
   it('pages through an endless repeat', async () => {
-    const reader = await createReader([createMemo({ title: 'Pills', startLocal: '2017-01-01T10:00', repeat: 'daily' })]);
+    const reader = await createReader([
+      createMemo({ title: 'Pills', startLocal: '2017-01-01T10:00', repeat: 'daily' }),
+    ]);
 
     const agenda = await readAgenda(reader, { ...QUERY, pageCount: 2 });
 
@@ -74,7 +87,9 @@ describe('readAgenda', () => {
   });
 
   it('shows a yearly memo once until later plans are requested', async () => {
-    const reader = await createReader([createMemo({ title: 'Anniversary', startLocal: '2020-06-01T10:00', repeat: 'yearly' })]);
+    const reader = await createReader([
+      createMemo({ title: 'Anniversary', startLocal: '2020-06-01T10:00', repeat: 'yearly' }),
+    ]);
 
     const agenda = await readAgenda(reader, QUERY);
 
@@ -87,25 +102,53 @@ describe('readAgenda', () => {
     const followed = createMemo({ title: 'Followed', startLocal: '2027-01-13T12:00', ...byWei });
     const reader = await createReader(
       [
-        createMemo({ title: 'Assigned', startLocal: '2027-01-13T10:00', ...byWei, assigneePersonId: MEI.personId }),
+        createMemo({
+          title: 'Assigned',
+          startLocal: '2027-01-13T10:00',
+          ...byWei,
+          assigneePersonId: MEI.personId,
+        }),
         createMemo({ title: 'Written', startLocal: '2027-01-13T11:00' }),
         followed,
-        createMemo({ title: 'Delegated', startLocal: '2027-01-13T13:00', assigneePersonId: WEI.personId }),
+        createMemo({
+          title: 'Delegated',
+          startLocal: '2027-01-13T13:00',
+          assigneePersonId: WEI.personId,
+        }),
         createMemo({ title: 'Unrelated', startLocal: '2027-01-13T14:00', ...byWei }),
       ],
       [],
-      [{ id: 'subscription', memoId: followed.id, userId: MEI.userId, offsets: [0], followUpMinutes: null }],
+      [
+        {
+          id: 'subscription',
+          memoId: followed.id,
+          userId: MEI.userId,
+          offsets: [0],
+          followUpMinutes: null,
+        },
+      ],
     );
 
     const { occurrences } = await readAgenda(reader, { ...QUERY, filter: 'mine' });
 
-    expect(occurrences.map(({ details }) => details.title)).toEqual(['Assigned', 'Written', 'Followed']);
+    expect(occurrences.map(({ details }) => details.title)).toEqual([
+      'Assigned',
+      'Written',
+      'Followed',
+    ]);
   });
 
   it('counts as mine the one occurrence of a series that was handed to me', async () => {
-    const series = createMemo({ title: 'School run', startLocal: '2027-01-01T15:00', repeat: 'daily', assigneePersonId: WEI.personId });
+    const series = createMemo({
+      title: 'School run',
+      startLocal: '2027-01-01T15:00',
+      repeat: 'daily',
+      assigneePersonId: WEI.personId,
+    });
     const changes = { assigneePersonId: MEI.personId };
-    const reader = await createReader([applyMemoEdit(series, { scope: 'this', occurrenceDate: '2027-02-01', changes }, null)]);
+    const reader = await createReader([
+      applyMemoEdit(series, { scope: 'this', occurrenceDate: '2027-02-01', changes }, null),
+    ]);
 
     const { occurrences } = await readAgenda(reader, { ...QUERY, filter: 'mine' });
 
@@ -114,9 +157,14 @@ describe('readAgenda', () => {
 
   it('lists completions under done, the latest first', async () => {
     const series = createMemo({ title: 'Pills', startLocal: '2027-01-01T10:00', repeat: 'daily' });
-    const states = ['2027-01-02', '2027-01-09'].map((date) => createDoneState(series, WEI.userId, date));
+    const states = ['2027-01-02', '2027-01-09'].map((date) =>
+      createDoneState(series, WEI.userId, date),
+    );
 
-    const { occurrences } = await readAgenda(await createReader([series], states), { ...QUERY, filter: 'done' });
+    const { occurrences } = await readAgenda(await createReader([series], states), {
+      ...QUERY,
+      filter: 'done',
+    });
 
     expect(describeAll(occurrences)).toEqual(['2027-01-09 Pills', '2027-01-02 Pills']);
   });
@@ -125,7 +173,12 @@ describe('readAgenda', () => {
     const template = createMemo({ title: 'Errand', startLocal: '2027-01-01T10:00' });
     const memos = Array.from({ length: 20_000 }, (_, index) => {
       const originalDate = addDays(TODAY, Math.floor(index / 10) - 1000);
-      return { ...template, id: `memo-${index}`, originalDate, startLocal: `${originalDate}T10:00` };
+      return {
+        ...template,
+        id: `memo-${index}`,
+        originalDate,
+        startLocal: `${originalDate}T10:00`,
+      };
     });
     const reader = await createReader(memos);
     const listRecords = jest.spyOn(reader, 'listRecords');
@@ -142,10 +195,20 @@ describe('readOccurrences', () => {
   const JANUARY = { firstDate: '2027-01-01', lastDate: '2027-01-31' };
 
   it('keeps a completion of a series that was then deleted', async () => {
-    const series = createMemo({ title: 'Pills', startLocal: '2027-01-01T10:00', repeat: 'daily', deletedFromDates: ['1901-01-01'] });
-    const reader = await createReader([series], [createDoneState(series, WEI.userId, '2027-01-05')]);
+    const series = createMemo({
+      title: 'Pills',
+      startLocal: '2027-01-01T10:00',
+      repeat: 'daily',
+      deletedFromDates: ['1901-01-01'],
+    });
+    const reader = await createReader(
+      [series],
+      [createDoneState(series, WEI.userId, '2027-01-05')],
+    );
 
-    expect(describeAll(await readOccurrences(reader, JANUARY, 'UTC'))).toEqual(['2027-01-05 Pills']);
+    expect(describeAll(await readOccurrences(reader, JANUARY, 'UTC'))).toEqual([
+      '2027-01-05 Pills',
+    ]);
   });
 
   it('finds the state of a memo that moved in from another month', async () => {
@@ -154,7 +217,9 @@ describe('readOccurrences', () => {
     const movedMemo = applyMemoEdit(memo, { scope: 'all', occurrenceDate: null, changes }, null);
     const reader = await createReader([movedMemo], [createDoneState(memo, WEI.userId)]);
 
-    expect(await readOccurrences(reader, JANUARY, 'UTC')).toMatchObject([{ viewerDate: '2027-01-20', status: 'done' }]);
+    expect(await readOccurrences(reader, JANUARY, 'UTC')).toMatchObject([
+      { viewerDate: '2027-01-20', status: 'done' },
+    ]);
   });
 });
 
@@ -174,8 +239,18 @@ describe('findNextUp', () => {
 describe('searchMemos', () => {
   it('matches notes across scripts, and gives one occurrence per memo', async () => {
     const reader = await createReader([
-      createMemo({ title: 'Sunday', notes: '包饺子', startLocal: '2026-01-04T10:00', repeat: 'weekly' }),
-      createMemo({ title: '餃子', startLocal: '2025-06-01T10:00', repeat: 'daily', repeatEndDate: '2025-06-03' }),
+      createMemo({
+        title: 'Sunday',
+        notes: '包饺子',
+        startLocal: '2026-01-04T10:00',
+        repeat: 'weekly',
+      }),
+      createMemo({
+        title: '餃子',
+        startLocal: '2025-06-01T10:00',
+        repeat: 'daily',
+        repeatEndDate: '2025-06-03',
+      }),
       createMemo({ title: 'Noodles', startLocal: '2027-01-20T10:00' }),
     ]);
 

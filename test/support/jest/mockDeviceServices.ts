@@ -19,3 +19,12 @@ jest.mock('expo-crypto', () => {
       crypto.createHash(algorithm).update(data).digest('hex'),
   };
 });
+
+// The package's own mock reports New York, while Jest's process runs in UTC.
+jest.mock('expo-localization', () => {
+  const localization = jest.requireActual<typeof import('expo-localization')>('expo-localization');
+  return {
+    ...localization,
+    getCalendars: () => [{ ...localization.getCalendars()[0], timeZone: 'UTC' }],
+  };
+});

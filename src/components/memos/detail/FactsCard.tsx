@@ -30,9 +30,15 @@ export function FactsCard({ occurrence }: Props) {
   const when = details.isAllDay
     ? `${format.formatRelativeDay(viewerDate, today)} · ${t('row.allDay')}`
     : format.formatDayAndTime(startAt, today);
-  const canTake = details.assigneePersonId === null && status === 'open' && memo.syncState !== 'failed';
+  const canTake =
+    details.assigneePersonId === null && status === 'open' && memo.syncState !== 'failed';
   const takeButton = canTake && (
-    <Button size="small" variant="tonal" label={t('detail.take')} onPress={() => void assignToViewer(occurrence)} />
+    <Button
+      size="small"
+      variant="tonal"
+      label={t('detail.take')}
+      onPress={() => void assignToViewer(occurrence)}
+    />
   );
 
   return (

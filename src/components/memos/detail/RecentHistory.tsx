@@ -51,7 +51,8 @@ export function RecentHistory({ memo }: Props) {
                 ? formatTime(event.at)
                 : formatRelativeDay(event.at)
             }
-            isSeries={isSeries(memo)} zone={zone}
+            isSeries={isSeries(memo)}
+            zone={zone}
           />
         ))}
       </CardGroup>

@@ -65,7 +65,13 @@ export function RepeatSheet({ isVisible, input, onChange, getError, onClose }: P
             }}
             className="grow"
           />
-          {hasOptions && <Button label={translateCommon('actions.done')} onPress={onClose} className="grow-[3]" />}
+          {hasOptions && (
+            <Button
+              label={translateCommon('actions.done')}
+              onPress={onClose}
+              className="grow-[3]"
+            />
+          )}
         </View>
       }
     >

@@ -20,7 +20,9 @@ export function BirthdayRow({ birthday: { person, title } }: Props) {
     <ListRow
       leading={<KindTile kind={getMemoKindNumber('birthday')} />}
       title={title}
-      subtitle={[t('row.allDay'), person.isLunarBirthday && t('row.lunarBirthday')].filter(Boolean).join(' · ')}
+      subtitle={[t('row.allDay'), person.isLunarBirthday && t('row.lunarBirthday')]
+        .filter(Boolean)
+        .join(' · ')}
       trailing={<PersonAvatar person={person} size={28} />}
       onPress={() => navigation.navigate('Profile', { personId: person.id })}
     />
