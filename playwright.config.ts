@@ -20,6 +20,7 @@ export default defineConfig<ProjectOptions>({
   },
   projects: [
     { name: 'flows', testDir: './test/web', testMatch: '*.spec.ts', fullyParallel: true },
+    { name: 'accuracy', testDir: './test/web/accuracy', testMatch: '*.accuracy.ts' },
     {
       name: 'screenshots',
       testDir: './test/web/screenshots',

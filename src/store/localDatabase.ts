@@ -38,7 +38,10 @@ export class LocalDatabase implements SqlReader {
     migrations = MIGRATIONS,
   ): Promise<LocalDatabase> {
     // secure_delete overwrites freed pages, so that recalled text does not remain in the file.
-    await connection.execAsync('pragma journal_mode = wal; pragma secure_delete = on');
+    // recursive_triggers makes `insert or replace` fire delete triggers.
+    await connection.execAsync(
+      'pragma journal_mode = wal; pragma secure_delete = on; pragma recursive_triggers = on',
+    );
     const database = new LocalDatabase(connection);
     const [row] = await database.runStatement<{ user_version: number }>('pragma user_version');
     for (const [index, migration] of migrations.entries()) {

@@ -1,3 +1,5 @@
+import { SPLIT_SUM_MIGRATION } from './ledger/splitSumMigration';
+
 /**
  * Applied in order; SQLite's `user_version` counts those applied. Add a migration for every change
  * and never edit a released one, since a phone's outbox holds writes that exist nowhere else.
@@ -56,4 +58,5 @@ export const MIGRATIONS = [
   create index outbox_effect_by_record on outbox_effect (space_id, type, id, sequence);
   create index outbox_effect_by_sequence on outbox_effect (sequence);
   `,
+  SPLIT_SUM_MIGRATION,
 ];

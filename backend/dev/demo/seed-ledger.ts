@@ -33,7 +33,7 @@ type DemoEntry = [
 
 const RECENT_ENTRIES: DemoEntry[] = [
   [9, 'wei', 'home', 72000, ['Mortgage', '房贷', '房貸']],
-  [8, 'mei', 'groceries', 11835, ['Weekly shop', '每周采购', '每週採買']],
+  [8, 'mei', 'groceries', 11834, ['Weekly shop', '每周采购', '每週採買']],
   [6, 'wei', 'dining', 6480, ['Dim sum with Grandma', '陪奶奶喝早茶', '陪奶奶飲茶'], 'split'],
   [
     5,
@@ -43,7 +43,7 @@ const RECENT_ENTRIES: DemoEntry[] = [
     ['Wei’s birthday present', '给张伟的生日礼物', '給張偉的生日禮物'],
     'private',
   ],
-  [4, 'mei', 'health', 8625, ['Leo’s glasses', '给孩子配眼镜', '幫孩子配眼鏡'], 'split'],
+  [4, 'mei', 'health', 8626, ['Leo’s glasses', '给孩子配眼镜', '幫孩子配眼鏡'], 'split'],
   [3, 'anna', 'leisure', 2400, ['Cinema', '看电影', '看電影']],
   [2, 'mei', 'dining', 420, ['Coffee', '咖啡', '咖啡'], 'private'],
   [2, 'wei', 'utilities', 4205, ['Water', '水费', '水費']],

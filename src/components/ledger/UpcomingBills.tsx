@@ -1,26 +1,27 @@
 import { useTranslation } from 'react-i18next';
 
-import { getMonthOfDate } from '@domain/ledger';
+import { addDays } from '@domain/local-date';
 import { useBills } from '@src/hooks/ledger/useBills';
-import type { LedgerView } from '@src/models/ledger/ledgerView';
+import { useToday } from '@src/hooks/useToday';
 import { useAppNavigation } from '@src/navigation/routes';
 import { CardGroup, SectionHeader } from '@src/ui';
 
 import { BillRow } from './BillRow';
 
-const MAX_BILL_COUNT = 2;
+const UPCOMING_DAY_COUNT = 7;
 
 interface Props {
-  view: LedgerView;
+  shared: boolean;
 }
 
-/** The next bills that are still due in the month. With none, nothing is drawn. */
-export function UpcomingBills({ view: { shared, month } }: Props) {
+/** The bills that are due within a week. With none, nothing is drawn. */
+export function UpcomingBills({ shared }: Props) {
   const { t } = useTranslation(['ledger', 'common']);
   const navigation = useAppNavigation();
-  const bills = (useBills(shared).data ?? []).filter(
-    (bill) => bill.active && getMonthOfDate(bill.nextDate) <= month,
-  );
+  const lastDate = addDays(useToday(), UPCOMING_DAY_COUNT);
+  const bills = (useBills(shared).data ?? [])
+    .filter((bill) => bill.active && bill.nextDate <= lastDate)
+    .sort((a, b) => a.nextDate.localeCompare(b.nextDate));
   if (bills.length === 0) return null;
 
   const seeAll = {
@@ -31,7 +32,7 @@ export function UpcomingBills({ view: { shared, month } }: Props) {
     <>
       <SectionHeader title={t('list.comingUp')} action={seeAll} />
       <CardGroup>
-        {bills.slice(0, MAX_BILL_COUNT).map((bill) => (
+        {bills.map((bill) => (
           <BillRow key={bill.id} bill={bill} />
         ))}
       </CardGroup>

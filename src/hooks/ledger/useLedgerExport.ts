@@ -5,7 +5,7 @@ import { useAdapters } from '@src/adapters/AdaptersContext';
 import { useSession } from '@src/hooks/auth/useSession';
 import { useSpaceId } from '@src/hooks/spaces/useSpaceId';
 import { usePeople } from '@src/hooks/tree/usePeople';
-import { createMonthQuery } from '@src/store/ledger/ledgerQueries';
+import { listCountedEntries } from '@src/store/ledger/ledgerQueries';
 import { RecordReader } from '@src/store/recordReader';
 import { showSnackbar } from '@src/ui';
 
@@ -21,12 +21,10 @@ export function useLedgerExport(shared: boolean): (month?: string) => Promise<vo
 
   return async (month) => {
     try {
-      const query = month ? createMonthQuery(ledgerKey, month) : { groupKeys: [ledgerKey] };
-      const entries = await reader.listRecords('ledgerEntry', query);
-      const csv = formatLedgerCsv(
-        entries.filter((entry) => entry.syncState !== 'failed' || entry.version > 0),
-        { getPersonName: (personId) => getPerson(personId)?.name ?? '', getLabel: (key) => t(key) },
-      );
+      const csv = formatLedgerCsv(await listCountedEntries(reader, ledgerKey, month), {
+        getPersonName: (personId) => getPerson(personId)?.name ?? '',
+        getLabel: (key) => t(key),
+      });
       const fileName = `kinyard-${shared ? 'shared' : 'private'}-${month ?? 'all'}.csv`;
       await sharing.shareFile(await files.writeTextFile(fileName, csv), 'text/csv');
     } catch {

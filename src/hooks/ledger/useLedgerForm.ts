@@ -10,8 +10,6 @@ import {
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
-import { showSnackbar } from '@src/ui';
-
 /** The form state of the entry and bill editors, whose fields are all controlled. */
 export function useLedgerForm<Values extends FieldValues>(
   schema: z.ZodType<Values, Values>,
@@ -24,11 +22,14 @@ export function useLedgerForm<Values extends FieldValues>(
   });
   const values = useWatch({ control: form.control }) as Values;
   const { errors, isDirty, isSubmitted, isSubmitting } = form.formState;
+  const hasErrors = Object.keys(errors).length > 0;
 
   return {
     values,
     isDirty,
     isSubmitting,
+    /** Why the last save failed, for the editor's footer: a field's own error may be out of view. */
+    saveError: errors.root?.message ?? (hasErrors ? t('editor.checkFields') : null),
     /** The current values, for callbacks that outlive a render. */
     getValues: (): Values => form.getValues(),
     /** The message of the field's zod issue, once a save has been tried. */
@@ -43,12 +44,11 @@ export function useLedgerForm<Values extends FieldValues>(
       if (isSubmitted) void form.trigger();
     },
 
-    /** A field's own error may be scrolled out of view, so a refusal also shows a snackbar. */
     submitValues: (saveValues: (values: Values) => Promise<void>) =>
-      form.handleSubmit(
-        (validValues) =>
-          saveValues(validValues).catch(() => showSnackbar({ message: t('editor.saveFailed') })),
-        () => showSnackbar({ message: t('editor.checkFields') }),
+      form.handleSubmit((validValues) =>
+        saveValues(validValues).catch(() =>
+          form.setError('root', { message: t('editor.saveFailed') }),
+        ),
       )(),
   };
 }

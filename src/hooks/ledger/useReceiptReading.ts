@@ -43,6 +43,7 @@ export function useReceiptReading(onAmountRead: (amountText: string) => void) {
     const reader =
       readerName === 'server' ? createServerReceiptReader(api, adapters) : adapters.receiptReader;
     const timeout = setTimeout(() => controller.abort(), RECEIPT_READING_TIMEOUT_MS);
+    controller.signal.addEventListener('abort', () => clearTimeout(timeout));
     onProgress(0);
     try {
       const amountText = await reader.readReceipt({

@@ -42,5 +42,6 @@ export function getCurrencyName(currency: string, locale: string): string {
     minimumFractionDigits: 0,
     maximumFractionDigits: 0,
   } as const;
-  return new Intl.NumberFormat(locale, options).format(2).replace('2', '').trim();
+  const name = new Intl.NumberFormat(locale, options).format(2).replace('2', '').trim();
+  return name.charAt(0).toUpperCase() + name.slice(1);
 }

@@ -5,6 +5,8 @@ import { BillRow } from '@src/components/ledger/BillRow';
 import { QueryFallback } from '@src/components/ledger/QueryFallback';
 import { SyncBanner } from '@src/components/sync/SyncBanner';
 import { useBills } from '@src/hooks/ledger/useBills';
+import { useLedgerText } from '@src/hooks/ledger/useLedgerText';
+import { sumSpendingBy } from '@src/models/ledger/spending';
 import type { ScreenProps } from '@src/navigation/routes';
 import {
   AddButton,
@@ -14,6 +16,7 @@ import {
   getGroupPosition,
   LIST_CONTENT_STYLE,
   Screen,
+  SectionHeader,
 } from '@src/ui';
 
 /** Every recurring bill of one ledger. */
@@ -22,6 +25,10 @@ export function BillsScreen({ navigation, route }: ScreenProps<'LedgerBills'>) {
   const { shared } = route.params;
   const query = useBills(shared);
   const bills = query.data;
+  const { formatTotals } = useLedgerText();
+  const activePayments = (bills ?? [])
+    .filter((bill) => bill.active)
+    .map((bill) => ({ ...bill, kind: 'expense' as const }));
   const addBill = {
     label: t('bills.add'),
     onPress: () => navigation.navigate('LedgerBillEditor', { shared }),
@@ -44,6 +51,14 @@ export function BillsScreen({ navigation, route }: ScreenProps<'LedgerBills'>) {
           data={bills}
           keyExtractor={(bill) => bill.id}
           contentContainerStyle={LIST_CONTENT_STYLE}
+          ListHeaderComponent={
+            bills.length > 0 ? (
+              <SectionHeader
+                title={t('bills.everyMonth')}
+                detail={formatTotals(sumSpendingBy(activePayments, 'currency'))}
+              />
+            ) : null
+          }
           ListEmptyComponent={
             <EmptyState
               illustration="calendar"

@@ -51,7 +51,7 @@ export function EntryScreen({ navigation, route }: ScreenProps<'LedgerEntry'>) {
 
   const editButton = (
     <IconButton
-      icon="pencil-outline"
+      icon="create-outline"
       label={t('common:actions.edit')}
       onPress={() => navigation.navigate('LedgerEntryEditor', { entryId })}
     />

@@ -79,7 +79,7 @@ export function LedgerScreen() {
             <>
               <MonthHero data={data} onSetBudget={openBudget} />
               {data.view.shared && <BalanceCard />}
-              {data.view.month >= currentMonth && <UpcomingBills view={data.view} />}
+              {data.view.month === currentMonth && <UpcomingBills shared={data.view.shared} />}
             </>
           }
           emptyState={
@@ -88,6 +88,9 @@ export function LedgerScreen() {
               illustration="ledger"
               title={t('list.emptyTitle', { month: monthName })}
               message={t(shared ? 'list.emptyShared' : 'list.emptyPrivate')}
+              action={
+                data.closedMonth ? undefined : { label: t('list.addFirst'), onPress: addEntry }
+              }
             />
           }
         />

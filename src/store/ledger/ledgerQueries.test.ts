@@ -1,4 +1,5 @@
 import { insertMutation, listMutations, updateMutation } from '@src/store/outboxTable';
+import { applyChanges, deleteSpaceRecords } from '@src/store/recordWriter';
 import { MEI, SPACE_ID, WEI } from '@test/fakes/fakeFamily';
 import { createCoupleSplits, createLedgerEntry } from '@test/fakes/fakeLedger';
 import { createLedgerStore } from '@test/support/createLedgerStore';
@@ -27,6 +28,32 @@ it('sums balances over expenses and refunds of every month', async () => {
   ]);
 });
 
+it('keeps balances in step with edits and deletions from the server', async () => {
+  const edited = createLedgerEntry({ splits: createCoupleSplits(1000) });
+  const deleted = createLedgerEntry({ splits: createCoupleSplits(1000) });
+  const { database, reader } = await createLedgerStore([edited, deleted]);
+  const record = { ...edited, amountMinor: 600, splits: createCoupleSplits(300) };
+
+  await database.runTransaction((transaction) =>
+    applyChanges(transaction, SPACE_ID, [
+      { type: 'ledgerEntry', id: edited.id, version: 3, record },
+      { type: 'ledgerEntry', id: deleted.id, version: 4, record: null },
+    ]),
+  );
+
+  expect(await listBalances(reader)).toMatchObject([{ amountMinor: 300 }, { amountMinor: -300 }]);
+});
+
+it('erases the split sums of a space with its records', async () => {
+  const { database } = await createLedgerStore([
+    createLedgerEntry({ splits: createCoupleSplits(1000) }),
+  ]);
+
+  await database.runTransaction((transaction) => deleteSpaceRecords(transaction, SPACE_ID));
+
+  expect(await database.runStatement('select * from ledger_split_sum')).toEqual([]);
+});
+
 it('counts an entry with a refused edit as the server has it', async () => {
   const entry = createLedgerEntry({ splits: createCoupleSplits(1000) });
   const { database, reader } = await createLedgerStore([entry]);
@@ -34,7 +61,7 @@ it('counts an entry with a refused edit as the server has it', async () => {
   await database.runTransaction(async (transaction) => {
     await insertMutation(
       transaction,
-      { spaceId: SPACE_ID, idempotencyKey: 'key' },
+      { spaceId: SPACE_ID, idempotencyKey: 'key', errorCode: null },
       { operation: 'editLedgerEntry', path: {}, label: '', attachmentIds: [] },
       [{ action: 'patch', type: 'ledgerEntry', id: entry.id, fields }],
     );

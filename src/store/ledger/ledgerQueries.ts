@@ -57,23 +57,33 @@ export async function listSpendingRows(
   return [...rows, ...refusedRows];
 }
 
-/** Sums every shared entry in SQLite, to one row for each payer and participant. */
+/** The entries that count in totals, oldest first: those of `month`, or without it all of them. */
+export async function listCountedEntries(
+  reader: RecordReader,
+  ledgerKey: string,
+  month?: string,
+): Promise<LedgerEntry[]> {
+  const query = month ? createMonthQuery(ledgerKey, month) : { groupKeys: [ledgerKey] };
+  const entries = await reader.listRecords('ledgerEntry', { ...query, condition: IS_NOT_REFUSED });
+  const refusedEntries = (await listEntriesBeforeRefusal(reader, ledgerKey)).filter(
+    ({ date }) => !month || getMonthOfDate(date) === month,
+  );
+  return [...entries, ...refusedEntries].sort(
+    (a, b) => Number(a.date > b.date) - Number(a.date < b.date),
+  );
+}
+
+/** Reads the sums that `SPLIT_SUM_MIGRATION` maintains. Only shared entries have splits. */
 export async function listBalances(reader: RecordReader): Promise<Balance[]> {
   const rows = await reader.database.runStatement<Omit<Payment, 'splits'> & { personId: string }>(
-    `select data ->> 'kind' as kind, data ->> 'currency' as currency,
-       data ->> 'payerPersonId' as payerPersonId, split.value ->> 'personId' as personId,
-       sum(split.value ->> 'amountMinor') as amountMinor
-     from record, json_each(data, '$.splits') as split
-     where space_id = ? and record.type = 'ledgerEntry' and group_key = 'shared'
-       and data is not null and ${IS_NOT_REFUSED[0]}
-     group by 1, 2, 3, 4`,
+    `select kind, currency, payer_person_id as payerPersonId, person_id as personId,
+       amount_minor as amountMinor
+     from ledger_split_sum where space_id = ?`,
     [reader.spaceId],
   );
-  const payments: Payment[] = [
-    ...rows.map((row) => ({ ...row, splits: [{ ...row, shareCount: null }] })),
-    ...(await listEntriesBeforeRefusal(reader, 'shared')),
-  ];
-  return sumBalances(payments.flatMap(listBalanceChanges));
+  return sumBalances(
+    rows.flatMap((row) => listBalanceChanges({ ...row, splits: [{ ...row, shareCount: null }] })),
+  );
 }
 
 export async function readMonthStatus(reader: RecordReader, ledgerKey: string, month: string) {

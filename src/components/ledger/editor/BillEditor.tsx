@@ -78,6 +78,7 @@ export function BillEditor({ bill, shared }: Props) {
       isDirty={form.isDirty}
       isSaving={form.isSubmitting}
       isSaveDisabled={!canEdit}
+      footer={form.saveError && <Banner variant="danger" message={form.saveError} />}
       onSave={() => form.submitValues(saveValues)}
     >
       {!canEdit && <Banner variant="info" message={t('bills.readOnly')} />}

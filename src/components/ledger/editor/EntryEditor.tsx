@@ -14,11 +14,11 @@ import { entryFormSchema, type EntryForm } from '@src/models/ledger/ledgerForms'
 import { useAppNavigation } from '@src/navigation/routes';
 import type { StoredRecord } from '@src/store/records';
 import {
+  Banner,
   CardGroup,
   Chip,
   DateChip,
   EditorShell,
-  FieldError,
   InputRow,
   ListRow,
   showSnackbar,
@@ -53,11 +53,12 @@ export function EntryEditor({ entry, defaultValues }: Props) {
 
   const month = formatMonthYear(values.date);
   const closedMonthError = useIsMonthClosed(values) ? t('editor.monthClosed', { month }) : null;
+  const footerError = closedMonthError ?? form.saveError;
   const isRepayment = values.kind === 'repayment';
   const ledgerName = t(values.shared ? 'sharedLedger' : 'privateLedger');
 
   async function saveValues(validValues: EntryForm) {
-    if (closedMonthError) return showSnackbar({ message: closedMonthError });
+    if (closedMonthError) return;
     await saveEntry(validValues);
     navigation.goBack();
     const isInAnotherView =
@@ -76,6 +77,7 @@ export function EntryEditor({ entry, defaultValues }: Props) {
       subtitle={ledgerName}
       isDirty={form.isDirty}
       isSaving={form.isSubmitting}
+      footer={footerError && <Banner variant="danger" message={footerError} />}
       onSave={() => form.submitValues(saveValues)}
     >
       {!isRepayment && (
@@ -126,22 +128,19 @@ export function EntryEditor({ entry, defaultValues }: Props) {
           error={describeTextIssue(getIssue('note'), MAX_NOTE_LENGTH)}
           onChangeText={(note) => updateValues({ note })}
         />
-        <View>
-          <ListRow
-            icon="calendar-outline"
-            title={t('columns.date')}
-            trailing={
-              <DateChip
-                label={t('columns.date')}
-                value={values.date}
-                minimumDate={MIN_LOCAL_DATE}
-                maximumDate={MAX_LOCAL_DATE}
-                onChange={(date) => updateValues({ date })}
-              />
-            }
-          />
-          <FieldError message={closedMonthError} className="px-3.5 pb-3" />
-        </View>
+        <ListRow
+          icon="calendar-outline"
+          title={t('columns.date')}
+          trailing={
+            <DateChip
+              label={t('columns.date')}
+              value={values.date}
+              minimumDate={MIN_LOCAL_DATE}
+              maximumDate={MAX_LOCAL_DATE}
+              onChange={(date) => updateValues({ date })}
+            />
+          }
+        />
       </CardGroup>
       {!isRepayment && (
         <SharingFields

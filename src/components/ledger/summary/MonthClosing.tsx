@@ -24,7 +24,8 @@ export function MonthClosing({ data: { view, entries, closedMonth } }: Props) {
   const { getUserLabel } = usePeople();
   const { space, isAdmin } = useSpace();
   const closing = useMonthClosing(view);
-  const hasStarted = view.month <= getMonthOfDate(useToday());
+  const currentMonth = getMonthOfDate(useToday());
+  const hasStarted = view.month <= currentMonth;
 
   const month = formatMonthYear(view.month);
   const canClose = isAdmin || !view.shared;
@@ -84,6 +85,7 @@ export function MonthClosing({ data: { view, entries, closedMonth } }: Props) {
       )}
       {canClose && !closedMonth && hasStarted && (
         <Button
+          variant={view.month < currentMonth ? 'primary' : 'secondary'}
           icon="lock-closed-outline"
           label={t('summary.close', { month })}
           isLoading={closing.isPending}
