@@ -1,6 +1,8 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { buildDoneState, buildTestMemo } from '../../../test/support/memo-builders.ts';
+import { addDays } from '../local-date.ts';
 import {
   applyMemoDeletion,
   applyMemoEdit,
@@ -8,7 +10,7 @@ import {
   diffMemoInput,
   getMemoInput,
 } from './memo-edits.ts';
-import type { MemoInput, MemoScope } from './memo-input.ts';
+import { MEMO_SCOPES, type MemoInput, type MemoScope } from './memo-input.ts';
 import { findNextOccurrence, listMemoOccurrences } from './memo-occurrences.ts';
 import type { Memo, OccurrenceState } from './memo-records.ts';
 
@@ -115,6 +117,51 @@ describe('applyMemoEdit', () => {
     const memo = editMemo(assigned, 'this', '2027-03-15', { private: true });
 
     expect(expandMemo(memo).filter(({ details }) => details.assigneePersonId)).toEqual([]);
+  });
+});
+
+describe('applyMemoEdit properties', () => {
+  const seriesArbitrary = fc
+    .record({
+      startLocal: fc.constantFrom('2027-01-04T09:00', '2027-01-31T09:00'),
+      repeat: fc.constantFrom('daily' as const, 'weekly' as const, 'monthly' as const),
+      repeatInterval: fc.integer({ min: 1, max: 3 }),
+    })
+    .map((fields) => buildTestMemo(fields));
+  const editArbitrary = fc.record({
+    scope: fc.constantFrom(...MEMO_SCOPES),
+    index: fc.nat(),
+    shiftDays: fc.constantFrom(0, 0, -1, 1, 9),
+    time: fc.constantFrom('07:15', '18:00'),
+  });
+
+  it('shows the requested start after any sequence of edits, and keeps the dates when only the time changes', () => {
+    const property = fc.property(
+      seriesArbitrary,
+      fc.array(editArbitrary, { maxLength: 5 }),
+      (series, edits) => {
+        let memo = series;
+        for (const { scope, index, shiftDays, time } of edits) {
+          const before = expandMemo(memo).filter(({ viewerDate }) => viewerDate < '2027-04-15');
+          const target = before[index % before.length];
+          if (!target) return;
+          const startLocal = `${addDays(target.viewerDate, shiftDays)}T${time}`;
+          const previous = memo;
+
+          memo = editMemo(memo, scope, target.occurrenceDate, { startLocal });
+
+          const after = expandMemo(memo);
+          if (startLocal >= '2027')
+            expect(after.map(({ details }) => details.startLocal)).toContain(startLocal);
+          if (shiftDays === 0) {
+            expect(after.map(({ viewerDate }) => viewerDate)).toEqual(
+              expandMemo(previous).map(({ viewerDate }) => viewerDate),
+            );
+          }
+        }
+      },
+    );
+    fc.assert(property, { seed: 20270110, numRuns: 300 });
   });
 });
 

@@ -1,9 +1,9 @@
-import { addDays, getDatePart, getTimePart, MIN_LOCAL_DATE, toEpochDay } from '../local-date.ts';
-import { rewindStartDate } from '../recurrence.ts';
+import { getDatePart, MIN_LOCAL_DATE } from '../local-date.ts';
 import { convertLocalToInstant } from '../time-zone.ts';
 import type { MemoChanges, MemoInput, MemoSchedule, MemoScope } from './memo-input.ts';
-import type { Memo, MemoException, MemoRevision, MemoSegment } from './memo-records.ts';
+import type { Memo } from './memo-records.ts';
 import { findSegment, getOccurrenceDetails, isSeries } from './memo-series.ts';
+import { editOccurrence, editSegments } from './series-edits.ts';
 
 /** The part of a series that an edit or deletion applies to. */
 export interface MemoTarget {
@@ -16,8 +16,6 @@ export interface MemoEdit extends MemoTarget {
   /** `changes.schedule.startLocal` is the new start of the target occurrence, in every scope. */
   changes: MemoChanges;
 }
-
-type SegmentChanges = Omit<MemoChanges, 'photoId' | 'private'>;
 
 /** Takes the schedule fields out of `source`, and resets those that its repeat does not use. */
 export function pickSchedule(source: MemoSchedule): MemoSchedule {
@@ -88,106 +86,6 @@ export function diffMemoInput(original: MemoInput, edited: MemoInput): MemoChang
       ([field, value]) => !isSameValue(value, originalValues[field]),
     ),
   );
-}
-
-function hasSamePeriod(left: MemoSchedule, right: MemoSchedule): boolean {
-  return (
-    left.repeat === right.repeat &&
-    left.repeatInterval === right.repeatInterval &&
-    left.isLunar === right.isLunar
-  );
-}
-
-function withStartDate(schedule: MemoSchedule, date: string): MemoSchedule {
-  return { ...schedule, startLocal: `${date}T${getTimePart(schedule.startLocal)}` };
-}
-
-/**
- * Turns the new schedule of one occurrence into that of its series. While date and period stay,
- * the series keeps its start date, so that "monthly on the 31st" survives an edit made in February.
- */
-function rebaseSchedule(memo: Memo, scope: MemoScope, date: string, schedule: MemoSchedule) {
-  const segment = findSegment(memo, date);
-  const requestedDate = getDatePart(schedule.startLocal);
-  if (schedule.repeat === 'none' || !isSeries(memo)) {
-    const originalDate = schedule.repeat === 'none' ? date : requestedDate;
-    return { schedule: { ...schedule, originalDate }, fromDate: date };
-  }
-  const displayedDate = getOccurrenceDetails(memo, date).startLocal;
-  const shiftDays = toEpochDay(requestedDate) - toEpochDay(displayedDate);
-  const shiftedDate = shiftDays === 0 ? date : requestedDate;
-  const keepsStartDate = shiftDays === 0 && hasSamePeriod(segment, schedule);
-  let startDate = keepsStartDate ? getDatePart(segment.startLocal) : shiftedDate;
-  if (scope === 'all') {
-    const earliestDate = addDays(memo.originalDate, toEpochDay(shiftedDate) - toEpochDay(date));
-    startDate = rewindStartDate(withStartDate(schedule, startDate), earliestDate);
-  }
-  return {
-    schedule: { ...withStartDate(schedule, startDate), originalDate: startDate },
-    fromDate: shiftedDate < date ? shiftedDate : date,
-  };
-}
-
-function editOccurrence(memo: Memo, date: string, { schedule, ...content }: SegmentChanges): Memo {
-  const previous = memo.exceptions.find((entry) => entry.occurrenceDate === date);
-  const start = schedule && {
-    startLocal: schedule.startLocal,
-    zone: schedule.zone,
-    isAllDay: schedule.isAllDay,
-  };
-  const overrides = { ...previous?.overrides, ...content, ...start };
-  const otherExceptions = memo.exceptions.filter((entry) => entry !== previous);
-  return { ...memo, exceptions: [...otherExceptions, { occurrenceDate: date, overrides }] };
-}
-
-/** The occurrence from which a wider edit started must show that edit. Others keep their own. */
-function clearOverrides(memo: Memo, date: string, changes: SegmentChanges): MemoException[] {
-  const fields = Object.keys(changes).concat(
-    changes.schedule ? ['startLocal', 'zone', 'isAllDay'] : [],
-  );
-  return memo.exceptions.flatMap((exception) => {
-    if (exception.occurrenceDate !== date) return exception;
-    const kept = Object.entries(exception.overrides).filter(([field]) => !fields.includes(field));
-    return kept.length > 0 ? { occurrenceDate: date, overrides: Object.fromEntries(kept) } : [];
-  });
-}
-
-/** Adds a revision at `fromDate` that continues the segment in force there. */
-function splitSeries(memo: Memo, fromDate: string): MemoRevision[] {
-  const segment = findSegment(memo, fromDate);
-  const {
-    schedule,
-    photoId: _photoId,
-    private: _private,
-    ...content
-  } = toFieldValues({
-    ...memo,
-    ...segment,
-  });
-  return [
-    ...memo.revisions.filter((revision) => revision.fromDate < fromDate),
-    { ...content, ...schedule, originalDate: segment.originalDate, fromDate },
-    ...memo.revisions.filter((revision) => revision.fromDate > fromDate),
-  ];
-}
-
-function editSegments(memo: Memo, scope: MemoScope, date: string, changes: SegmentChanges): Memo {
-  const { schedule, ...content } = changes;
-  const rebased = schedule && rebaseSchedule(memo, scope, date, schedule);
-  const patch: Partial<MemoSegment> = { ...content, ...rebased?.schedule };
-  const exceptions = clearOverrides(memo, date, changes);
-  if (scope === 'all') {
-    const edited = { ...memo, ...patch, exceptions };
-    if (schedule?.repeat === 'none') {
-      return { ...edited, revisions: [], deletedDates: [], deletedFromDates: [] };
-    }
-    return { ...edited, revisions: memo.revisions.map((revision) => ({ ...revision, ...patch })) };
-  }
-  const fromDate = rebased?.fromDate ?? date;
-  const revisions = splitSeries(memo, fromDate).map((revision) =>
-    revision.fromDate >= fromDate ? { ...revision, ...patch } : revision,
-  );
-  return { ...memo, exceptions, revisions };
 }
 
 /** A private memo can have no assignee but its author, in any part of the series. */

@@ -33,7 +33,7 @@ const detailsSchema = contentSchema.extend(scheduleSchema.shape);
 /** The fields that an edit changes for the whole series, whatever its scope. */
 const seriesShape = { photoId: z.string().nullable(), private: z.boolean() };
 
-const segmentSchema = detailsSchema.extend({
+export const segmentSchema = detailsSchema.extend({
   /** Without a repeat: the occurrence's key, which stays when the date moves. */
   originalDate: z.string(),
 });
