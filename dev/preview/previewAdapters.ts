@@ -7,10 +7,12 @@ import { phoneVoiceRecorder } from '@src/adapters/phoneVoiceRecorder';
 import { previewBackgroundTask } from './previewBackgroundTask';
 import { previewCamera } from './previewCamera';
 import { previewDatePicker } from './previewDatePicker';
+import { previewDeepLinks } from './previewDeepLinks';
 import { previewFiles } from './previewFiles';
 import { previewMediaPicker } from './previewMediaPicker';
 import { createPreviewNetwork } from './previewNetwork';
 import { previewNotifications } from './previewNotifications';
+import { previewQrScanner } from './previewQrScanner';
 import { previewSharing } from './previewSharing';
 import { previewTokenStorage } from './previewTokenStorage';
 
@@ -21,10 +23,12 @@ export function createPreviewAdapters(apiUrl: string): Adapters {
     camera: previewCamera,
     databases: phoneDatabases,
     datePicker: previewDatePicker,
+    deepLinks: previewDeepLinks,
     files: previewFiles,
     mediaPicker: previewMediaPicker,
     network: createPreviewNetwork(apiUrl),
     notifications: previewNotifications,
+    qrScanner: previewQrScanner,
     receiptReader: phoneReceiptReader,
     sharing: previewSharing,
     signInMethods: [],

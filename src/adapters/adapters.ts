@@ -5,10 +5,12 @@ import type { Billing } from './billing';
 import type { Camera } from './camera';
 import type { Databases } from './databases';
 import type { DatePicker } from './datePicker';
+import type { DeepLinks } from './deepLinks';
 import type { Files } from './files';
 import type { MediaPicker } from './mediaPicker';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
+import type { QrScanner } from './qrScanner';
 import type { DeviceReceiptReader } from './receiptReader';
 import type { Sharing } from './sharing';
 import type { SignInMethod } from './signInMethod';
@@ -22,10 +24,12 @@ export interface Adapters {
   camera: Camera;
   databases: Databases;
   datePicker: DatePicker;
+  deepLinks: DeepLinks;
   files: Files;
   mediaPicker: MediaPicker;
   network: Network;
   notifications: Notifications;
+  qrScanner: QrScanner;
   receiptReader: DeviceReceiptReader;
   sharing: Sharing;
   /** Drawn below the sign-in buttons. */

@@ -2,6 +2,7 @@ import { hideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
 import { useAuthenticator, useAuthState } from '@src/hooks/auth/useAuthenticator';
+import { useInviteLinks } from '@src/hooks/members/useInviteLinks';
 import { usePreference } from '@src/hooks/usePreference';
 import { getDeviceLanguage, setLanguage, useLanguage } from '@src/i18n';
 import { preferencesStore } from '@src/store/preferences';
@@ -26,6 +27,7 @@ export function AppRoot() {
   const language = useLanguage();
   const theme = usePreference('theme');
   const textSize = usePreference('textSize');
+  useInviteLinks({ arePreferencesLoaded: isLoaded, isSignedIn: Boolean(session) });
 
   useEffect(() => {
     void Promise.allSettled([loadAppearance(), authenticator.restoreSession()]).then(() => {

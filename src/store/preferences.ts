@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import type { Language, ThemeName } from '@src/lib/api/generated';
+import type { JoinKey, Language, ThemeName } from '@src/lib/api/generated';
 
 /** This device's choices, which hold before sign-in too. */
 export interface Preferences {
@@ -11,6 +11,8 @@ export interface Preferences {
   theme: ThemeName;
   textSize: 'standard' | 'large' | 'largest';
   lastSpaceId: string | null;
+  /** An invitation link that waits for sign-in, during which the system may end the app. */
+  pendingJoinKey: JoinKey | null;
   /** Epoch milliseconds. Set after an under-age refusal. */
   signUpBlockedUntil: number | null;
 }
@@ -22,6 +24,7 @@ export const preferencesStore = createStore<Preferences>()(
       theme: 'modern',
       textSize: 'standard',
       lastSpaceId: null,
+      pendingJoinKey: null,
       signUpBlockedUntil: null,
     }),
     {

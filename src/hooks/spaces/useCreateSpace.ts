@@ -5,7 +5,7 @@ import { useState } from 'react';
 
 import { isCurrencyCode } from '@domain/currency';
 import { useSession } from '@src/hooks/auth/useSession';
-import type { NewSpace } from '@src/lib/api/generated';
+import { buildSpaceMutation, type SpaceValues } from '@src/lib/spaces/spaceMutations';
 import { openSpace } from '@src/store/navigationRequest';
 
 function getDeviceCurrency(): string | undefined {
@@ -18,11 +18,15 @@ export function useCreateSpace() {
   const { api, sync } = useSession();
   const [id] = useState(randomUUID);
   return useMutation({
-    async mutationFn(values: Pick<NewSpace, 'name' | 'coverPreset'>) {
+    async mutationFn({ name, ...cover }: SpaceValues) {
       await api.sendRequest('createSpace', {
-        body: { ...values, id, currency: getDeviceCurrency() },
+        body: { id, name, coverPreset: cover.coverPreset, currency: getDeviceCurrency() },
       });
       await sync.pullAccount();
+      // A photo can be uploaded only to a space that exists.
+      if (cover.coverPhoto) {
+        await sync.outbox.enqueueMutations(id, [buildSpaceMutation({ id, name }, { cover })]);
+      }
       openSpace(id);
     },
   });

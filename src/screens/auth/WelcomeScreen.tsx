@@ -8,6 +8,7 @@ import { useAdapters } from '@src/adapters/AdaptersContext';
 import { WelcomeHero } from '@src/components/auth/WelcomeHero';
 import { useAuthState } from '@src/hooks/auth/useAuthenticator';
 import { usePlatformSignIn, useSignInMethods } from '@src/hooks/auth/usePlatformSignIn';
+import { usePreference } from '@src/hooks/usePreference';
 import { getErrorMessage } from '@src/lib/api/errorMessage';
 import type { AuthScreenProps } from '@src/navigation/authRoutes';
 import { Banner, Button, Icon, Text } from '@src/ui';
@@ -20,11 +21,12 @@ const PRIVACY_FACTS = [
 
 /** The first screen: the ways to sign in or sign up. */
 export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation(['auth', 'members']);
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const { SignInAccessory } = useAdapters();
   const { status } = useAuthState();
+  const isInvited = usePreference('pendingJoinKey') !== null;
   const methods = useSignInMethods();
   const platformSignIn = usePlatformSignIn();
 
@@ -36,6 +38,9 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
         className="-mt-7 gap-3 rounded-t-sheet bg-background px-6 pt-8"
         style={{ paddingBottom: insets.bottom + 24 }}
       >
+        {isInvited && (
+          <Banner variant="info" icon="mail-open-outline" message={t('members:signInToJoin')} />
+        )}
         {status === 'expired' && <Banner variant="info" message={t('welcome.expired')} />}
         {platformSignIn.error && (
           <Banner variant="danger" message={getErrorMessage(platformSignIn.error)} />
