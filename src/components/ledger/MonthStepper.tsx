@@ -16,7 +16,7 @@ export function MonthStepper({ month, onChange }: Props) {
   const { t } = useTranslation('ledger');
   const { formatMonthYear } = useFormat();
   return (
-    <View className="flex-row items-center">
+    <View className="grow flex-row items-center justify-between">
       <IconButton
         icon="chevron-back"
         variant="plain"

@@ -12,7 +12,7 @@ interface Props {
 export function ScopeTabs({ shared, onChange }: Props) {
   const { t } = useTranslation('ledger');
   return (
-    <View role="tablist" className="flex-row gap-2">
+    <View role="tablist" className="grow-[100] flex-row gap-2 pl-3">
       <Chip
         role="tab"
         label={t('scopes.shared')}

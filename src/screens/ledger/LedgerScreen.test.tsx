@@ -145,7 +145,7 @@ describe('the entry editor', () => {
     await renderEditor('20');
     await press(/^Split/);
     await press(/Wei/, 'checkbox');
-    await press('Exact amounts', 'radio');
+    await press('Exact', 'radio');
 
     await type('Amount for Wei', '12.50');
 

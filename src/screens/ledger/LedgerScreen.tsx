@@ -64,7 +64,7 @@ export function LedgerScreen() {
       header={<SpaceHeader title={t('common:tabs.ledger')} actions={actions} />}
       floatingAction={<AddButton label={t('list.add')} onPress={addEntry} />}
     >
-      <View className="flex-row flex-wrap items-center justify-between pb-2 pl-4 pr-1">
+      <View className="flex-row flex-wrap items-center px-1 pb-2">
         <ScopeTabs shared={shared} onChange={setShared} />
         <MonthStepper
           month={view.month}

@@ -90,6 +90,9 @@ export async function readMonthStatus(reader: RecordReader, ledgerKey: string, m
   const closedMonth = await reader.findRecord('closedMonth', getClosedMonthId(ledgerKey, month));
   const budgetLimits =
     closedMonth?.budgetLimits ??
-    listBudgetLimits(await reader.listRecords('budget', { groupKeys: [ledgerKey] }), month);
+    listBudgetLimits(
+      await reader.listRecords('budget', { groupKeys: [ledgerKey], condition: IS_NOT_REFUSED }),
+      month,
+    );
   return { closedMonth, budgetLimits };
 }

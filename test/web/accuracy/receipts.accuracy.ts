@@ -31,7 +31,7 @@ test('on-device receipt reading', async ({ openApp, family, t }) => {
   for (const [index, { file, totalMinor, currency }] of samples.entries()) {
     if (currency !== samples[index - 1]?.currency) {
       await page.getByRole('button', { name: 'Currency' }).click();
-      await page.getByLabel('Search').fill(currency);
+      await page.getByRole('searchbox').fill(currency);
       await page.getByRole('radio', { name: currency }).first().click();
     }
     await attachReceipt(page, t, await readFile(path.join(directory, file)));

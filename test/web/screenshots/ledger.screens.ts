@@ -44,6 +44,7 @@ test('month', async ({ openApp, family, t }) => {
   await pressButton(page, t('actions.back'));
 
   await pressButton(page, t('ledger:month.previous'));
+  await expect(page.getByText(t('ledger:month.spentThisMonth'))).toBeHidden();
   await captureScreen(page, '08-over-budget');
   await page.getByRole('tab', { name: t('ledger:scopes.private') }).click();
   await expect(page.getByText(t('ledger:list.emptyPrivate'))).toBeVisible();
