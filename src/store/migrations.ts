@@ -34,6 +34,9 @@ export const MIGRATIONS = [
   create index record_by_sort_key on record (space_id, type, sort_key, id) where data is not null;
   create index record_by_group_key on record (space_id, type, group_key, sort_key, id)
     where data is not null;
+  -- Covers a search of the album, which otherwise reads every item's row.
+  create index album_item_by_search_text on record (space_id, type, group_key, sort_key, search_text)
+    where data is not null and type = 'albumItem';
 
   create table outbox (
     sequence integer primary key autoincrement,
