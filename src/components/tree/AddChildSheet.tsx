@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -28,9 +29,13 @@ export function AddChildSheet({ isVisible, onAdded, onClose }: Props) {
     (childId) => {
       onAdded(childId);
       onClose();
-      form.reset();
     },
   );
+  const { isSubmitSuccessful } = form.formState;
+
+  useEffect(() => {
+    if (isSubmitSuccessful) form.reset();
+  }, [isSubmitSuccessful, form]);
 
   return (
     <Sheet

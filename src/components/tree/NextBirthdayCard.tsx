@@ -39,7 +39,7 @@ export function NextBirthdayCard({ onPersonPress }: Props) {
       <ListRow
         leading={<IconTile icon="gift-outline" tone="amber" />}
         title={next.title}
-        titleLineCount={1}
+        titleLineCount={2}
         subtitle={`${countdown} · ${dateText}`}
         hasChevron={false}
         onPress={() => onPersonPress(next.person.id)}

@@ -6,6 +6,7 @@ import { RELATIVE_AGES } from '@domain/tree/kin-path';
 import {
   getRelationshipPath,
   listSides,
+  RELATIONSHIP_KINDS,
   type DirectLink,
   type Relationship,
   type RelationshipKind,
@@ -19,16 +20,9 @@ import { CardGroup, Chip, FieldError, SwitchRow } from '@src/ui';
 import { ChipQuestion } from './ChipQuestion';
 import { RelationshipKindSheet } from './RelationshipKindSheet';
 
-const IMMEDIATE_KINDS = [
-  'mother',
-  'father',
-  'husband',
-  'wife',
-  'daughter',
-  'son',
-  'sister',
-  'brother',
-] as const;
+const IMMEDIATE_KINDS = RELATIONSHIP_KINDS.filter(
+  (kind) => kind !== 'relative' && listSides(kind).length === 0,
+);
 
 interface Props {
   value: Relationship | null;

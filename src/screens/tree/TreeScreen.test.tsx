@@ -1,6 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createFamilyServer, createPerson, LEO, MEI, SPACE_ID, WEI } from '@test/fakes/fakeFamily';
+import {
+  ANNA,
+  createFamilyServer,
+  createPerson,
+  LEO,
+  MEI,
+  SPACE_ID,
+  WEI,
+} from '@test/fakes/fakeFamily';
 import { renderApp } from '@test/support/renderApp';
 
 const UNKNOWN_PERSON_ID = '00000000-0000-4000-8000-999999999999';
@@ -42,6 +50,33 @@ describe('the tree', () => {
     await renderApp({ server, destination: TREE_TAB });
 
     expect(await screen.findByText('Leo’s birthday')).toBeOnTheScreen();
+  });
+
+  it('invites the only person in a tree to add a relative', async () => {
+    const server = createFamilyServer();
+    [WEI, ANNA, LEO].forEach(({ personId }) => server.deleteRecord(SPACE_ID, 'person', personId));
+
+    await renderApp({ server, destination: TREE_TAB });
+
+    expect(await screen.findByText('Every tree starts with you')).toBeOnTheScreen();
+  });
+
+  it("asks for the viewer's gender and saves it", async () => {
+    const server = createFamilyServer();
+    server.publishRecord(
+      SPACE_ID,
+      'person',
+      createPerson({ id: MEI.personId, userId: MEI.userId, name: 'Mei' }),
+    );
+    await renderApp({ server, destination: TREE_TAB });
+
+    await pressControl('button', 'Set gender');
+    await pressControl('radio', 'Female');
+    await pressControl('button', 'Save');
+
+    await waitFor(() =>
+      expect(server.listRequests('editPerson')[0]?.body.changes).toEqual({ gender: 'f' }),
+    );
   });
 
   it('searches the list by term', async () => {
@@ -236,6 +271,21 @@ describe('a profile', () => {
 });
 
 describe('the person picker', () => {
+  it('starts empty for a second child', async () => {
+    await renderApp({ destination: { name: 'MemoEditor' } });
+    await pressControl('button', 'Add a child');
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Max');
+    await pressControl('radio', /^Grandson$/);
+    await pressControl('button', 'Add');
+    await screen.findByRole('radio', { name: 'Max · Grandson' });
+
+    await pressControl('button', 'Add a child');
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('');
+    expect(screen.getByRole('radio', { name: /^Granddaughter$/ })).not.toBeChecked();
+    expect(screen.queryByText('Which side?')).toBeNull();
+  });
+
   it('adds a child and selects them without leaving the form', async () => {
     await renderApp({ destination: { name: 'MemoEditor' } });
 

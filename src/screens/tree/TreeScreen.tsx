@@ -1,23 +1,15 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { SpaceHeader } from '@src/components/spaces/SpaceHeader';
+import { GenderPrompt } from '@src/components/tree/GenderPrompt';
 import { NextBirthdayCard } from '@src/components/tree/NextBirthdayCard';
 import { TreeCanvas } from '@src/components/tree/TreeCanvas';
 import { TreeList } from '@src/components/tree/TreeList';
 import { useIsSpaceLoaded } from '@src/hooks/sync/useSyncStatus';
 import { usePeople } from '@src/hooks/tree/usePeople';
 import { useAppNavigation } from '@src/navigation/routes';
-import {
-  AddButton,
-  Banner,
-  EmptyState,
-  ErrorState,
-  IconButton,
-  ListSkeleton,
-  Screen,
-} from '@src/ui';
+import { AddButton, EmptyState, ErrorState, IconButton, ListSkeleton, Screen } from '@src/ui';
 
 /** The Tree tab: the family around the viewer, as a diagram or a list. */
 export function TreeScreen() {
@@ -77,18 +69,7 @@ export function TreeScreen() {
       header={header}
       floatingAction={<AddButton label={t('addRelative')} onPress={addRelative} />}
     >
-      {viewer.gender === 'unknown' && (
-        <View className="px-4 pb-2">
-          <Banner
-            variant="info"
-            message={t('genderPrompt.message')}
-            action={{
-              label: t('genderPrompt.action'),
-              onPress: () => navigation.navigate('PersonEditor', { personId: viewer.id }),
-            }}
-          />
-        </View>
-      )}
+      <GenderPrompt viewer={viewer} />
       {isListShown ? (
         <TreeList {...viewProps} />
       ) : (

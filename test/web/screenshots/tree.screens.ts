@@ -114,7 +114,8 @@ test('a new space', async ({ devApi, openApp, t }) => {
   await page.getByRole('button', { name: t('actions.save') }).click();
   await expect(page.getByText(t('tree:addName'))).toBeVisible();
   await captureScreen(page, 'placeholder');
-  await page.getByRole('button', { name: /^Guo/ }).click();
+  await page.getByRole('button', { name: t('tree:showList') }).click();
+  await page.getByRole('button', { name: /Guo/ }).click();
   await captureScreen(page, 'age-question');
 });
 
