@@ -2,12 +2,11 @@ import type { NotificationResponse, Notifications } from '@src/adapters/notifica
 import type { UserSession } from '@src/auth/userSession';
 import { buildActionMutation } from '@src/lib/memos/memoMutations';
 import { addAlertResponse } from '@src/models/notifications/reminderSchedule';
-import { openSpace } from '@src/store/navigationRequest';
 import { readAlertResponses, REMINDER_SETTING_KEYS } from '@src/store/reminders/reminderSettings';
 import { writeSetting } from '@src/store/settingTable';
 
 import { isReminderAlert } from './alertContent';
-import { getDestination, readNotifiedOccurrence } from './notificationTarget';
+import { openNotificationTarget, readNotifiedOccurrence } from './notificationTarget';
 
 async function applyAlertResponse(
   session: UserSession,
@@ -42,7 +41,7 @@ export async function handleNotificationResponse(
   const { spaceId } = response.data;
   if (!spaceId) return;
   if (isReminderAlert(response)) await applyAlertResponse(session, spaceId, response);
-  openSpace(spaceId, getDestination(response.data));
+  openNotificationTarget(spaceId, response.data);
   // Android leaves a notification up after one of its buttons is pressed.
   await notifications.dismiss(response.id);
 }

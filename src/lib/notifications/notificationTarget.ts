@@ -2,13 +2,18 @@ import type { NotificationData } from '@src/adapters/notifications';
 import { getDeviceTimeZone } from '@src/lib/deviceTimeZone';
 import type { SqlReader } from '@src/store/localDatabase';
 import { readOccurrence } from '@src/store/memos/occurrenceQueries';
-import type { Destination } from '@src/store/navigationRequest';
+import { openAccountScreen, openSpace, type Destination } from '@src/store/navigationRequest';
 import { RecordReader } from '@src/store/recordReader';
 
-/** The screen that a tap opens in the notification's space. */
-export function getDestination({ type, id, occurrenceDate }: NotificationData): Destination {
+function getDestination({ type, id, occurrenceDate }: NotificationData): Destination {
   if (type === 'memo' && id) return { name: 'MemoDetail', params: { memoId: id, occurrenceDate } };
-  return { name: 'Home' };
+  return { name: type === 'joinRequest' ? 'Members' : 'Home' };
+}
+
+/** Shows what a notification is about. An invitation's recipient is not yet in its space. */
+export function openNotificationTarget(spaceId: string, data: NotificationData): void {
+  if (data.type === 'invitation') openAccountScreen({ name: 'SpaceList' });
+  else openSpace(spaceId, getDestination(data));
 }
 
 /** The occurrence that a memo's notification is about, or null once it is gone from this phone. */

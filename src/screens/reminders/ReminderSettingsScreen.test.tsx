@@ -283,6 +283,14 @@ describe('the Reminders screen', () => {
     });
   });
 
+  it('says that the email setting needs a connection', async () => {
+    const { adapters } = await renderPhone();
+
+    act(() => adapters.network.setOnline(false));
+
+    expect(await screen.findByText('Connect to the internet to change this.')).toBeOnTheScreen();
+  });
+
   it('turns the email fallback off', async () => {
     const { server } = await renderPhone();
     server.handleOperation('updateNotificationSettings', () => undefined);

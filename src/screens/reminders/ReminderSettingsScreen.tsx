@@ -29,7 +29,7 @@ export function ReminderSettingsScreen() {
   const emailRow = {
     icon: 'mail-outline',
     title: t('settings.email'),
-    subtitle: t(isOffline ? 'settings.emailUnavailable' : 'settings.emailHint'),
+    subtitle: t('settings.emailHint'),
   } as const;
 
   function sendTestReminder() {
@@ -67,6 +67,7 @@ export function ReminderSettingsScreen() {
       </CardGroup>
 
       <SectionHeader title={t('settings.backup')} className="-mb-1 mt-1" />
+      {isOffline && <Banner variant="offline" message={t('settings.emailUnavailable')} />}
       {loadError && !isOffline && (
         <Banner
           variant="danger"
