@@ -13,6 +13,12 @@ export type RoomRow<Item extends Message = Message> =
   | { type: 'notice'; key: string; message: Item }
   | { type: 'bubble'; key: string; message: Item; isRunStart: boolean; isRunEnd: boolean };
 
+interface RowOptions {
+  /** The sequences that were unread when the room opened, both inclusive. */
+  unreadRange: { firstSequence: number; lastSequence: number };
+  hasOlderMessages: boolean;
+}
+
 /**
  * Returns the newest of `messages` (oldest first) that have no gap in `sequence`. The device can
  * also hold isolated older ones, such as a quoted message.
@@ -25,11 +31,10 @@ export function selectContiguousMessages<Item extends Message>(messages: Item[])
   return gapIndex < 0 ? messages : messages.slice(gapIndex);
 }
 
-/** `unreadRange` holds the sequences that were unread when the room opened, both inclusive. */
 export function buildRoomRows<Item extends Message>(
   messages: Item[],
   viewer: ChatViewer,
-  unreadRange: { firstSequence: number; lastSequence: number },
+  { unreadRange, hasOlderMessages }: RowOptions,
 ): RoomRow<Item>[] {
   const visibleMessages = messages.filter(
     (message) => message.state !== 'erased' && !isHiddenFrom(message, viewer),
@@ -64,5 +69,6 @@ export function buildRoomRows<Item extends Message>(
     if (continuesRun) previous.isRunEnd = false;
     rows.push({ type: 'bubble', key, message, isRunStart: !continuesRun, isRunEnd: true });
   }
-  return rows;
+  // The list keeps its position by its first visible row, which an older page must not move.
+  return hasOlderMessages ? rows.slice(1) : rows;
 }

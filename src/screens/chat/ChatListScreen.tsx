@@ -1,9 +1,93 @@
+import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { ChatListRow } from '@src/components/chat/ChatListRow';
 import { SpaceHeader } from '@src/components/spaces/SpaceHeader';
-import { Screen } from '@src/ui';
+import { useChatSummaries } from '@src/hooks/chat/useChatSummaries';
+import { useSpaceId } from '@src/hooks/spaces/useSpaceId';
+import { useIsSpaceLoaded, useRefreshProps } from '@src/hooks/sync/useSyncStatus';
+import { useAppNavigation } from '@src/navigation/routes';
+import type { ChatSummary } from '@src/store/chat/chatQueries';
+import {
+  AddButton,
+  Card,
+  CardGroupItem,
+  EmptyState,
+  ErrorState,
+  getGroupPosition,
+  LIST_CONTENT_STYLE,
+  ListSkeleton,
+  Screen,
+  SectionHeader,
+} from '@src/ui';
 
+/** A chat that moves to the top must come into view, so the list does not hold its position. */
+const POSITION_OPTIONS = { disabled: true };
+
+/** The whole-family chat, then the user's groups by latest activity. */
 export function ChatListScreen() {
-  const { t } = useTranslation('common');
-  return <Screen header={<SpaceHeader title={t('tabs.chat')} />}>{null}</Screen>;
+  const { t } = useTranslation(['chat', 'common']);
+  const navigation = useAppNavigation();
+  const { data: summaries, isError, refetch } = useChatSummaries(useSpaceId());
+  const isSpaceLoaded = useIsSpaceLoaded();
+  const refreshProps = useRefreshProps();
+  const openNewGroup = () => navigation.navigate('NewGroup');
+
+  function renderRow(summary: ChatSummary) {
+    const openRoom = () => navigation.navigate('ChatRoom', { chatId: summary.chat.id });
+    return <ChatListRow summary={summary} onPress={openRoom} />;
+  }
+
+  function renderContent() {
+    if (isError) return <ErrorState onRetry={refetch} />;
+    if (!summaries || !isSpaceLoaded) {
+      return (
+        <View className="px-4 pt-1">
+          <ListSkeleton rowCount={3} />
+        </View>
+      );
+    }
+    const family = summaries.find(({ chat }) => chat.memberIds === null);
+    const groups = summaries.filter((summary) => summary !== family);
+    return (
+      <FlashList
+        {...refreshProps}
+        data={groups}
+        keyExtractor={({ chat }) => chat.id}
+        contentContainerStyle={LIST_CONTENT_STYLE}
+        maintainVisibleContentPosition={POSITION_OPTIONS}
+        ListHeaderComponent={
+          <>
+            {family && <Card isPadded={false}>{renderRow(family)}</Card>}
+            {groups.length > 0 && <SectionHeader title={t('list.groups')} />}
+          </>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            isCompact
+            illustration="chat"
+            title={t('list.noGroupsTitle')}
+            message={t('list.noGroupsMessage')}
+            className="mt-10"
+          />
+        }
+        renderItem={({ item, index }) => (
+          <CardGroupItem position={getGroupPosition(index, groups.length)}>
+            {renderRow(item)}
+          </CardGroupItem>
+        )}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<SpaceHeader title={t('common:tabs.chat')} />}
+      floatingAction={<AddButton label={t('list.newGroup')} onPress={openNewGroup} />}
+    >
+      {renderContent()}
+    </Screen>
+  );
 }
