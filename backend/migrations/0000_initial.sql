@@ -187,6 +187,7 @@ CREATE TABLE "media" (
 	"height" integer,
 	"duration_ms" integer,
 	"thumbhash" text,
+	"thumbnail_byte_count" integer,
 	"captured_local" text,
 	"is_counted" boolean DEFAULT true NOT NULL,
 	"expires_at" timestamp (3) with time zone

@@ -183,6 +183,18 @@ describe('GET /media/:id', () => {
     expect((await readRange(`bytes=${byteCount}-`)).statusCode).toBe(416);
   });
 
+  it('serves a byte range of a thumbnail', async () => {
+    const { spaceId, creator } = await server.createSpace();
+    const { id } = await uploadMedia(creator, spaceId);
+
+    const response = await creator.sendRequest('GET', `/media/${id}/thumbnail`, undefined, {
+      range: 'bytes=-2',
+    });
+
+    // A JPEG ends with this marker.
+    expect(response.rawPayload.toString('hex')).toBe('ffd9');
+  });
+
   it('serves the thumbnail that came with a video', async () => {
     const { spaceId, creator } = await server.createSpace();
     const thumbnail = (await createJpeg()).toString('base64');

@@ -1,8 +1,9 @@
-import { Controller, Get, Post, Req, Res } from '@nestjs/common';
+import { applyDecorators, Controller, Get, Post, Req, Res } from '@nestjs/common';
 import { ApiBody, ApiConsumes, ApiOkResponse, ApiProduces, ApiResponse } from '@nestjs/swagger';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import { Database } from '../db/database.ts';
+import type { MediaRow } from '../db/schema/media.ts';
 import { MAX_RECORDING_BYTES } from '../domain/media-limits.ts';
 import { ApiError, requireFound } from '../errors/api-error.ts';
 import { CurrentUser, type UserContext } from '../http/request-context.ts';
@@ -11,7 +12,7 @@ import { parseByteRange } from './byte-range.ts';
 import { findReadableMedia, getThumbnailKey } from './media.repository.ts';
 import { mediaSummarySchema, uploadFieldsSchema } from './media.schemas.ts';
 import { receiveUpload } from './receive-upload.ts';
-import { MediaStore, type ByteRange } from './store/media-store.ts';
+import { MediaStore } from './store/media-store.ts';
 import { TemporaryDirectories } from './temporary-directories.ts';
 import { UploadsService } from './uploads.service.ts';
 
@@ -29,9 +30,22 @@ const UPLOAD_FORM_SCHEMA = {
 
 /** A stored file never changes, so the reader's own device may keep it. */
 const FILE_HEADERS = {
+  'accept-ranges': 'bytes',
   'cache-control': 'private, max-age=31536000, immutable',
   'x-content-type-options': 'nosniff',
 };
+
+function ReturnsFile(mimeType: string) {
+  return applyDecorators(
+    ApiProduces(mimeType),
+    ApiOkResponse({ schema: BINARY_SCHEMA }),
+    ApiResponse({
+      status: 206,
+      description: 'The part that `Range` names.',
+      schema: BINARY_SCHEMA,
+    }),
+  );
+}
 
 @Controller('media')
 export class MediaController {
@@ -59,48 +73,53 @@ export class MediaController {
   }
 
   @Get(':id')
-  @ApiProduces('application/octet-stream')
-  @ApiOkResponse({ schema: BINARY_SCHEMA })
-  @ApiResponse({ status: 206, description: 'The part that `Range` names.', schema: BINARY_SCHEMA })
+  @ReturnsFile('application/octet-stream')
   async downloadMedia(
     @CurrentUser() user: UserContext,
     @IdParam('id') id: string,
     @Res() reply: FastifyReply,
   ) {
-    const { objectKey, mimeType, byteCount } = await this.getReadableMedia(user, id);
-    const range = parseByteRange(reply.request.headers.range, byteCount);
-    if (range === 'unsatisfiable') {
-      return reply.status(416).header('content-range', `bytes */${byteCount}`).send();
-    }
-
-    const stream = await this.readObject(objectKey, range ?? undefined);
-    if (range) {
-      reply.status(206).header('content-range', `bytes ${range.start}-${range.end}/${byteCount}`);
-    }
-    return reply
-      .headers({ ...FILE_HEADERS, 'accept-ranges': 'bytes', 'content-type': mimeType })
-      .header('content-length', range ? range.end - range.start + 1 : byteCount)
-      .send(stream);
+    return this.sendObject(reply, await this.getReadableMedia(user, id));
   }
 
   @Get(':id/thumbnail')
-  @ApiProduces('image/jpeg')
-  @ApiOkResponse({ schema: BINARY_SCHEMA })
+  @ReturnsFile('image/jpeg')
   async downloadThumbnail(
     @CurrentUser() user: UserContext,
     @IdParam('id') id: string,
     @Res() reply: FastifyReply,
   ) {
-    const { objectKey } = await this.getReadableMedia(user, id);
-    const stream = await this.readObject(getThumbnailKey(objectKey));
-    return reply.headers({ ...FILE_HEADERS, 'content-type': 'image/jpeg' }).send(stream);
+    const { objectKey, thumbnailByteCount } = await this.getReadableMedia(user, id);
+    return this.sendObject(reply, {
+      objectKey: getThumbnailKey(objectKey),
+      mimeType: 'image/jpeg',
+      byteCount: requireFound(thumbnailByteCount, `The thumbnail of mediaId ${id}`),
+    });
   }
 
   private async getReadableMedia({ userId }: UserContext, id: string) {
     return requireFound(await findReadableMedia(this.database.db, userId, id), `mediaId ${id}`);
   }
 
-  private async readObject(objectKey: string, range?: ByteRange) {
-    return requireFound(await this.store.readObject(objectKey, range), 'The stored object');
+  private async sendObject(
+    reply: FastifyReply,
+    { objectKey, mimeType, byteCount }: Pick<MediaRow, 'objectKey' | 'mimeType' | 'byteCount'>,
+  ) {
+    const range = parseByteRange(reply.request.headers.range, byteCount);
+    if (range === 'unsatisfiable') {
+      return reply.status(416).header('content-range', `bytes */${byteCount}`).send();
+    }
+
+    const stream = requireFound(
+      await this.store.readObject(objectKey, range ?? undefined),
+      'The stored object',
+    );
+    if (range) {
+      reply.status(206).header('content-range', `bytes ${range.start}-${range.end}/${byteCount}`);
+    }
+    return reply
+      .headers({ ...FILE_HEADERS, 'content-type': mimeType })
+      .header('content-length', range ? range.end - range.start + 1 : byteCount)
+      .send(stream);
   }
 }

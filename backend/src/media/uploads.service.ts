@@ -69,11 +69,18 @@ export class UploadsService {
         { runAt, jobKey: objectKey },
       );
     await scheduleDeletion(db, expiresAt);
-    await this.writeObjects(objectKey, media);
 
-    const thumbhash = media.thumbnail?.thumbhash ?? null;
-    const values = { ...media, ...identity, objectKey, contentHash, thumbhash, expiresAt };
+    const values = {
+      ...media,
+      ...identity,
+      objectKey,
+      contentHash,
+      expiresAt,
+      thumbhash: media.thumbnail?.thumbhash,
+      thumbnailByteCount: media.thumbnail?.data.length,
+    };
     try {
+      await this.writeObjects(objectKey, media);
       return toMediaSummary(await this.insertMedia(values));
     } finally {
       // Decided from the table, since a commit can succeed while its acknowledgement is lost.

@@ -24,12 +24,13 @@ export function useAddToAlbum() {
   const enqueueMutation = useEnqueueMutation();
   const { pickFromLibrary, isPreparing } = usePickMedia();
 
-  async function addFromLibrary(): Promise<void> {
+  /** Resolves with the number of items queued. */
+  async function addFromLibrary(): Promise<number> {
     const attachments = await pickFromLibrary({
       allowsVideos: true,
       selectionLimit: SELECTION_LIMIT,
     });
-    if (attachments.length === 0) return;
+    if (attachments.length === 0) return 0;
 
     const checksums = attachments.map((attachment) => attachment.checksum);
     const knownChecksums = new Set(
@@ -49,6 +50,7 @@ export function useAddToAlbum() {
     const duplicateCount = attachments.length - newAttachments.length;
     if (duplicateCount > 0)
       showSnackbar({ message: t('upload.duplicates', { count: duplicateCount }) });
+    return newAttachments.length;
   }
 
   return { addFromLibrary, isPreparing };

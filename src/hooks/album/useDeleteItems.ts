@@ -22,11 +22,11 @@ export function useDeleteItems() {
   const { space, member, isAdmin } = useSpace();
   const enqueueMutation = useEnqueueMutation();
 
-  /** Cancels the items that have not been uploaded, and returns the rest. */
+  /** Cancels the items that have not been uploaded or were refused, and returns the rest. */
   async function cancelUnsentItems(items: AlbumItem[]): Promise<AlbumItem[]> {
     const uploads = await listMutations(
       database,
-      "needs_upload and content ->> 'operation' = 'addAlbumItem'",
+      "(needs_upload or state = 'failed') and content ->> 'operation' = 'addAlbumItem'",
     );
     const findUpload = (item: AlbumItem) =>
       uploads.find((upload) => upload.createdIds.includes(item.id));

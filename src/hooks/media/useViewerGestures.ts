@@ -34,7 +34,8 @@ export function useViewerGestures(options: Options) {
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
-  const dragMode = useSharedValue<'page' | 'close' | 'move'>('page');
+  /** Null until a drag's first movement shows its direction. */
+  const dragMode = useSharedValue<'page' | 'close' | 'move' | null>(null);
 
   useEffect(() => {
     position.set(withTiming(index, TIMING));
@@ -62,11 +63,11 @@ export function useViewerGestures(options: Options) {
   const pan = Gesture.Pan()
     .withTestId('viewer-pan')
     .maxPointers(1)
-    .onStart(({ velocityX, velocityY }) => {
-      const isVertical = Math.abs(velocityY) > Math.abs(velocityX);
-      dragMode.set(scale.get() > 1 ? 'move' : isVertical ? 'close' : 'page');
-    })
+    .onStart(() => dragMode.set(scale.get() > 1 ? 'move' : null))
     .onChange(({ changeX, changeY, translationX, translationY }) => {
+      if (dragMode.get() === null && (translationX !== 0 || translationY !== 0)) {
+        dragMode.set(Math.abs(translationY) > Math.abs(translationX) ? 'close' : 'page');
+      }
       if (dragMode.get() === 'move') {
         offsetX.set(clampOffset(offsetX.get() + changeX, width, scale.get()));
         offsetY.set(clampOffset(offsetY.get() + changeY, height, scale.get()));
@@ -82,7 +83,7 @@ export function useViewerGestures(options: Options) {
         const distance = translationY + velocityY * VELOCITY_PROJECTION_SECONDS;
         if (distance > CLOSE_DISTANCE) scheduleOnRN(onClose);
         else offsetY.set(withTiming(0, TIMING));
-      } else if (dragMode.get() === 'page') {
+      } else if (dragMode.get() !== 'move') {
         const distance = translationX + velocityX * VELOCITY_PROJECTION_SECONDS;
         const step = clamp(Math.round(-distance / width), -1, 1);
         const nextIndex = clamp(index + step, minIndex, maxIndex);

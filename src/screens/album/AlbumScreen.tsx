@@ -56,7 +56,7 @@ export function AlbumScreen() {
   };
 
   async function addItems() {
-    await addFromLibrary();
+    if ((await addFromLibrary()) === 0) return;
     setQuery('');
     listRef.current?.scrollToTop();
   }

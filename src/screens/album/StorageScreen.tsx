@@ -8,21 +8,24 @@ import { useLargeFiles } from '@src/hooks/album/useLargeFiles';
 import { useStorageUsage } from '@src/hooks/album/useStorageUsage';
 import { useSession } from '@src/hooks/auth/useSession';
 import { getErrorMessage } from '@src/lib/api/errorMessage';
+import type { ScreenProps } from '@src/navigation/routes';
 import {
   Banner,
   BarHeader,
+  CardGroup,
   CardGroupItem,
   EmptyState,
   ErrorState,
   getGroupPosition,
   LIST_CONTENT_STYLE,
+  ListRow,
   ListSkeleton,
   Screen,
   SectionHeader,
 } from '@src/ui';
 
 /** The family's storage usage, and the largest files that the user may delete. */
-export function StorageScreen() {
+export function StorageScreen({ navigation }: ScreenProps<'Storage'>) {
   const { t } = useTranslation(['album', 'common']);
   const { outbox } = useSession().sync;
   const { refusedMutations } = useStorageUsage();
@@ -65,6 +68,13 @@ export function StorageScreen() {
                 className="mt-3"
               />
             )}
+            <CardGroup className="mt-3">
+              <ListRow
+                icon="trending-up-outline"
+                title={t('storage.plans')}
+                onPress={() => navigation.navigate('Plan', undefined, { pop: true })}
+              />
+            </CardGroup>
             <SectionHeader title={t('storage.largest')} />
           </View>
         }

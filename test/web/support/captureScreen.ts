@@ -21,12 +21,12 @@ async function captureStableFrame(page: Page): Promise<Buffer> {
 export async function captureScreen(page: Page, name: string): Promise<void> {
   // A phone has no pointer, so nothing may show its hover state.
   await page.mouse.move(0, 0);
-  // A lazy image on a covered screen, or far down a list, would never load.
-  await page.evaluate(() => [...document.images].forEach((image) => (image.loading = 'eager')));
-  await page.waitForFunction(
-    () =>
-      document.fonts.status === 'loaded' && [...document.images].every((image) => image.complete),
-  );
+  await page.waitForFunction(() => {
+    const images = [...document.images];
+    // A lazy image on a covered screen, or far down a list, would never load.
+    for (const image of images) image.loading = 'eager';
+    return document.fonts.status === 'loaded' && images.every((image) => image.complete);
+  });
   const featureName = path.basename(test.info().file, '.screens.ts');
   const directory = path.join(SCREENSHOT_DIRECTORY, featureName);
   await mkdir(directory, { recursive: true });

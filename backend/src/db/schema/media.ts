@@ -31,6 +31,7 @@ export const mediaFiles = pgTable(
     height: integer(),
     durationMs: integer(),
     thumbhash: text(),
+    thumbnailByteCount: integer(),
     /** The camera's wall-clock time, `YYYY-MM-DDTHH:mm:ss`. */
     capturedLocal: text(),
     /** Whether `byteCount` is part of the space's `storageUsedBytes`. */
