@@ -74,7 +74,7 @@ export async function insertInvitation(write: SpaceWrite, values: NewInvitation)
 export async function updateInvitation(
   write: SpaceWrite,
   invitationId: string,
-  values: Partial<NewInvitation>,
+  values: Partial<Omit<InvitationRow, 'id' | 'spaceId'>>,
 ) {
   const rows = await write.db
     .update(invitations)

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MemberAvatars } from '@src/components/settings/MemberAvatars';
 import { useUnreadCount } from '@src/hooks/chat/useUnreadCount';
 import { useTodayPlanCount } from '@src/hooks/memos/useTodayPlanCount';
 import { useMemberPersons } from '@src/hooks/spaces/useMemberPersons';
 import type { Space } from '@src/lib/api/generated';
-import { AvatarStack, Card, Text } from '@src/ui';
+import { Card, Text } from '@src/ui';
 
 import { SpaceCover } from './SpaceCover';
 
@@ -37,7 +38,7 @@ export function SpaceCard({ space, onPress }: Props) {
             {summary}
           </Text>
         </View>
-        <AvatarStack people={persons} />
+        <MemberAvatars persons={persons} />
       </View>
     </Card>
   );
