@@ -68,7 +68,7 @@ export const MEMO_TEXTS: Record<Language, MemoTexts> = {
     completed: (name) => `${name}已完成`,
     confirmed: (name) => `${name}已確認完成`,
     stillOpen: (when) => `還沒完成 · ${when}`,
-    privateTitle: '一則私人備忘',
+    privateTitle: '一則私密備忘',
     privateMailText: '開啟合院即可查看。',
     subjects: {
       reminder: (title) => `提醒：${title}`,

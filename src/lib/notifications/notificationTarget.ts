@@ -5,7 +5,8 @@ import { readOccurrence } from '@src/store/memos/occurrenceQueries';
 import { openAccountScreen, openSpace, type Destination } from '@src/store/navigationRequest';
 import { RecordReader } from '@src/store/recordReader';
 
-function getDestination({ type, id, occurrenceDate }: NotificationData): Destination {
+function getDestination({ type, id, chatId, occurrenceDate }: NotificationData): Destination {
+  if (chatId) return { name: 'ChatRoom', params: { chatId } };
   if (type === 'memo' && id) return { name: 'MemoDetail', params: { memoId: id, occurrenceDate } };
   return { name: type === 'joinRequest' ? 'Members' : 'Home' };
 }
