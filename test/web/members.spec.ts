@@ -13,7 +13,7 @@ async function openFromMore(page: Page, name: RegExp): Promise<void> {
 }
 
 async function chooseRelationship(page: Page, name: string): Promise<void> {
-  await openFromMore(page, /^Invite/);
+  await openFromMore(page, /^Invite code/);
   await page.getByRole('radio', { name, exact: true }).click();
 }
 
@@ -25,6 +25,12 @@ async function shareLink(page: Page): Promise<string> {
   await expect.poll(readClipboard).toContain('/join#');
   const message = await readClipboard();
   return message.slice(message.indexOf('/join#'));
+}
+
+async function pickImage(page: Page, buttonName: string, buffer: Buffer): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: buttonName }).click();
+  await (await fileChooser).setFiles({ name: 'image.png', mimeType: 'image/png', buffer });
 }
 
 test('acceptance check 2: a daughter joins by the creator’s link, through sign-up', async ({
@@ -48,7 +54,7 @@ test('acceptance check 2: a daughter joins by the creator’s link, through sign
   await page.getByRole('button', { name: 'Go to the family' }).click();
 
   await page.getByRole('tab', { name: 'Tree' }).click();
-  await expect(page.getByRole('button', { name: 'Mei · Mum' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Mei · Parent' })).toBeVisible();
   await creatorPage.getByRole('button', { name: 'Close' }).click();
   await creatorPage.getByRole('tab', { name: 'Tree' }).click();
   await expect(creatorPage.getByRole('button', { name: 'Lily · Daughter' })).toBeVisible();
@@ -93,7 +99,7 @@ test('acceptance check 5: a member’s invitee waits for an admin, whose approva
   await expect(page.getByRole('tab', { name: 'Memos' })).toBeVisible();
   await adminPage.getByRole('button', { name: 'Back' }).click();
   await adminPage.getByRole('button', { name: /^Management log/ }).click();
-  await expect(adminPage.getByText(/^You approved .*Lily to join$/)).toBeVisible();
+  await expect(adminPage.getByText(/^You approved a join request from .*Lily$/)).toBeVisible();
 });
 
 test('a screenshot of the QR code carries the inviter and relationship', async ({
@@ -108,11 +114,32 @@ test('a screenshot of the QR code carries the inviter and relationship', async (
   const page = await openApp({ user: await devApi.createUser('Jun') });
   await page.getByRole('button', { name: 'Join a space' }).click();
   await page.getByRole('button', { name: /^Scan a QR code/ }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose from photos' }).click();
-  await (await fileChooser).setFiles({ name: 'code.png', mimeType: 'image/png', buffer });
+  await pickImage(page, 'Choose from photos', buffer);
 
   await expect(page.getByText('You are Mei’s brother')).toBeVisible();
+});
+
+test('a photo chosen for a new space is the cover that an invitee sees', async ({
+  openApp,
+  devApi,
+}) => {
+  const creator = await devApi.createUser('Mei');
+  const creatorPage = await openApp({ user: creator });
+  await creatorPage.getByRole('button', { name: 'Create a space' }).click();
+  await creatorPage.getByLabel('Name', { exact: true }).fill('The Chen family');
+  await creatorPage.getByRole('button', { name: 'Use a photo' }).click();
+  await pickImage(creatorPage, 'Choose from library', await creatorPage.screenshot());
+  await expect(creatorPage.getByRole('button', { name: 'Choose another photo' })).toBeVisible();
+  const coverUpdate = creatorPage.waitForResponse(
+    (response) => response.request().method() === 'PATCH' && response.url().includes('/spaces/'),
+  );
+  await creatorPage.getByRole('button', { name: 'Create space' }).click();
+  const { id: spaceId } = await (await coverUpdate).json();
+
+  const { path } = await createLink({ ...creator, spaceId });
+  const page = await openApp({ user: await devApi.createUser('Lily'), path });
+
+  await expect(page.locator('img[src^="data:image/jpeg"]')).toBeVisible();
 });
 
 test('the landing page hands the token to the app, or explains WeChat', async ({

@@ -1,9 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
 import { accountIdSchema, formatInviteLink, parseInviteText } from './invitations.ts';
+import type { Relationship } from './tree/relationship.ts';
 
 const SERVER_URL = 'https://family.example';
 const TOKEN = 'Zk3_9-aB'.repeat(5) + 'xyz';
+const PERSON_ID = 'abcdef00-0000-4000-8000-000000000011';
 const USER_ID = '00000000-0000-4000-8000-000000000010';
 
 describe('parseInviteText', () => {
@@ -39,7 +41,16 @@ describe('parseInviteText', () => {
   );
 
   it('reads back the inviter and relationship of a code link', () => {
-    const relationship = { kind: 'uncle', side: 'father', age: 'older' } as const;
+    const relationship: Relationship = {
+      kind: 'uncle',
+      side: 'father',
+      age: 'older',
+      viaPersonId: PERSON_ID,
+      links: [
+        { step: 'spouse', personId: PERSON_ID },
+        { step: 'parent', personId: PERSON_ID },
+      ],
+    };
     const key = { code: 'K7QM2XRD', inviterId: USER_ID, relationship };
 
     expect(parseInviteText(`Come in! ${formatInviteLink(SERVER_URL, key)}.`)).toEqual(key);

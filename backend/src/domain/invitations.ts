@@ -64,8 +64,17 @@ export function formatAccountId(accountId: string): string {
 /** The key is the URL's fragment, which no browser or link preview sends to a server. */
 export function formatInviteLink(serverUrl: string, key: ShareableKey): string {
   if ('token' in key) return `${serverUrl}/join#${key.token}`;
-  const { kind, side, age } = key.relationship ?? {};
-  const parameters = { code: key.code, by: key.inviterId, kind, side, age, person: key.personId };
+  const { kind, side, age, viaPersonId: via, links } = key.relationship ?? {};
+  const parameters = {
+    code: key.code,
+    by: key.inviterId,
+    person: key.personId,
+    kind,
+    side,
+    age,
+    via,
+    links: links?.map(({ step, personId }) => `${step}_${personId}`).join('_'),
+  };
   const pairs = Object.entries(parameters).filter(([, value]) => value);
   return `${serverUrl}/join#${pairs.map((pair) => pair.join('=')).join('&')}`;
 }
@@ -77,8 +86,13 @@ export function parseInviteLink(text: string): ShareableKey | null {
     return tokenKeySchema.safeParse({ token: fragment.slice(0, TOKEN_LENGTH) }).data ?? null;
   }
   const pairs = fragment.split('&').map((pair) => pair.split('='));
-  const { code, by, kind, side, age, person } = Object.fromEntries(pairs) as Record<string, string>;
-  const relationship = kind ? { kind, side, age } : undefined;
+  const parameters = Object.fromEntries(pairs) as Record<string, string | undefined>;
+  const { code, by, person, kind, side, age, via } = parameters;
+  const links = parameters.links?.match(/[a-z]+_[^_]+/g)?.map((link) => {
+    const [step, personId] = link.split('_');
+    return { step, personId };
+  });
+  const relationship = kind ? { kind, side, age, viaPersonId: via, links } : undefined;
   const key = codeKeySchema.safeParse({ code, inviterId: by, relationship, personId: person });
   return key.data ?? codeKeySchema.safeParse({ code }).data ?? null;
 }

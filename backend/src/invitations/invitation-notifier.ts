@@ -6,6 +6,14 @@ import { listBlockerIds } from '../safety/blocks.repository.ts';
 import type { SpaceWrite } from '../sync/space-write.ts';
 import { INVITATION_TEXTS, type InvitationEvent } from './invitation.texts.ts';
 
+/** Decides what a tap opens: the Space list, the waiting list, or the space itself. */
+const NOTIFICATION_TYPES: Record<InvitationEvent, string> = {
+  invited: 'invitation',
+  requested: 'joinRequest',
+  joined: 'newMember',
+  approved: 'newMember',
+};
+
 interface InvitationNotice {
   event: InvitationEvent;
   invitationId: string;
@@ -24,8 +32,7 @@ export class InvitationNotifier {
     const { db, space } = write;
     const actor = await getUser(db, actorId);
     const blockerIds = await listBlockerIds(db, actorId);
-    const type = event === 'requested' ? 'joinRequest' : 'invitation';
-    const data = { spaceId: space.id, type, id: invitationId };
+    const data = { spaceId: space.id, type: NOTIFICATION_TYPES[event], id: invitationId };
 
     for (const userId of recipientIds.filter((id) => !blockerIds.includes(id))) {
       const body = INVITATION_TEXTS[(await getUser(db, userId)).language][event](actor.displayName);

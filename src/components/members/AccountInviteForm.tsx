@@ -46,7 +46,6 @@ export function AccountInviteForm({ placement, onSent }: Props) {
     <>
       <TextField
         label={t('account.label')}
-        placeholder="M4K 8PQ 2WX"
         hint={t('account.hint')}
         error={
           isMalformed

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RelationshipPicker } from '@src/components/tree/RelationshipPicker';
+import { useLanguage } from '@src/i18n';
 import { getErrorMessage } from '@src/lib/api/errorMessage';
 import type { JoinPreview, Relationship } from '@src/lib/api/generated';
 import { Banner, Button, Text } from '@src/ui';
@@ -21,6 +22,7 @@ interface Props {
 export function JoinConfirmation({ preview, isConfirming, error, onConfirm }: Props) {
   const { t } = useTranslation(['members', 'tree']);
   const { spaceName, anchor, hasInviter, needsApproval } = preview;
+  const nameInSentence = useLanguage() === 'en' ? spaceName.replace(/^The /, 'the ') : spaceName;
   const [relationship, setRelationship] = useState(preview.relationship);
   const [isChoosing, setIsChoosing] = useState(!relationship);
   const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -33,7 +35,7 @@ export function JoinConfirmation({ preview, isConfirming, error, onConfirm }: Pr
   return (
     <JoinCoverLayout
       preview={preview}
-      title={t('confirm.title', { space: spaceName.replace(/^The /, 'the ') })}
+      title={t('confirm.title', { space: nameInSentence })}
       subtitle={t(hasInviter ? 'confirm.invitedBy' : 'confirm.createdBy', { name: anchor.name })}
       footer={
         <>

@@ -14,7 +14,7 @@ const ILLUSTRATIONS: Record<JoinOutcome, IllustrationName> = {
   joined: 'tree',
   alreadyMember: 'spaces',
   awaitingApproval: 'waiting',
-  rejected: 'shield',
+  rejected: 'sprout',
   EXPIRED: 'waiting',
   ALREADY_USED: 'invitation',
   REVOKED: 'invitation',

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { PLAN_LIMITS, PLAN_NAMES } from '@domain/plans';
+import { PLAN_NAMES } from '@domain/plans';
 import { usePeople } from '@src/hooks/tree/usePeople';
 import { useFormat } from '@src/i18n';
 import type { LogEntry } from '@src/lib/api/generated';
@@ -36,7 +36,7 @@ interface Props {
 
 /** One management action as a sentence, with its time. */
 export function LogEntryRow({ entry }: Props) {
-  const { t } = useTranslation('members');
+  const { t } = useTranslation(['members', 'settings']);
   const { formatDayAndTime, formatMonthYear } = useFormat();
   const { getPersonByUserId } = usePeople();
   const { action, actorId, targetId, targetName, details, createdAt } = entry;
@@ -54,7 +54,7 @@ export function LogEntryRow({ entry }: Props) {
     actor: getName(actorId, 'subject'),
     target: targetName ?? getName(targetId, 'object'),
     month: isMonthAction ? formatMonthYear(`${targetId}-01`) : undefined,
-    limit: plan && PLAN_LIMITS[plan].memberLimit,
+    planName: plan && t(`settings:plan.names.${plan}`),
   });
 
   return (

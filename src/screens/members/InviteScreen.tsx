@@ -20,6 +20,7 @@ import {
   CardGroup,
   IconTile,
   ListRow,
+  ListSkeleton,
   Screen,
   Sheet,
   showSnackbar,
@@ -30,7 +31,7 @@ import {
 export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>) {
   const { t } = useTranslation(['members', 'tree', 'common']);
   const { space, member, isAdmin } = useSpace();
-  const { directory, getPerson } = usePeople();
+  const { directory, getPerson, isLoading } = usePeople();
   const { requests, unusedInvitations } = useInvitations();
   const [relationship, setRelationship] = useState<Relationship | null>(null);
   const [isRelationshipMissing, setIsRelationshipMissing] = useState(false);
@@ -50,8 +51,16 @@ export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>) {
     else showSnackbar({ message: t('invite.relationshipFirst') });
   }
 
+  const header = <BarHeader leading="close" title={t('invite.title')} />;
+  if (isLoading)
+    return (
+      <Screen header={header}>
+        <ListSkeleton rowCount={2} hasHero />
+      </Screen>
+    );
+
   return (
-    <Screen header={<BarHeader leading="close" title={t('invite.title')} />}>
+    <Screen header={header}>
       <ConnectionBanner />
       <PlanFullBanner />
       {person ? (

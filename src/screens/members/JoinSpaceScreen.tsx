@@ -1,6 +1,7 @@
 import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { formatAccountId, parseInviteText } from '@domain/invitations';
 import { useUser } from '@src/hooks/auth/useUser';
@@ -13,9 +14,11 @@ import {
   CardGroup,
   IconButton,
   IconTile,
+  Illustration,
   ListRow,
   Screen,
   SectionHeader,
+  Text,
   TextField,
 } from '@src/ui';
 
@@ -51,9 +54,15 @@ export function JoinSpaceScreen({ navigation, route }: ScreenProps<'JoinSpace'>)
       footer={<Button label={t('common:actions.continue')} onPress={() => submitText(text)} />}
     >
       {route.params?.isLinkDamaged && <Banner message={t('join.damagedLink')} />}
+      <View className="items-center gap-3 px-6 pb-2 pt-2">
+        <Illustration name="invitation" size={112} />
+        <Text tone="muted" className="text-center">
+          {t('join.intro')}
+        </Text>
+      </View>
       <TextField
         label={t('join.label')}
-        placeholder="K7QM 2XRD"
+        placeholder={t('join.placeholder')}
         hint={t('join.hint')}
         icon="key-outline"
         error={error}

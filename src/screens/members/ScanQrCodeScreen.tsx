@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAdapters } from '@src/adapters/AdaptersContext';
-import { useCameraAccess } from '@src/hooks/members/useCameraAccess';
+import { useCameraPermission } from '@src/hooks/chat/useCameraPermission';
 import { useQrReading } from '@src/hooks/members/useQrReading';
 import type { ScreenProps } from '@src/navigation/routes';
 import {
@@ -20,7 +20,7 @@ import {
 export function ScanQrCodeScreen({ navigation }: ScreenProps<'ScanQrCode'>) {
   const { t } = useTranslation('members');
   const { Viewfinder, DecoderView } = useAdapters().qrScanner;
-  const isCameraAllowed = useCameraAccess();
+  const isCameraAllowed = useCameraPermission();
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const { problem, readText, readPhoto, isReadingPhoto } = useQrReading((joinKey) =>
     navigation.replace('JoinConfirm', { joinKey }),

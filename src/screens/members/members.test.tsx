@@ -48,6 +48,11 @@ async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name }));
 }
 
+/** A sheet or dialog is drawn last, and may repeat the label of a button below it. */
+function pressTopmostButton(name: string) {
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+}
+
 function createInviteeDevice(preview = PREVIEW) {
   const server = createAccountServer();
   server.handleOperation('previewJoin', () => preview);
@@ -196,7 +201,7 @@ describe('joining', () => {
 
     await pressButton('Decline');
     await screen.findByText('Decline this invitation?');
-    fireEvent.press(screen.getAllByRole('button', { name: 'Decline' }).at(-1));
+    pressTopmostButton('Decline');
 
     expect(await screen.findByText('Create or join a family space.')).toBeOnTheScreen();
   });
@@ -212,7 +217,7 @@ describe('members', () => {
     await pressButton('Change how Little Leo is related');
     fireEvent.press(await screen.findByRole('radio', { name: 'Son' }));
     fireEvent.press(await screen.findByRole('radio', { name: 'Leo' }));
-    await pressButton('Approve');
+    pressTopmostButton('Approve');
 
     expect(await screen.findByText('Little Leo is in the family')).toBeOnTheScreen();
     expect(server.listRequests('approveJoinRequest')).toMatchObject([
@@ -245,7 +250,7 @@ describe('members', () => {
     await pressButton('Manage Anna');
     await pressButton('Remove from space');
     await screen.findByText('Remove Anna?');
-    fireEvent.press(screen.getAllByRole('button', { name: 'Remove from space' }).at(-1));
+    pressTopmostButton('Remove from space');
 
     expect(await screen.findByText('2 of 5 people')).toBeOnTheScreen();
   });
