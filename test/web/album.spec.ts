@@ -68,3 +68,17 @@ test('the viewer zooms on a double tap, swipes to the next item and closes on a 
   await expect(page.getByRole('button', { name: 'Previous' })).toBeHidden();
   await expect(page.getByRole('searchbox')).toBeVisible();
 });
+
+test('the month picker jumps to the oldest month', async ({ openApp, family }) => {
+  const page = await openApp({ user: family.mei });
+  await openAlbum(page);
+  await page.getByRole('button', { name: 'Show as timeline' }).click();
+  await page.getByRole('button', { name: 'More options' }).click();
+  await page.getByRole('button', { name: 'Go to a month' }).click();
+  const oldestMonth = page.getByRole('button', { name: /, 1 item$/ }).last();
+  const [monthName] = (await oldestMonth.getAttribute('aria-label'))?.split(',') ?? [];
+
+  await oldestMonth.click();
+
+  await expect(page.getByRole('heading', { name: monthName })).toBeInViewport();
+});

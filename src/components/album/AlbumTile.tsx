@@ -44,16 +44,17 @@ export function AlbumTile({ item, label, interaction, style, children }: Props) 
         style={style}
       >
         {media.kind === 'video' && <DurationBadge durationMs={media.durationMs} />}
-        {syncState === 'failed' && (
+        {syncState === 'failed' ? (
           <View className="absolute inset-0 items-center justify-center gap-0.5 bg-scrim">
             <Icon name="alert-circle-outline" size={26} tone="inverse" />
             <Text variant="secondaryStrong" tone="inverse" maxFontSizeMultiplier={1.3}>
               {t('notSaved')}
             </Text>
           </View>
+        ) : (
+          children
         )}
         {isSelected && <View className="absolute inset-0 bg-scrim opacity-40" />}
-        {children}
         {selection && isSelectable && (
           <View
             className={`absolute bottom-1.5 right-1.5 h-7 w-7 items-center justify-center rounded-full border-2 border-inverse ${isSelected ? 'bg-primary' : 'bg-scrim opacity-70'}`}
