@@ -7,8 +7,9 @@ import { useSaveBudget } from '@src/hooks/ledger/useSaveBudget';
 import { useSpace } from '@src/hooks/spaces/useSpace';
 import { listActiveCurrencies } from '@src/models/ledger/spending';
 import { findAmountError } from '@src/models/ledger/splitDraft';
-import { Button, Card, Chip, ChipRow, showSnackbar } from '@src/ui';
+import { Button, Card, showSnackbar } from '@src/ui';
 
+import { CurrencyChips } from './CurrencyChips';
 import { AmountInput } from './editor/AmountInput';
 
 interface Props {
@@ -47,19 +48,7 @@ export function BudgetForm({ data: { view, budgetLimits, spendingRows }, onSaved
 
   return (
     <>
-      {currencies.length > 1 && (
-        <ChipRow>
-          {currencies.map((code) => (
-            <Chip
-              key={code}
-              role="radio"
-              label={code}
-              isSelected={code === currency}
-              onPress={() => setCurrency(code)}
-            />
-          ))}
-        </ChipRow>
-      )}
+      <CurrencyChips currencies={currencies} value={currency} onChange={setCurrency} />
       <Card isPadded={false}>
         <AmountInput
           autoFocus

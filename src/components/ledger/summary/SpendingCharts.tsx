@@ -5,8 +5,9 @@ import { shiftMonth } from '@domain/ledger';
 import type { LedgerMonthData } from '@src/hooks/ledger/useLedgerMonth';
 import { useSpace } from '@src/hooks/spaces/useSpace';
 import { findTotal, listActiveCurrencies, sumSpendingBy } from '@src/models/ledger/spending';
-import { CardGroup, Chip, ChipRow, EmptyState, SectionHeader } from '@src/ui';
+import { CardGroup, EmptyState, SectionHeader } from '@src/ui';
 
+import { CurrencyChips } from '../CurrencyChips';
 import { PersonAmountRow } from '../PersonAmountRow';
 import { CategoryChart } from './CategoryChart';
 import { TrendChart } from './TrendChart';
@@ -36,19 +37,7 @@ export function SpendingCharts({ data: { view, spendingRows } }: Props) {
 
   return (
     <>
-      {currencies.length > 1 && (
-        <ChipRow>
-          {currencies.map((code) => (
-            <Chip
-              key={code}
-              role="radio"
-              label={code}
-              isSelected={code === currency}
-              onPress={() => setChosenCurrency(code)}
-            />
-          ))}
-        </ChipRow>
-      )}
+      <CurrencyChips currencies={currencies} value={currency} onChange={setChosenCurrency} />
       {monthTotals.length > 0 && (
         <>
           <SectionHeader title={t('summary.sixMonths')} detail={currency} className="-mb-1 mt-1" />
