@@ -14,7 +14,7 @@ function flattenMessages(messages: object, prefix = ''): [key: string, text: str
 /** Returns each key with its placeholder names. Chinese has only the `_other` plural form. */
 function listSignatures(messages: object): string[] {
   return flattenMessages(messages)
-    .filter(([key]) => !key.endsWith('_one'))
+    .filter(([key]) => !/_(one|two|few)$/.test(key))
     .map(([key, text]) => {
       const names = new Set(Array.from(text.matchAll(PLACEHOLDER), (match) => match[1]));
       return `${key.replace(PLURAL_SUFFIX, '')}(${[...names].sort().join(', ')})`;

@@ -12,7 +12,13 @@ export function CurrencyChips({ currencies, value, onChange }: Props) {
   return (
     <ChipRow>
       {currencies.map((code) => (
-        <Chip key={code} role="radio" label={code} isSelected={code === value} onPress={() => onChange(code)} />
+        <Chip
+          key={code}
+          role="radio"
+          label={code}
+          isSelected={code === value}
+          onPress={() => onChange(code)}
+        />
       ))}
     </ChipRow>
   );
