@@ -77,12 +77,17 @@ export class ChatsService implements OnModuleInit {
     });
   }
 
-  /** The cursor never moves back, nor past the chat's latest message. */
+  /**
+   * The cursor never moves back, nor past the chat's latest message. A device sends this unasked,
+   * so for a group that the user has left it does nothing, and is not refused.
+   */
   markChatRead(context: WriteContext, chatId: string, sequence: number) {
     return this.writer.applyWrite(context, async (write) => {
-      const { lastSequence } = await getJoinedChat(write.db, context, chatId);
-      const state = await getChatState(write.db, context, chatId);
-      const readSequence = Math.min(sequence, lastSequence);
+      const joinedChats = await listJoinedChats(write.db, context);
+      const joinedChat = joinedChats.find(({ chat }) => chat.id === chatId);
+      if (!joinedChat) return chatId;
+      const { chat, state } = joinedChat;
+      const readSequence = Math.min(sequence, chat.lastSequence);
       if (readSequence > state.readSequence) await saveChatState(write, { ...state, readSequence });
       return chatId;
     });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PersonRow } from '@src/components/tree/PersonRow';
 import type { ChatMember } from '@src/hooks/chat/useChat';
-import { CardGroup, EmptyState } from '@src/ui';
+import { CardGroup, CheckCircle, EmptyState } from '@src/ui';
 
 interface Props {
   members: ChatMember[];
@@ -28,13 +28,15 @@ export function MemberChecklist({ members, selectedIds, onChange }: Props) {
       {members.map((member) => {
         const isChecked = selectedIds.includes(member.userId);
         const otherIds = selectedIds.filter((userId) => userId !== member.userId);
+        const toggleMember = () => onChange(isChecked ? otherIds : [...otherIds, member.userId]);
         return (
           <PersonRow
             key={member.userId}
             person={member}
-            role="checkbox"
-            isChecked={isChecked}
-            onPress={() => onChange(isChecked ? otherIds : [...otherIds, member.userId])}
+            onPress={toggleMember}
+            trailing={
+              <CheckCircle label={member.label} isChecked={isChecked} onPress={toggleMember} />
+            }
           />
         );
       })}

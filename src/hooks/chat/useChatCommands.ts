@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useEffect } from 'react';
 
+import { NUDGE_INTERVAL_MS } from '@domain/chat';
 import { useSession } from '@src/hooks/auth/useSession';
 import { useSpaceId } from '@src/hooks/spaces/useSpaceId';
 import { getErrorMessage } from '@src/lib/api/errorMessage';
@@ -39,7 +40,9 @@ export function useNudgeHaptics(chatId: string): void {
       sync.socket.onEvent.subscribe((event) => {
         if (event.event !== 'nudge' || event.data.change.type !== 'message') return;
         const nudge = event.data.change.record;
-        if (nudge?.chatId === chatId && nudge.nudgedUserId === userId)
+        if (nudge?.chatId !== chatId || nudge.nudgedUserId !== userId) return;
+        // A group's old messages are published again when a member leaves it.
+        if (Date.now() - Date.parse(nudge.sentAt) < NUDGE_INTERVAL_MS)
           void impactAsync(ImpactFeedbackStyle.Heavy);
       }),
     [chatId, sync, userId],

@@ -33,13 +33,34 @@ function isAffected(query: Query, changes: StoreChange[]): boolean {
   );
 }
 
-/** Reads each local query again when a transaction changes one of its topics. */
+/**
+ * Reads each local query again when a transaction changes one of its topics. A read in progress
+ * finishes first and is then repeated once: cancelling it would show nothing new, and queue one more
+ * read per transaction, for as long as a burst of writes lasts.
+ */
 export function watchLocalQueries(queryClient: QueryClient, database: LocalDatabase): () => void {
-  return database.onChange.subscribe((changes) => {
-    const predicate = (query: Query) => isAffected(query, changes);
-    // Invalidation alone lets a query's first read finish, and keep a result from before the change.
-    void queryClient
-      .cancelQueries({ predicate })
-      .then(() => queryClient.invalidateQueries({ predicate }));
+  const queryCache = queryClient.getQueryCache();
+  const outdatedQueries = new Set<Query>();
+
+  function refetchIdleQueries(): void {
+    const idleQueries = [...outdatedQueries].filter(({ state }) => state.fetchStatus === 'idle');
+    if (idleQueries.length === 0) return;
+    for (const query of idleQueries) outdatedQueries.delete(query);
+    void queryClient.invalidateQueries({ predicate: (query) => idleQueries.includes(query) });
+  }
+
+  const stopWatchingCache = queryCache.subscribe(({ query }) => {
+    // Deferred, so that the query finishes its own state change before the next read starts.
+    if (outdatedQueries.has(query)) void Promise.resolve().then(refetchIdleQueries);
   });
+  const stopWatchingDatabase = database.onChange.subscribe((changes) => {
+    for (const query of queryCache.getAll()) {
+      if (isAffected(query, changes)) outdatedQueries.add(query);
+    }
+    refetchIdleQueries();
+  });
+  return () => {
+    stopWatchingCache();
+    stopWatchingDatabase();
+  };
 }

@@ -45,15 +45,16 @@ export function listMessageActions(
   const hasText = message.body !== null;
   const hasMedia = message.media !== null;
   const isOnServer = isDelivered(message);
+  const isRecallable = isOwn && isWithinRecallWindow(new Date(message.sentAt), now);
   const availability: Record<MessageAction, boolean> = {
     reply: isOnServer,
     copy: hasText,
     makeMemo: hasText,
     saveToAlbum: isOnServer && hasMedia && message.type !== 'voice',
-    recall: isOnServer && isOwn && isWithinRecallWindow(new Date(message.sentAt), now),
+    recall: isOnServer && isRecallable,
     report: isOnServer && !isOwn,
     deleteAttachment: isOnServer && hasMedia && (isOwn || viewer.isAdmin),
-    remove: isOnServer && viewer.isAdmin && !isOwn,
+    remove: isOnServer && viewer.isAdmin && !isRecallable,
   };
   return (Object.keys(availability) as MessageAction[]).filter((action) => availability[action]);
 }

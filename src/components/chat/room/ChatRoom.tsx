@@ -124,7 +124,7 @@ export function ChatRoom({ joinedChat }: Props) {
       {isOffline && <Banner variant="offline" message={t('room.offline')} className="mx-4 mb-2" />}
       <VoicePlayerProvider>
         <RoomContext value={actions}>
-          <View className="flex-1 overflow-hidden">{renderHistory()}</View>
+          <View className="flex-1 overflow-hidden border-t border-border">{renderHistory()}</View>
         </RoomContext>
         <Composer ref={composerRef} joinedChat={joinedChat} />
       </VoicePlayerProvider>

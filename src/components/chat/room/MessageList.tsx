@@ -13,7 +13,9 @@ const POSITION_OPTIONS = { startRenderingFromBottom: true, autoscrollToBottomThr
 const CONTENT_STYLE = { paddingBottom: spacing.md };
 /** In points from the end, past which the jump button shows. */
 const JUMP_DISTANCE = 300;
-const HIGHLIGHT_DURATION_MS = 1600;
+/** After new rows, FlashList restores its position and ignores scrolling for 100 ms. */
+const SETTLE_DELAY_MS = 250;
+const HIGHLIGHT_DURATION_MS = 2000;
 
 interface Props {
   rows: StoredRoomRow[];
@@ -52,9 +54,12 @@ export function MessageList({
 
   useEffect(() => {
     if (highlightedIndex < 0) return;
-    void listRef.current?.scrollToIndex({ index: highlightedIndex, viewPosition: 0.3 });
-    const timer = setTimeout(() => endHighlight(), HIGHLIGHT_DURATION_MS);
-    return () => clearTimeout(timer);
+    const target = { index: highlightedIndex, viewPosition: 0.3 };
+    const timers = [
+      setTimeout(() => listRef.current?.scrollToIndex(target), SETTLE_DELAY_MS),
+      setTimeout(() => endHighlight(), HIGHLIGHT_DURATION_MS),
+    ];
+    return () => timers.forEach(clearTimeout);
   }, [highlightedIndex]);
 
   function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
