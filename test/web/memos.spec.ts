@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { DAY_MS } from '@domain/local-date';
+
 import { expect, test } from './support/fixtures';
 import { getApiUrl } from './support/serverUrls';
 
@@ -40,8 +42,8 @@ test('acceptance check 10: only another member confirms a memo, and both names s
   await expect(getButton(annaPage, 'Confirm it’s done')).toBeHidden();
   await getButton(weiPage, 'Confirm it’s done').tap();
 
-  await expect(weiPage.getByText('Done by Anna', { exact: true })).toBeVisible();
   await expect(weiPage.getByText('Confirmed by you')).toBeVisible();
+  await expect(weiPage.getByText('Done by Anna', { exact: true })).toBeVisible();
   await expect(annaPage.getByText('Confirmed by Dad')).toBeVisible();
 });
 
@@ -80,7 +82,7 @@ test('a memo written offline survives a restart, is stored once when the respons
   expect((await retryResponse).ok()).toBe(true);
   expect(idempotencyKeys).toEqual([idempotencyKeys[0], idempotencyKeys[0]]);
   await expect(page.getByText('You added this memo')).toHaveCount(1);
-  await expect(weiPage.getByText(title)).toHaveCount(1);
+  await expect(weiPage.getByRole('button').filter({ hasText: title })).toHaveCount(1);
 });
 
 test('a reminder at a typed time takes three taps', async ({ openApp, family }) => {
@@ -97,4 +99,24 @@ test('a reminder at a typed time takes three taps', async ({ openApp, family }) 
     reminderOffsets: [0],
   });
   await expect(page.getByText('Saved for Tomorrow, 15:00')).toBeVisible();
+});
+
+test('the list reads on while scrolling, and the calendar follows a swipe', async ({ openApp, family }) => {
+  const page = await openApp({ user: family.mei });
+  await page.getByText('Grandma’s evening pills').first().hover();
+
+  // A daily memo fills the first page of 30 plans before this day.
+  const laterDay = new Intl.DateTimeFormat('en-GB', { day: 'numeric', month: 'long' }).format(Date.now() + 40 * DAY_MS);
+  await expect(async () => {
+    await page.mouse.wheel(0, 500);
+    await expect(page.getByRole('heading', { name: laterDay }).first()).toBeVisible({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+
+  await getButton(page, 'Show the calendar').tap();
+  await expect(getButton(page, 'Next month')).toBeVisible();
+  await page.mouse.move(320, 250);
+  await page.mouse.down();
+  await page.mouse.move(80, 250, { steps: 8 });
+  await page.mouse.up();
+  await expect(getButton(page, 'Today')).toBeVisible();
 });
