@@ -181,6 +181,21 @@ describe('memo editor', () => {
     });
   });
 
+  it('uploads a photo before it sends the memo', async () => {
+    const { server, adapters } = await renderMemos([], {
+      name: 'MemoEditor',
+      params: { title: 'Form' },
+    });
+    await press('button', 'Add a photo');
+    await press('button', 'Choose from library');
+    await screen.findByRole('button', { name: /Remove/ });
+
+    await press('button', 'Save');
+
+    const body = (await waitForRequest(server, 'createMemo'))?.body;
+    expect(adapters.files.uploadedMediaIds).toEqual([body?.photoId]);
+  });
+
   it('sends only the changed field, for the chosen part of a series', async () => {
     const series = { ...DENTIST, repeat: 'weekly' as const };
     const occurrenceDate = addDays(TOMORROW, 7);

@@ -40,7 +40,7 @@ export function DayCell({ date, marks, isSelected, isToday, onSelect }: Props) {
       className="flex-1 p-0.5"
     >
       <View
-        className={`min-h-[50px] items-center justify-center rounded-tile py-1 ${
+        className={`min-h-[50px] items-center justify-center rounded-tile pb-1.5 pt-0.5 ${
           isSelected ? 'bg-primary' : todayClassName
         }`}
       >

@@ -4,6 +4,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useRefreshProps } from '@src/hooks/sync/useSyncStatus';
 import type { Clock } from '@src/hooks/useClock';
 import type { Plan } from '@src/models/memos/dayPlans';
+import { useAppNavigation } from '@src/navigation/routes';
 import {
   CardGroupItem,
   getGroupPosition,
@@ -53,6 +54,7 @@ function listRows(section: PlanSection): Row[] {
 
 /** A virtualized list of plans under section headings, for the list, the calendar and search. */
 export function PlanList({ sections, clock, header, footer, onEndReached }: Props) {
+  const navigation = useAppNavigation();
   const refreshProps = useRefreshProps();
 
   function renderRow({ item: row }: { item: Row }) {
@@ -86,7 +88,10 @@ export function PlanList({ sections, clock, header, footer, onEndReached }: Prop
       renderItem={renderRow}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
-      onEndReached={onEndReached}
+      // A covered screen can measure as empty, which would read on without end.
+      onEndReached={() => {
+        if (navigation.isFocused()) onEndReached?.();
+      }}
       onEndReachedThreshold={1}
       // A change of filter or day replaces the rows, so there is no position to keep.
       maintainVisibleContentPosition={{ disabled: true }}
