@@ -45,9 +45,13 @@ async function scanDatabase(texts: string[]): Promise<string[]> {
     where schemaname not in ('pg_catalog', 'information_schema')`);
   const matches: string[] = [];
   for (const { name } of tables) {
-    const { rows } = await server.db.execute(sql`select stored::text from ${sql.raw(name)} as stored`);
+    const { rows } = await server.db.execute(
+      sql`select stored::text from ${sql.raw(name)} as stored`,
+    );
     const content = JSON.stringify(rows);
-    matches.push(...texts.filter((text) => content.includes(text)).map((text) => `${name}: ${text}`));
+    matches.push(
+      ...texts.filter((text) => content.includes(text)).map((text) => `${name}: ${text}`),
+    );
   }
   return matches;
 }
@@ -58,7 +62,8 @@ describe('account deletion', () => {
     const url = `/spaces/${spaceId}`;
     await linkIdentity(server.db, member.id, { provider: 'apple', subject: 'SECRET subject' });
     const photoId = await setPhoto(member);
-    const uploadPhoto = async (color: string) => (await uploadMedia(member, spaceId, await createJpeg({ color }))).id;
+    const uploadPhoto = async (color: string) =>
+      (await uploadMedia(member, spaceId, await createJpeg({ color }))).id;
     await uploadPhoto('white');
     const memo = await MemoClient.createMemo(member, spaceId, {
       title: 'SECRET memo',
@@ -67,11 +72,19 @@ describe('account deletion', () => {
     });
     const responses = [
       await memo.editMemo(member, { notes: 'SECRET notes' }),
-      await member.createEntry({ shared: false, note: 'SECRET entry', receiptMediaId: await uploadPhoto('green') }),
+      await member.createEntry({
+        shared: false,
+        note: 'SECRET entry',
+        receiptMediaId: await uploadPhoto('green'),
+      }),
       await member.createBill({ shared: false, name: 'SECRET bill' }),
       await member.setBudget('2026-12', 987_654_321, false),
-      await addAlbumItem(member, spaceId, await uploadPhoto('black'), { caption: 'SECRET caption' }),
-      await member.sendRequest('PUT', `${url}/people/${creator.personId}/custom-term`, { term: 'SECRET term' }),
+      await addAlbumItem(member, spaceId, await uploadPhoto('black'), {
+        caption: 'SECRET caption',
+      }),
+      await member.sendRequest('PUT', `${url}/people/${creator.personId}/custom-term`, {
+        term: 'SECRET term',
+      }),
       await member.sendRequest('POST', `${url}/reports`, {
         id: randomUUID(),
         targetType: 'problem',
@@ -80,6 +93,7 @@ describe('account deletion', () => {
       }),
     ];
     await sendMessage(member, spaceId, { body: 'SECRET message' });
+    await server.jobs.runDueJobs();
     const { email, accountId } = member.row;
     const texts = ['SECRET', '987654321', email, accountId, member.sessionId, photoId];
     expect(responses.map(({ statusCode }) => statusCode)).toEqual(responses.map(() => 200));
@@ -109,7 +123,13 @@ describe('account deletion', () => {
 
   it("keeps shared amounts and, by choice, messages, under a node that is no longer the user's", async () => {
     const { spaceId, creator, member } = await createLedgerFamily(server);
-    await member.createEntry({ splits: [creator, member].map(({ personId }) => ({ personId, amountMinor: 1000 })) });
+    await member.createEntry({
+      splits: [creator, member].map(({ personId }) => ({
+        personId,
+        amountMinor: 1000,
+        shareCount: 1,
+      })),
+    });
     await sendMessage(member, spaceId, { body: 'Goodbye' });
     const entries = await creator.listEntries();
 
@@ -118,7 +138,10 @@ describe('account deletion', () => {
     expect(entries).toHaveLength(1);
     expect(await creator.listEntries()).toEqual(entries);
     expect(await readBodies(creator, spaceId)).toEqual(['Goodbye']);
-    expect(await readPerson(creator, spaceId, member)).toMatchObject({ name: 'Anna', userId: null });
+    expect(await readPerson(creator, spaceId, member)).toMatchObject({
+      name: 'Anna',
+      userId: null,
+    });
   });
 
   it("takes the user off other people's block lists", async () => {
@@ -147,7 +170,10 @@ describe('account deletion', () => {
     await addAlbumItem(creator, spaceId, (await uploadMedia(creator, spaceId)).id);
     await MemoClient.createMemo(creator, spaceId);
     const preview = await creator.sendRequest('GET', '/account/deletion');
-    expect(preview.json()).toMatchObject({ departures: [{ outcome: 'delete' }], hasSharedContent: false });
+    expect(preview.json()).toMatchObject({
+      departures: [{ outcome: 'delete' }],
+      hasSharedContent: false,
+    });
 
     await deleteAccount(creator, { deletedSpaceIds: [spaceId] });
 
@@ -201,7 +227,8 @@ describe('profile photo', () => {
     const { spaceId, creator } = await server.createFamily();
     const user = await server.createUser();
     const photoId = await setPhoto(user);
-    const readStatus = async () => (await creator.sendRequest('GET', `/profile-photos/${photoId}`)).statusCode;
+    const readStatus = async () =>
+      (await creator.sendRequest('GET', `/profile-photos/${photoId}`)).statusCode;
 
     await confirmJoin(user, { token: (await createLink(creator, spaceId)).token });
     expect(await readStatus()).toBe(200);
@@ -254,7 +281,9 @@ describe('plans', () => {
     await server.applyWrite(spaceId, (write) => write.updateSpace(lapse));
 
     expect((await confirmJoin(await server.createUser(), { token })).code).toBe('PLAN_FULL');
-    expect((await sendUpload(member, spaceId, await createJpeg())).json().code).toBe('STORAGE_FULL');
+    expect((await sendUpload(member, spaceId, await createJpeg())).json().code).toBe(
+      'STORAGE_FULL',
+    );
     await MemoClient.createMemo(member, spaceId);
     await sendMessage(member, spaceId, { body: 'Still here' });
     const responses = [

@@ -37,15 +37,26 @@ describe('export', () => {
 
     const { files } = await downloadExport(member, 'own');
 
-    expect(JSON.parse(`${files.get('account.json')}`)).toMatchObject({ email: member.row.email, birthYear: 1985 });
-    expect(JSON.parse(`${files.get(`${DIRECTORY}/records/memo.json`)}`)).toMatchObject([{ title: 'Dentist' }]);
+    expect(JSON.parse(`${files.get('account.json')}`)).toMatchObject({
+      email: member.row.email,
+      birthYear: 1985,
+    });
+    expect(JSON.parse(`${files.get(`${DIRECTORY}/records/memo.json`)}`)).toMatchObject([
+      { title: 'Dentist' },
+    ]);
     expect(`${files.get(`${DIRECTORY}/memos.ics`)}`).toContain('DTSTART:20300304T090000Z');
-    expect(`${files.get(`${DIRECTORY}/ledger.csv`)}`).toContain("2026-12-12,shared,expense,groceries,'=Rice,20.00,20.00,GBP,Anna,");
+    expect(`${files.get(`${DIRECTORY}/ledger.csv`)}`).toContain(
+      "2026-12-12,shared,expense,groceries,'=Rice,20.00,20.00,GBP,Anna,",
+    );
   });
 
   it('holds each file once, byte for byte, and estimates the size', async () => {
     const { spaceId, member } = await server.createFamily();
-    const photo = await createJpeg({ width: 4000, height: 3000, dateTimeOriginal: '2026:02:05 22:40:00' });
+    const photo = await createJpeg({
+      width: 4000,
+      height: 3000,
+      dateTimeOriginal: '2026:02:05 22:40:00',
+    });
     const media = await uploadMedia(member, spaceId, photo);
     await addAlbumItem(member, spaceId, media.id);
     await sendMessage(member, spaceId, { mediaId: media.id });
@@ -75,9 +86,17 @@ describe('export', () => {
   it("holds nobody else's private or recalled content, even for the creator", async () => {
     const { spaceId, creator, admin, member } = await createLedgerFamily(server);
     const photo = await uploadMedia(member, spaceId);
-    await MemoClient.createMemo(member, spaceId, { title: 'SECRET memo', private: true, photoId: photo.id });
+    await MemoClient.createMemo(member, spaceId, {
+      title: 'SECRET memo',
+      private: true,
+      photoId: photo.id,
+    });
     await member.createEntry({ shared: false, note: 'SECRET entry' });
-    await recallMessage(member, spaceId, await sendMessage(member, spaceId, { body: 'SECRET recalled' }));
+    await recallMessage(
+      member,
+      spaceId,
+      await sendMessage(member, spaceId, { body: 'SECRET recalled' }),
+    );
     const chatId = await createGroup(member, spaceId, [admin]);
     const targetId = await sendMessage(member, spaceId, { chatId, body: 'SECRET reported' });
     const report = { id: targetId, targetType: 'message', targetId, reason: 'other', details: '' };
@@ -107,7 +126,9 @@ describe('export', () => {
     const { spaceId, creator } = await server.createSpace();
     await server.applyWrite(spaceId, (write) => write.updateSpace({ name: '../林家\\..' }));
 
-    expect((await downloadExport(creator, 'own')).paths).toContain('1 .._林家_/records/person.json');
+    expect((await downloadExport(creator, 'own')).paths).toContain(
+      '1 .._林家_/records/person.json',
+    );
   });
 
   it("holds only a former member's private items, and only for 30 days", async () => {

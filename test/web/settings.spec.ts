@@ -29,7 +29,10 @@ test('a creator exports their data, then hands the space over and deletes their 
   expect((await preview.json()).departures).toMatchObject([{ outcome: 'transfer' }]);
 });
 
-test('a creator buys a plan, and a new profile photo shows on their avatar', async ({ openApp, family }) => {
+test('a creator buys a plan, and a new profile photo shows on their avatar', async ({
+  openApp,
+  family,
+}) => {
   const page = await openApp({ user: family.mei });
   await page.getByRole('tab', { name: 'More' }).click();
   await page.getByRole('button', { name: /Plan/ }).click();

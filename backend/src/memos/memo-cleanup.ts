@@ -1,5 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { and, eq, inArray, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, lt, sql, type SQL } from 'drizzle-orm';
 
 import { Database } from '../db/database.ts';
 import { memoEvents, memos, memoSubscriptions, occurrenceStates } from '../db/schema/memos.ts';
@@ -37,6 +37,11 @@ export class MemoCleanup implements OnModuleInit {
         and(eq(subscriberId, userId), inArray(memoId, selectMemoIds(write))),
       );
       await rescheduleMemberMemos(write, userId);
+    });
+    this.hooks.registerHook('spaceDeleted', async (write) => {
+      for (const { id } of await selectMemoIds(write, isNotNull(memos.reminderJobAt))) {
+        await cancelReminderJob(write.db, id);
+      }
     });
     this.hooks.registerHook('erasePrivateData', async (write, userId) => {
       const isOwn = eq(memos.authorId, userId);

@@ -138,7 +138,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
             {CONTENT_CHOICES.map((choice) => (
               <ListRow
                 key={choice}
-                icon={choice === 'keep' ? 'heart-outline' : 'trash-outline'}
+                icon={choice === contentChoice ? 'radio-button-on' : 'radio-button-off'}
                 title={t(`deletion.${choice}`)}
                 subtitle={t(`deletion.${choice}Hint`)}
                 isChecked={choice === contentChoice}

@@ -7,7 +7,7 @@ import { listCalendarEvents, type CalendarEvent, type Recurrence } from './calen
 import { listZoneTransitions } from './zone-transitions.ts';
 
 /** Listed dates and zone rules reach this many years past the export. */
-export const HORIZON_YEAR_COUNT = 30;
+const HORIZON_YEAR_COUNT = 30;
 const WEEKDAY_CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 
 export interface MemoPage {

@@ -13,7 +13,9 @@ async function* iterateEntries(content: Readable) {
 
 describe('createZipStream', () => {
   it('fails instead of ending when an entry fails', async () => {
-    const content = new Readable({ read: () => void content.destroy(new ApiError('UNAVAILABLE', 'store is down')) });
+    const content = new Readable({
+      read: () => void content.destroy(new ApiError('UNAVAILABLE', 'store is down')),
+    });
 
     await expect(buffer(createZipStream(iterateEntries(content)))).rejects.toThrow('store is down');
   });
