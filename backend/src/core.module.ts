@@ -2,6 +2,7 @@ import { Global, Module } from '@nestjs/common';
 
 import { Database } from './db/database.ts';
 import { HealthController } from './health/health.controller.ts';
+import { AbandonedJobs } from './jobs/abandoned-jobs.ts';
 import { JobRunner } from './jobs/job-runner.ts';
 import { RateLimiter } from './rate-limit/rate-limiter.ts';
 import { MembershipHooks } from './spaces/membership-hooks.ts';
@@ -11,5 +12,5 @@ const providers = [Database, JobRunner, MembershipHooks, RateLimiter, SpaceWrite
 
 /** The services that every feature module may inject. */
 @Global()
-@Module({ controllers: [HealthController], providers, exports: providers })
+@Module({ controllers: [HealthController], providers: [...providers, AbandonedJobs], exports: providers })
 export class CoreModule {}

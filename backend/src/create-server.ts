@@ -8,9 +8,10 @@ import {
 import { NestFactory, Reflector } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import { WsAdapter } from '@nestjs/platform-ws';
+import type { FastifyReply } from 'fastify';
 
 import type { ServerConfig } from './config/server-config.ts';
-import { HttpErrorFilter } from './errors/http-error.filter.ts';
+import { HttpErrorFilter, sendError } from './errors/http-error.filter.ts';
 import { validationPipe } from './http/validation-pipe.ts';
 import { JobRunner } from './jobs/job-runner.ts';
 
@@ -23,8 +24,10 @@ export async function createServer(
 ): Promise<NestFastifyApplication> {
   const adapter = new FastifyAdapter({
     bodyLimit: MAX_JSON_BYTES,
+    // The router refuses a malformed or overlong path before any filter runs.
+    frameworkErrors: (error: Error, _request: unknown, reply: FastifyReply) => sendError(reply, error),
     multipart: true,
-    trustProxy: settings.TRUSTED_PROXY ?? false,
+    trustProxy: settings.TRUSTED_PROXY,
   });
   const app = await NestFactory.create<NestFastifyApplication>(rootModule, adapter, {
     logger: LOG_LEVELS,
@@ -43,7 +46,7 @@ export async function startServer(
   { settings }: ServerConfig,
 ): Promise<void> {
   app.enableShutdownHooks();
-  await app.listen(settings.PORT, '0.0.0.0');
+  await app.listen(settings.PORT, settings.HOST);
   await app.get(JobRunner).startWorkers();
   console.log(`Kinyard server listening on ${await app.getUrl()}`);
 }

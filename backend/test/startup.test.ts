@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { text } from 'node:stream/consumers';
 
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { describe, expect, inject, it, onTestFinished } from 'vitest';
 
 import { createDatabase, dropDatabase, replaceDatabaseName } from '../dev/database-admin.ts';
@@ -25,6 +25,10 @@ describe('configuration', () => {
       /JWT_SECRET must be at least 32 random/,
     );
   });
+});
+
+it.each(['true', '10.0.0.1, proxy'])('refuses the TRUSTED_PROXY %s', (value) => {
+  expect(() => createDevConfig({ TRUSTED_PROXY: value })).toThrow(/TRUSTED_PROXY must list/);
 });
 
 describe('database check', () => {
@@ -52,20 +56,30 @@ describe('database check', () => {
   });
 });
 
+async function startMailer(options: SMTPServerOptions): Promise<SmtpMailer> {
+  const smtpServer = new SMTPServer({ disabledCommands: ['AUTH', 'STARTTLS'], disableReverseLookup: true, ...options });
+  await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => smtpServer.close());
+  return new SmtpMailer(createDevConfig({ SMTP_URL: `smtp://127.0.0.1:${smtpServer.server.address().port}` }));
+}
+
 describe('SmtpMailer', () => {
+  it("keeps a refused recipient's address out of the error", async () => {
+    const mailer = await startMailer({
+      onRcptTo: ({ address }, _session, finish) => finish(new Error(`${address} is unknown`)),
+    });
+
+    const sending = mailer.sendMail({ to: 'mei@example.com', subject: 'Dentist', text: 'At 15:00' });
+
+    await expect(sending).rejects.toThrow(/^Sending mail failed with code EENVELOPE and responseCode 550$/);
+  });
+
   it('keeps a line break in the subject from becoming a header', async () => {
     const messages = [];
-    const smtpServer = new SMTPServer({
-      disabledCommands: ['AUTH', 'STARTTLS'],
-      disableReverseLookup: true,
+    const mailer = await startMailer({
       onData: async (stream, _session, finish) =>
         finish(null, String(messages.push(await text(stream)))),
     });
-    await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
-    onTestFinished(() => smtpServer.close());
-    const mailer = new SmtpMailer(
-      createDevConfig({ SMTP_URL: `smtp://127.0.0.1:${smtpServer.server.address().port}` }),
-    );
 
     await mailer.sendMail({
       to: 'mei@example.com',

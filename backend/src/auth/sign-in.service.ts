@@ -41,7 +41,7 @@ export class SignInService {
     const account =
       (await this.findUserId(credential)) ?? (await this.checkSignUp(credential, request));
 
-    return this.database.db.transaction(async (db) => {
+    return this.database.runTransaction(async (db) => {
       await credential.consumeCredential(db);
       const userId = typeof account === 'string' ? account : (await insertUser(db, account)).id;
       if (credential.identity) await linkIdentity(db, userId, credential.identity);

@@ -14,7 +14,7 @@ import { findVisibleRecord } from '../sync/changes.repository.ts';
 import type { MemberWrite } from '../sync/space-write.ts';
 import { SpaceWriter } from '../sync/space-writer.ts';
 import type { HistoryQuery, NewMessage } from './chat.schemas.ts';
-import { getChatState, getJoinedChat, type ChatReader } from './chats.repository.ts';
+import { getChatState, getJoinedChat, listChatStates, type ChatReader } from './chats.repository.ts';
 import { findMessageChanges, listMessageChanges } from './message-history.repository.ts';
 import { enqueueMessageNotification } from './message-notifier.ts';
 import { hasNudgedSince, insertMessage, type MessageContent } from './messages.repository.ts';
@@ -42,7 +42,7 @@ export class MessagesService {
         media,
         waveform: media?.kind === 'voice' ? waveform : null,
         replyToId,
-        mentionedUserIds,
+        mentionedUserIds: await filterChatMembers(write, chatId, mentionedUserIds),
       });
       return id;
     });
@@ -91,6 +91,13 @@ async function assertMessageInChat(write: MemberWrite, messageId: string, chatId
   if (message?.chatId !== chatId) {
     throw new ApiError('NOT_FOUND', `replyToId ${messageId} was not found in chatId ${chatId}`);
   }
+}
+
+/** Drops a user who is not in the chat, since they may have left while the write was queued. */
+async function filterChatMembers(write: MemberWrite, chatId: string, userIds: string[] = []) {
+  if (userIds.length === 0) return userIds;
+  const states = await listChatStates(write.db, write.space.id, chatId);
+  return userIds.filter((userId) => states.some((state) => state.userId === userId));
 }
 
 async function appendMessage(write: MemberWrite, chat: ChatRow, content: MessageContent) {

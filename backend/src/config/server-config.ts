@@ -7,6 +7,8 @@ const listSchema = z
   .default('')
   .transform((text) => text.split(/[\s,]+/).filter(Boolean));
 
+const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
 const installUrlSchema = z
   .url({ protocol: /^https$/, error: 'must be the https address where the app is installed from' })
   .optional();
@@ -32,6 +34,7 @@ const environmentSchema = z
     }),
     MAIL_FROM: z.string('must be the sender address of mail').includes('@', 'must contain @'),
     MEDIA_DIRECTORY: z.string('must be a writable directory for uploads'),
+    HOST: z.string().default('0.0.0.0'),
     PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(3000),
     APPLE_CLIENT_IDS: listSchema,
     GOOGLE_CLIENT_IDS: listSchema,
@@ -40,7 +43,9 @@ const environmentSchema = z
     IOS_APP_URL: installUrlSchema,
     ANDROID_APP_URL: installUrlSchema,
     OPERATOR_EMAIL: z.email('must be an email address').optional(),
-    TRUSTED_PROXY: z.string().optional(),
+    TRUSTED_PROXY: listSchema.refine(
+(entries) => entries.every((entry) => proxyAddressSchema.safeParse(entry).success),
+'must list the IP addresses or CIDR ranges of the proxies, separated by commas'),
     S3_BUCKET_URL: z
       .url({ protocol: /^https?$/, error: 'must be the http(s) address of a bucket' })
       .optional(),

@@ -10,11 +10,13 @@ export type Executor = PgDatabase<NodePgQueryResultHKT>;
 
 const POOL_SIZE = 12;
 const CONNECTION_TIMEOUT_MS = 10_000;
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 @Injectable()
 export class Database implements OnApplicationShutdown {
   readonly pool: pg.Pool;
   readonly db: Executor;
+  private readonly executorsByClient = new WeakMap<pg.PoolClient, Executor>();
 
   constructor(config: ServerConfig) {
     const logger = new Logger(Database.name);
@@ -27,7 +29,19 @@ export class Database implements OnApplicationShutdown {
     // Without both listeners, a dropped connection (idle or checked out) ends the process.
     this.pool.on('error', logConnectionError);
     this.pool.on('connect', (client) => client.on('error', logConnectionError));
-    this.db = drizzle(this.pool, { casing: 'snake_case' });
+    this.db = drizzle(this.pool, DRIZZLE_OPTIONS);
+  }
+
+  /** Use this in place of `db.transaction`, which never releases a connection whose `begin` fails. */
+  async runTransaction<T>(runStatements: (db: Executor) => Promise<T>): Promise<T> {
+    const client = await this.pool.connect();
+    try {
+      const executor = this.executorsByClient.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+      this.executorsByClient.set(client, executor);
+      return await executor.transaction(runStatements);
+    } finally {
+      client.release();
+    }
   }
 
   async onApplicationShutdown(): Promise<void> {

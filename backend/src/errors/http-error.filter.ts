@@ -3,10 +3,14 @@ import type { FastifyReply } from 'fastify';
 
 import { toApiError } from './to-api-error.ts';
 
+export function sendError(reply: FastifyReply, thrown: unknown): void {
+  const { status, code, message } = toApiError(thrown);
+  void reply.status(status).send({ code, message });
+}
+
 @Catch()
 export class HttpErrorFilter implements ExceptionFilter {
   catch(thrown: unknown, host: ArgumentsHost): void {
-    const { status, code, message } = toApiError(thrown);
-    void host.switchToHttp().getResponse<FastifyReply>().status(status).send({ code, message });
+    sendError(host.switchToHttp().getResponse<FastifyReply>(), thrown);
   }
 }

@@ -5,8 +5,10 @@ import { ApiError } from './api-error.ts';
 
 const logger = new Logger('Errors');
 
-/** SQLSTATE classes 08, 53 and 57 (connection, resources, shutdown) and socket failures. */
-const UNAVAILABLE_CODE = /^(08|53|57|ECONN|EPIPE|ETIMEDOUT)/;
+/** SQLSTATE classes 08, 40, 53 and 57 (connection, deadlock, resources, shutdown) and network failures. */
+const UNAVAILABLE_CODE = /^(08|40|53|57|ECONN|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN)/;
+/** The driver's errors for a lost connection and an exhausted pool have no code. */
+const UNAVAILABLE_MESSAGE = /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;
 const UNIQUE_VIOLATION = '23505';
 const DATA_EXCEPTION_CLASS = '22';
 
@@ -30,7 +32,7 @@ export function toApiError(thrown: unknown): ApiError {
   }
 
   logger.error(stack ?? message);
-  return UNAVAILABLE_CODE.test(errorCode)
-    ? new ApiError('UNAVAILABLE', 'The database is unavailable')
+  return UNAVAILABLE_CODE.test(errorCode) || UNAVAILABLE_MESSAGE.test(String(message))
+    ? new ApiError('UNAVAILABLE', 'The database or the media store is unavailable')
     : new ApiError('INTERNAL', 'The server failed to handle the request');
 }

@@ -14,6 +14,9 @@ import { jobLogger } from './job-logger.ts';
 import type { JobType } from './job-queue.ts';
 
 const CONCURRENCY = 4;
+const RESTART_DELAY_MS = 5000;
+/** Without batching, a database error while a job's result is stored is an unhandled rejection. */
+const RETRYING_PRESET = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
 
 /** Runs background jobs. Features register their handlers in `onModuleInit`. */
 @Injectable()
@@ -21,6 +24,7 @@ export class JobRunner implements BeforeApplicationShutdown {
   private readonly handlers: Record<string, (payload: unknown) => Promise<void>> = {};
   private readonly cronItems: CronItem[] = [];
   private runner?: Runner;
+  private isShuttingDown = false;
 
   constructor(private readonly database: Database) {}
 
@@ -40,7 +44,11 @@ export class JobRunner implements BeforeApplicationShutdown {
 
   async startWorkers(): Promise<void> {
     const parsedCronItems = parseCronItems(this.cronItems);
-    this.runner = await run({ ...this.getOptions(), concurrency: CONCURRENCY, parsedCronItems });
+    const options = { concurrency: CONCURRENCY, parsedCronItems, preset: RETRYING_PRESET };
+    this.runner = await run({ ...this.getOptions(), ...options });
+    // The runner stops by itself once an outage outlasts its retries.
+    const restartWorkers = () => this.scheduleRestart();
+    this.runner.promise.then(restartWorkers, restartWorkers);
   }
 
   /** Runs every queued job that is due, then returns. */
@@ -55,7 +63,15 @@ export class JobRunner implements BeforeApplicationShutdown {
   }
 
   async beforeApplicationShutdown(): Promise<void> {
+    this.isShuttingDown = true;
     await this.runner?.stop();
+  }
+
+  private scheduleRestart(): void {
+    this.runner = undefined;
+    setTimeout(() => {
+      if (!this.isShuttingDown) this.startWorkers().catch(() => this.scheduleRestart());
+    }, RESTART_DELAY_MS).unref();
   }
 
   private addHandler(name: string, handleJob: (payload: unknown) => Promise<void>): void {

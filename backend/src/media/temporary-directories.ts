@@ -1,10 +1,11 @@
-import { mkdir, mkdtemp, readdir, rm, stat } from 'node:fs/promises';
+import { access, constants, mkdir, mkdtemp, readdir, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 
 import { ServerConfig } from '../config/server-config.ts';
 import { DAY_MS } from '../domain/local-date.ts';
+import { StartupError } from '../errors/startup-error.ts';
 import { translateDiskFullError } from './store/file-system-errors.ts';
 
 const STALE_AGE_MS = DAY_MS;
@@ -20,7 +21,12 @@ export class TemporaryDirectories implements OnModuleInit {
 
   /** Deletes what a crash left. Younger directories may belong to another server process. */
   async onModuleInit(): Promise<void> {
-    await mkdir(this.rootDirectory, { recursive: true });
+    try {
+      await mkdir(this.rootDirectory, { recursive: true });
+      await access(this.rootDirectory, constants.W_OK);
+    } catch (error) {
+      throw new StartupError(`MEDIA_DIRECTORY must be a writable directory: ${String(error)}`);
+    }
     for (const name of await readdir(this.rootDirectory)) {
       const directory = path.join(this.rootDirectory, name);
       const status = await stat(directory).catch(() => null);

@@ -72,7 +72,7 @@ export class SpaceWriter {
     runStatements: (db: Executor, callbacks: CommitCallback[]) => Promise<T>,
   ): Promise<T> {
     const callbacks: CommitCallback[] = [];
-    const result = await this.database.db.transaction((db) => runStatements(db, callbacks));
+    const result = await this.database.runTransaction((db) => runStatements(db, callbacks));
     // The write has committed, so a failed callback is only logged, which `toApiError` does.
     for (const callback of callbacks) await callback().catch(toApiError);
     return result;

@@ -8,6 +8,7 @@ import { recordChanges } from '../../db/schema/sync.ts';
 import { persons } from '../../db/schema/tree.ts';
 import type { OccurrenceState } from '../../domain/memos/memo-records.ts';
 import { isVisibleReferrer } from '../../media/media.repository.ts';
+import { isActiveMembership } from '../../spaces/memberships.repository.ts';
 import { isVisibleTo } from '../../sync/changes.repository.ts';
 import type { RecordOf, RecordType } from '../../sync/record-types.ts';
 import type { ExportScope } from '../settings.schemas.ts';
@@ -65,7 +66,8 @@ function isSelected({ spaceId, userId, scope }: SpaceSelection): SQL | undefined
     eq(recordChanges.spaceId, spaceId),
     isVisibleTo(userId),
     or(...typeConditions),
-    scope === 'private' ? eq(recordChanges.audience, [userId]) : undefined,
+    // Checked by each query, since a paused download can outlast the membership.
+    scope === 'private' ? eq(recordChanges.audience, [userId]) : sql`exists (select from ${memberships} where ${isActiveMembership(spaceId, userId)})`,
   );
 }
 
