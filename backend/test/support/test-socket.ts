@@ -30,7 +30,15 @@ export class TestSocket {
   }
 
   sendCommand(event: string, data: unknown): void {
-    this.socket.send(JSON.stringify({ event, data }));
+    this.sendFrame(JSON.stringify({ event, data }));
+  }
+
+  sendFrame(text: string): void {
+    this.socket.send(text);
+  }
+
+  closeSocket(): void {
+    this.socket.terminate();
   }
 
   /** Returns the first event, received already or later, that matches. */
