@@ -12,5 +12,9 @@ const providers = [Database, JobRunner, MembershipHooks, RateLimiter, SpaceWrite
 
 /** The services that every feature module may inject. */
 @Global()
-@Module({ controllers: [HealthController], providers: [...providers, AbandonedJobs], exports: providers })
+@Module({
+  controllers: [HealthController],
+  providers: [...providers, AbandonedJobs],
+  exports: providers,
+})
 export class CoreModule {}

@@ -25,7 +25,8 @@ export async function createServer(
   const adapter = new FastifyAdapter({
     bodyLimit: MAX_JSON_BYTES,
     // The router refuses a malformed or overlong path before any filter runs.
-    frameworkErrors: (error: Error, _request: unknown, reply: FastifyReply) => sendError(reply, error),
+    frameworkErrors: (error: Error, _request: unknown, reply: FastifyReply) =>
+      sendError(reply, error),
     multipart: true,
     trustProxy: settings.TRUSTED_PROXY,
   });

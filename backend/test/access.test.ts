@@ -4,7 +4,12 @@ import { Database } from '../src/db/database.ts';
 import { OPERATIONS } from './support/operations/api-description.ts';
 import { listCases } from './support/operations/list-cases.ts';
 import { setUpOperationFixture } from './support/operations/operation-fixture.ts';
-import { getField, listFieldPaths, replaceField, sendOperation } from './support/operations/operation-request.ts';
+import {
+  getField,
+  listFieldPaths,
+  replaceField,
+  sendOperation,
+} from './support/operations/operation-request.ts';
 import { setUpTestServer } from './support/test-server.ts';
 
 const server = setUpTestServer();
@@ -78,7 +83,8 @@ describe("an ID from the caller's other space", () => {
 
         expect(status, fieldPath.join('.')).toBeLessThan(500);
         const protectedTexts = code === 'OK' ? [otherSpace.spaceId, otherSpace.ids[idName]] : [''];
-        for (const text of protectedTexts) expect(await snapshot.listChangedTables(text)).toEqual([]);
+        for (const text of protectedTexts)
+          expect(await snapshot.listChangedTables(text)).toEqual([]);
         if (code !== 'OK') continue;
         acceptedFields.push(fieldPath.join('.'));
         await snapshot.restoreRows();

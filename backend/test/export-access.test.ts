@@ -10,7 +10,8 @@ it("stops a running export's records when its user is removed from the space", a
   const { spaceId, creator, member } = await server.createFamily();
   await creator.sendRequest('POST', `/spaces/${spaceId}/memos`, buildNewMemo());
   const [selection] = await listSelections(server.db, member.id, 'shared');
-  const readFirstPage = async () => (await iterateRecordPages(server.db, selection, 'memo').next()).value;
+  const readFirstPage = async () =>
+    (await iterateRecordPages(server.db, selection, 'memo').next()).value;
   expect(await readFirstPage()).toHaveLength(1);
 
   await creator.sendRequest('DELETE', `/spaces/${spaceId}/members/${member.id}`);

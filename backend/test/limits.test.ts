@@ -17,24 +17,30 @@ describe('text', () => {
     ['place', 200, 'memos', buildNewMemo],
     ['notes', 10_000, 'memos', buildNewMemo],
     ['body', 10_000, 'chats/SPACE/messages', createMessage],
-  ])('takes a %s of %i characters, and names the field past that', async (field, maxLength, path, buildBody) => {
-    const { spaceId, creator } = await server.createSpace();
-    const url = `/spaces/SPACE/${path}`.replaceAll('SPACE', spaceId);
-    const sendText = (length: number) => creator.sendRequest('POST', url, buildBody({ [field]: '🏮'.repeat(length) }));
+  ])(
+    'takes a %s of %i characters, and names the field past that',
+    async (field, maxLength, path, buildBody) => {
+      const { spaceId, creator } = await server.createSpace();
+      const url = `/spaces/SPACE/${path}`.replaceAll('SPACE', spaceId);
+      const sendText = (length: number) =>
+        creator.sendRequest('POST', url, buildBody({ [field]: '🏮'.repeat(length) }));
 
-    expect((await sendText(maxLength)).statusCode).toBe(200);
-    expect((await sendText(maxLength + 1)).json()).toEqual({
-      code: 'INVALID_INPUT',
-      message: expect.stringMatching(`^${field}: `),
-    });
-  });
+      expect((await sendText(maxLength)).statusCode).toBe(200);
+      expect((await sendText(maxLength + 1)).json()).toEqual({
+        code: 'INVALID_INPUT',
+        message: expect.stringMatching(`^${field}: `),
+      });
+    },
+  );
 });
 
 describe('size', () => {
   it('refuses a JSON body over 256 KB', async () => {
     const user = await server.createUser();
 
-    const response = await user.sendRequest('PATCH', '/account', { displayName: 'x'.repeat(256_000) });
+    const response = await user.sendRequest('PATCH', '/account', {
+      displayName: 'x'.repeat(256_000),
+    });
 
     expect(response.json().code).toBe('TOO_LARGE');
   });
@@ -70,11 +76,15 @@ describe('requests per hour', () => {
   it('takes 100 receipts from one user', async () => {
     const user = await server.createUser();
     const { payload, headers } = await encodeForm({ currency: 'GBP', file: Buffer.from('text') });
-    const sendReceipt = async () => (await user.sendRequest('POST', '/receipts/read', payload, headers)).json();
+    const sendReceipt = async () =>
+      (await user.sendRequest('POST', '/receipts/read', payload, headers)).json();
 
     const answers = await Promise.all(Array.from({ length: 100 }, sendReceipt));
 
     expect(new Set(answers.map(({ code }) => code))).toEqual(new Set(['MEDIA_UNSUPPORTED']));
-    expect(await sendReceipt()).toEqual({ code: 'RATE_LIMITED', message: 'receiptReading allows 100 requests an hour' });
+    expect(await sendReceipt()).toEqual({
+      code: 'RATE_LIMITED',
+      message: 'receiptReading allows 100 requests an hour',
+    });
   });
 });

@@ -43,7 +43,16 @@ it('reads any text as a receipt with a valid total or with none', () => {
 });
 
 it('reads any text as a valid invitation key or as none', () => {
-  const tokens = ['/join#', 'code=K7QM2XRD', 'K7QM 2XRD', '&kind=', 'son', '&by=', '&__proto__=', ' '];
+  const tokens = [
+    '/join#',
+    'code=K7QM2XRD',
+    'K7QM 2XRD',
+    '&kind=',
+    'son',
+    '&by=',
+    '&__proto__=',
+    ' ',
+  ];
   checkTexts(tokens, (text) => {
     expect(joinKeySchema.nullable().safeParse(parseInviteText(text)).error).toBeUndefined();
   });
@@ -82,7 +91,9 @@ it.each([
     const filePath = join(await mkdtemp(join(directory, 'upload-')), 'upload');
     await writeFile(filePath, file);
 
-    const [result] = await Promise.allSettled([processUpload({ filePath, thumbnail: null }, 'UTC')]);
+    const [result] = await Promise.allSettled([
+      processUpload({ filePath, thumbnail: null }, 'UTC'),
+    ]);
 
     if (result.status === 'rejected') expect(result.reason).toBeInstanceOf(ApiError);
     else expect(result.value.byteCount).toBeGreaterThan(0);

@@ -21,7 +21,9 @@ describe('a lost database connection', () => {
       await client.query('select from space where id = $1 for update', [spaceId]);
       const pendingResponse = creator.sendRequest('PATCH', `/spaces/${spaceId}`, { name: 'Chen' });
       const terminateWaitingWrite = () =>
-        client.query('select pg_terminate_backend(pid) from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))');
+        client.query(
+          'select pg_terminate_backend(pid) from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))',
+        );
       await vi.waitUntil(async () => (await terminateWaitingWrite()).rowCount, { timeout: 20_000 });
       return pendingResponse;
     });
@@ -56,7 +58,9 @@ describe('a job that a killed server was running', () => {
     await server.jobs.runCronJob('unlock_abandoned_jobs');
     await server.jobs.runDueJobs();
 
-    expect(server.mailer.sentMails.filter(({ text }) => text.includes(spaceId))).toHaveLength(expectedMailCount);
+    expect(server.mailer.sentMails.filter(({ text }) => text.includes(spaceId))).toHaveLength(
+      expectedMailCount,
+    );
   });
 });
 

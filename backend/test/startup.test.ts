@@ -57,10 +57,16 @@ describe('database check', () => {
 });
 
 async function startMailer(options: SMTPServerOptions): Promise<SmtpMailer> {
-  const smtpServer = new SMTPServer({ disabledCommands: ['AUTH', 'STARTTLS'], disableReverseLookup: true, ...options });
+  const smtpServer = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    ...options,
+  });
   await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => smtpServer.close());
-  return new SmtpMailer(createDevConfig({ SMTP_URL: `smtp://127.0.0.1:${smtpServer.server.address().port}` }));
+  return new SmtpMailer(
+    createDevConfig({ SMTP_URL: `smtp://127.0.0.1:${smtpServer.server.address().port}` }),
+  );
 }
 
 describe('SmtpMailer', () => {
@@ -69,9 +75,15 @@ describe('SmtpMailer', () => {
       onRcptTo: ({ address }, _session, finish) => finish(new Error(`${address} is unknown`)),
     });
 
-    const sending = mailer.sendMail({ to: 'mei@example.com', subject: 'Dentist', text: 'At 15:00' });
+    const sending = mailer.sendMail({
+      to: 'mei@example.com',
+      subject: 'Dentist',
+      text: 'At 15:00',
+    });
 
-    await expect(sending).rejects.toThrow(/^Sending mail failed with code EENVELOPE and responseCode 550$/);
+    await expect(sending).rejects.toThrow(
+      /^Sending mail failed with code EENVELOPE and responseCode 550$/,
+    );
   });
 
   it('keeps a line break in the subject from becoming a header', async () => {

@@ -158,7 +158,7 @@ export class Simulation {
     });
   }
 
-  private async createMemo(device: SimulatedDevice): Promise<void> {
+  async createMemo(device: SimulatedDevice): Promise<void> {
     const body = {
       id: randomUUID(),
       title: 'Simulated memo',
@@ -223,7 +223,7 @@ export class Simulation {
     });
   }
 
-  private async sendMessage(device: SimulatedDevice): Promise<void> {
+  async sendMessage(device: SimulatedDevice): Promise<void> {
     const body = { id: randomUUID(), body: 'Simulated message' };
     const isSaved = await this.saveWrite(device, async (reader) => {
       const [chat] = await reader.listRecords('chat', {

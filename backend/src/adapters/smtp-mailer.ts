@@ -13,7 +13,12 @@ export class SmtpMailer implements Mailer {
 
   constructor({ settings }: ServerConfig) {
     this.transport = createTransport(
-      { url: settings.SMTP_URL, connectionTimeout: TIMEOUT_MS, greetingTimeout: TIMEOUT_MS, socketTimeout: IDLE_TIMEOUT_MS },
+      {
+        url: settings.SMTP_URL,
+        connectionTimeout: TIMEOUT_MS,
+        greetingTimeout: TIMEOUT_MS,
+        socketTimeout: IDLE_TIMEOUT_MS,
+      },
       { from: settings.MAIL_FROM },
     );
   }
@@ -21,7 +26,10 @@ export class SmtpMailer implements Mailer {
   async sendMail(mail: Mail): Promise<void> {
     await this.transport.sendMail(mail).catch(({ code, responseCode }) => {
       // The library's message can hold the recipient's address, and failed jobs are logged.
-      throw Object.assign(new Error(`Sending mail failed with code ${code} and responseCode ${responseCode}`), { code });
+      throw Object.assign(
+        new Error(`Sending mail failed with code ${code} and responseCode ${responseCode}`),
+        { code },
+      );
     });
   }
 }

@@ -14,7 +14,12 @@ import { findVisibleRecord } from '../sync/changes.repository.ts';
 import type { MemberWrite } from '../sync/space-write.ts';
 import { SpaceWriter } from '../sync/space-writer.ts';
 import type { HistoryQuery, NewMessage } from './chat.schemas.ts';
-import { getChatState, getJoinedChat, listChatStates, type ChatReader } from './chats.repository.ts';
+import {
+  getChatState,
+  getJoinedChat,
+  listChatStates,
+  type ChatReader,
+} from './chats.repository.ts';
 import { findMessageChanges, listMessageChanges } from './message-history.repository.ts';
 import { enqueueMessageNotification } from './message-notifier.ts';
 import { hasNudgedSince, insertMessage, type MessageContent } from './messages.repository.ts';

@@ -44,8 +44,9 @@ const environmentSchema = z
     ANDROID_APP_URL: installUrlSchema,
     OPERATOR_EMAIL: z.email('must be an email address').optional(),
     TRUSTED_PROXY: listSchema.refine(
-(entries) => entries.every((entry) => proxyAddressSchema.safeParse(entry).success),
-'must list the IP addresses or CIDR ranges of the proxies, separated by commas'),
+      (entries) => entries.every((entry) => proxyAddressSchema.safeParse(entry).success),
+      'must list the IP addresses or CIDR ranges of the proxies, separated by commas',
+    ),
     S3_BUCKET_URL: z
       .url({ protocol: /^https?$/, error: 'must be the http(s) address of a bucket' })
       .optional(),

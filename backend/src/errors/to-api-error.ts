@@ -6,9 +6,11 @@ import { ApiError } from './api-error.ts';
 const logger = new Logger('Errors');
 
 /** SQLSTATE classes 08, 40, 53 and 57 (connection, deadlock, resources, shutdown) and network failures. */
-const UNAVAILABLE_CODE = /^(08|40|53|57|ECONN|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN)/;
+const UNAVAILABLE_CODE =
+  /^(08|40|53|57|ECONN|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN)/;
 /** The driver's errors for a lost connection and an exhausted pool have no code. */
-const UNAVAILABLE_MESSAGE = /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;
+const UNAVAILABLE_MESSAGE =
+  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;
 const UNIQUE_VIOLATION = '23505';
 const DATA_EXCEPTION_CLASS = '22';
 

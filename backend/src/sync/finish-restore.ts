@@ -15,9 +15,14 @@ import type { SpaceWriter } from './space-writer.ts';
  */
 export async function finishRestore(db: Executor, writer: SpaceWriter): Promise<number> {
   const isUnused = eq(invitations.status, 'pending');
-  const rows = await db.selectDistinct({ spaceId: invitations.spaceId }).from(invitations).where(isUnused);
+  const rows = await db
+    .selectDistinct({ spaceId: invitations.spaceId })
+    .from(invitations)
+    .where(isUnused);
   for (const { spaceId } of rows) {
-    await writer.applySystemWrite(spaceId, (write) => closeOpenInvitations(write, isUnused, 'revoked'));
+    await writer.applySystemWrite(spaceId, (write) =>
+      closeOpenInvitations(write, isUnused, 'revoked'),
+    );
   }
   // Device reports name versions that the restore has undone; they are deleted with their sign-ins.
   for (const table of [sessions, emailCodes, notifications]) await db.delete(table);

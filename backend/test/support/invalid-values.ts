@@ -7,7 +7,11 @@ const NESTING_DEPTH = 20_000;
 /** `PROPERTY_SEED` and `PROPERTY_RUN_FACTOR` explore beyond the fixed run. */
 export function getPropertyParameters(runCount: number) {
   const { PROPERTY_SEED = 1, PROPERTY_RUN_FACTOR = 1 } = process.env;
-  return { seed: Number(PROPERTY_SEED), numRuns: runCount * Number(PROPERTY_RUN_FACTOR), endOnFailure: true };
+  return {
+    seed: Number(PROPERTY_SEED),
+    numRuns: runCount * Number(PROPERTY_RUN_FACTOR),
+    endOnFailure: true,
+  };
 }
 
 const unstorableCharacter = fc.constantFrom('\0', '\ud800', '\udfff');
@@ -34,7 +38,11 @@ const boundaryText = fc.constantFrom(
   '+23:59',
 );
 
-export const invalidText = fc.oneof(unstorableCharacter, boundaryText, fc.string({ unit: 'binary' }));
+export const invalidText = fc.oneof(
+  unstorableCharacter,
+  boundaryText,
+  fc.string({ unit: 'binary' }),
+);
 
 const invalidNumber = fc.constantFrom(
   ...[-1, 0, 0.5, 2 ** 15, 2 ** 31, -(2 ** 31) - 1, Number.MAX_SAFE_INTEGER, 2 ** 64, 1e308],
@@ -59,7 +67,9 @@ const invalidStructure = fc.constantFrom(
 export function createDamagedFile(file: Buffer): fc.Arbitrary<Buffer> {
   return fc
     .tuple(fc.nat(file.length - 1), fc.option(fc.nat(255)))
-    .map(([offset, byte]) => byte === null ? file.subarray(0, offset) : Buffer.from(file).fill(byte, offset, offset + 1));
+    .map(([offset, byte]) =>
+      byte === null ? file.subarray(0, offset) : Buffer.from(file).fill(byte, offset, offset + 1),
+    );
 }
 
 /** Favours values of the type of `validValue`, which get past more of the validation. */

@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { type ChildProcess, spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdirSync, mkdtempSync, openSync, readFileSync, rmSync } from 'node:fs';
@@ -68,40 +68,69 @@ export function startPreviewServer(): Promise<RunningServer> {
   return listenOnFreePort(sirv(directory, { single: true, etag: true }));
 }
 
+interface ApiServer extends RunningServer {
+  readonly processId?: number;
+  databaseUrl: string;
+  /** Stops the process, runs `runTask`, and starts it again on the same port and data. */
+  runWhileStopped(runTask: () => Promise<unknown>): Promise<void>;
+}
+
 /** Starts the development server on a new database and media directory, which `stop` deletes. */
-export async function startApiServer(): Promise<RunningServer & { processId?: number }> {
+export async function startApiServer(): Promise<ApiServer> {
   const { url, stop: releasePort } = await listenOnFreePort();
   await releasePort();
   const databaseName = `kinyard_web_${randomBytes(6).toString('hex')}`;
+  const databaseUrl = getDatabaseUrl(databaseName);
   const mediaDirectory = mkdtempSync(path.join(tmpdir(), 'kinyard-media-'));
   mkdirSync(path.dirname(LOG_PATH), { recursive: true });
   const logDescriptor = openSync(LOG_PATH, 'w');
-
   const entryPath = resolveRepositoryPath(SERVER_BUILD.outputDirectory, 'dev/main.js');
-  const child = spawn(process.execPath, ['--enable-source-maps', entryPath], {
-    cwd: resolveRepositoryPath('backend'),
-    stdio: ['ignore', logDescriptor, logDescriptor],
-    env: {
-      ...process.env,
-      DATABASE_URL: getDatabaseUrl(databaseName),
-      MEDIA_DIRECTORY: mediaDirectory,
-      PORT: new URL(url).port,
-      PUBLIC_URL: url,
-    },
-  });
-  const childExit = once(child, 'exit');
+  let child: ChildProcess;
+  let childExit: Promise<unknown>;
 
-  async function stop(): Promise<void> {
+  async function startProcess(): Promise<void> {
+    child = spawn(process.execPath, ['--enable-source-maps', entryPath], {
+      cwd: resolveRepositoryPath('backend'),
+      stdio: ['ignore', logDescriptor, logDescriptor],
+      env: {
+        ...process.env,
+        DATABASE_URL: databaseUrl,
+        MEDIA_DIRECTORY: mediaDirectory,
+        PORT: new URL(url).port,
+        PUBLIC_URL: url,
+      },
+    });
+    childExit = once(child, 'exit');
+    if (await waitUntilHealthy(url, () => child.exitCode === null)) return;
+
+    // The log names the cause. If that is an unreachable database, dropping it fails as well.
+    await Promise.allSettled([stop()]);
+    throw new Error(`The server did not start:\n${readFileSync(LOG_PATH, 'utf8')}`);
+  }
+
+  async function stopProcess(): Promise<void> {
     child.kill('SIGKILL');
     await childExit;
+  }
+
+  async function stop(): Promise<void> {
+    await stopProcess();
     rmSync(mediaDirectory, { recursive: true, force: true });
     await dropDatabase(databaseName);
   }
 
-  if (await waitUntilHealthy(url, () => child.exitCode === null))
-    return { url, stop, processId: child.pid };
-
-  // The log names the cause. If that is an unreachable database, dropping it fails as well.
-  await Promise.allSettled([stop()]);
-  throw new Error(`The server did not start:\n${readFileSync(LOG_PATH, 'utf8')}`);
+  await startProcess();
+  return {
+    url,
+    databaseUrl,
+    stop,
+    get processId() {
+      return child.pid;
+    },
+    async runWhileStopped(runTask) {
+      await stopProcess();
+      await runTask();
+      await startProcess();
+    },
+  };
 }

@@ -67,7 +67,9 @@ function isSelected({ spaceId, userId, scope }: SpaceSelection): SQL | undefined
     isVisibleTo(userId),
     or(...typeConditions),
     // Checked by each query, since a paused download can outlast the membership.
-    scope === 'private' ? eq(recordChanges.audience, [userId]) : sql`exists (select from ${memberships} where ${isActiveMembership(spaceId, userId)})`,
+    scope === 'private'
+      ? eq(recordChanges.audience, [userId])
+      : sql`exists (select from ${memberships} where ${isActiveMembership(spaceId, userId)})`,
   );
 }
 

@@ -26,7 +26,10 @@ export const createAccountCases: CreateCaseTable = (fixture) => ({
   ping: { body: null },
 
   getAccount: { isSelfService },
-  updateAccount: { isSelfService, body: { displayName: 'Ann', language: 'zh-Hant', theme: 'archive', timeZone: 'Asia/Taipei' } },
+  updateAccount: {
+    isSelfService,
+    body: { displayName: 'Ann', language: 'zh-Hant', theme: 'archive', timeZone: 'Asia/Taipei' },
+  },
   getExportSummary: { isSelfService, query: { scope: 'shared' } },
   downloadExport: { isSelfService, query: { scope: 'shared' } },
   getDeletionPreview: { isSelfService },
@@ -47,7 +50,11 @@ export const createAccountCases: CreateCaseTable = (fixture) => ({
   acknowledgeNotifications: { isSelfService, body: { ids: [randomUUID()] } },
   reportDevice: {
     isSelfService,
-    body: { allowsNotifications: true, coveredUntil: FIXTURE_TIME, spaces: [{ spaceId: fixture.spaceId, version: 1 }] },
+    body: {
+      allowsNotifications: true,
+      coveredUntil: FIXTURE_TIME,
+      spaces: [{ spaceId: fixture.spaceId, version: 1 }],
+    },
   },
   getNotificationSettings: { isSelfService },
   updateNotificationSettings: { isSelfService, body: { isEmailFallbackEnabled: false } },
@@ -60,7 +67,10 @@ export const createMembershipCases: CreateCaseTable = ({ ids, actors, ...fixture
   const codeKey = { code: fixture.inviteCode, inviterId: actors.author.id, ...placement };
   const invitationKey = { invitationId: ids.invitationId };
   return {
-    createSpace: { isSelfService, body: { id: randomUUID(), name: 'Chen', coverPreset: 1, currency: 'TWD' } },
+    createSpace: {
+      isSelfService,
+      body: { id: randomUUID(), name: 'Chen', coverPreset: 1, currency: 'TWD' },
+    },
     updateSpace: [
       { ...ADMIN_ONLY, body: { name: 'Chen', currency: 'TWD', cover: { preset: 2 } } },
       { ...ADMIN_ONLY, body: { cover: { photoId: ids.adminUploadId } } },
@@ -69,7 +79,12 @@ export const createMembershipCases: CreateCaseTable = ({ ids, actors, ...fixture
     replaceInviteCode: ADMIN_ONLY,
     setMemberRole: [
       { ...ADMIN_ONLY, path: { userId: ids.peerUserId }, body: { role: 'admin' } },
-      { actor: 'creator', deniedActors: ['admin', 'author'], path: { userId: ids.peerUserId }, body: { role: 'creator' } },
+      {
+        actor: 'creator',
+        deniedActors: ['admin', 'author'],
+        path: { userId: ids.peerUserId },
+        body: { role: 'creator' },
+      },
     ],
     removeMember: { ...ADMIN_ONLY, path: { userId: ids.peerUserId } },
     leaveSpace: {},
@@ -78,7 +93,11 @@ export const createMembershipCases: CreateCaseTable = ({ ids, actors, ...fixture
     createInvitationLink: { body: placement },
     inviteAccount: { body: { ...placement, accountId: actors.outsider.row.accountId } },
     revokeInvitation: { deniedActors: ['bystander'], path: invitationKey },
-    approveJoinRequest: { ...ADMIN_ONLY, path: { invitationId: ids.joinRequestId }, body: { correction: placement } },
+    approveJoinRequest: {
+      ...ADMIN_ONLY,
+      path: { invitationId: ids.joinRequestId },
+      body: { correction: placement },
+    },
     rejectJoinRequest: { ...ADMIN_ONLY, path: { invitationId: ids.joinRequestId } },
     previewJoin: [
       { isSelfService, actor: 'outsider', body: { key: codeKey } },
@@ -86,13 +105,20 @@ export const createMembershipCases: CreateCaseTable = ({ ids, actors, ...fixture
     ],
     confirmJoin: [
       { isSelfService, actor: 'outsider', body: { key: codeKey, relationship } },
-      { isSelfService, actor: 'outsider', body: { key: { token: fixture.linkToken }, relationship } },
+      {
+        isSelfService,
+        actor: 'outsider',
+        body: { key: { token: fixture.linkToken }, relationship },
+      },
       { actor: 'invitee', deniedActors: ['admin'], body: { key: invitationKey, relationship } },
     ],
     withdrawJoin: { actor: 'invitee', deniedActors: ['admin', 'author'], path: invitationKey },
 
     listChanges: { query: { cursor: fixture.cursor } },
     listSnapshot: { query: { type: 'memo', beforeVersion: 1000 } },
-    listLostRecords: { ignoredIdFields: ['body.keys.0.id'], body: { keys: [{ type: 'memo', id: ids.memoId }] } },
+    listLostRecords: {
+      ignoredIdFields: ['body.keys.0.id'],
+      body: { keys: [{ type: 'memo', id: ids.memoId }] },
+    },
   };
 };

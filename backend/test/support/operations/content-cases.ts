@@ -1,10 +1,26 @@
 import { randomUUID } from 'node:crypto';
 
 import { createVideo } from '../media-files.ts';
-import { ADMIN_ONLY, type CreateCaseTable, OTHER_MEMBERS, type OperationCase } from './operation-case.ts';
 import {
-  BILL_DETAILS, buildEdit, buildNewBill, buildNewEntry, buildNewMemo, buildNewRelative, buildPayment,
-  CLOSED_MONTH, ENTRY_DETAILS, FIXTURE_TIME, OCCURRENCE_DATE, PERSON_DETAILS, SCHEDULE,
+  ADMIN_ONLY,
+  type CreateCaseTable,
+  OTHER_MEMBERS,
+  type OperationCase,
+} from './operation-case.ts';
+import {
+  BILL_DETAILS,
+  buildEdit,
+  buildNewBill,
+  buildNewEntry,
+  buildNewMemo,
+  buildNewRelative,
+  buildPayment,
+  CLOSED_MONTH,
+  ENTRY_DETAILS,
+  FIXTURE_TIME,
+  OCCURRENCE_DATE,
+  PERSON_DETAILS,
+  SCHEDULE,
 } from './request-bodies.ts';
 
 const AUTHOR_ONLY: OperationCase = { deniedActors: OTHER_MEMBERS };
@@ -33,13 +49,23 @@ export const createMemoCases: CreateCaseTable = ({ ids }) => {
   return {
     createMemo: { body: buildNewMemo({ ...fields, createdAt: FIXTURE_TIME }) },
     editMemo: [
-      { ...sharedMemo, body: { scope: 'following', occurrenceDate: '2027-03-22', ...buildEdit({ ...fields, schedule: SCHEDULE }) } },
+      {
+        ...sharedMemo,
+        body: {
+          scope: 'following',
+          occurrenceDate: '2027-03-22',
+          ...buildEdit({ ...fields, schedule: SCHEDULE }),
+        },
+      },
       { ...AUTHOR_ONLY, ...sharedMemo, body: buildEdit({ private: true }) },
       { ...privateMemo, body: buildEdit({ title: 'Gift' }) },
     ],
     deleteMemo: deletionCases,
     restoreMemo: deletionCases,
-    applyOccurrenceAction: { ...privateOccurrence, body: { action: 'complete', actedAt: FIXTURE_TIME } },
+    applyOccurrenceAction: {
+      ...privateOccurrence,
+      body: { action: 'complete', actedAt: FIXTURE_TIME },
+    },
     listReminderDeliveries: privateOccurrence,
     setMemoSubscription: { ...privateMemo, body: { offsets: [5], followUpMinutes: 30 } },
   };
@@ -49,15 +75,27 @@ export const createChatCases: CreateCaseTable = ({ spaceId, ids, actors }) => {
   const group = { ...AUTHOR_ONLY, path: { chatId: ids.groupId } };
   const groupMessage = { ...AUTHOR_ONLY, path: { messageId: ids.groupMessageId } };
   const familyMessage = { path: { messageId: ids.familyMessageId } };
-  const text = { id: randomUUID(), body: 'Hello', replyToId: ids.groupMessageId, mentionedUserIds: [ids.peerUserId] };
+  const text = {
+    id: randomUUID(),
+    body: 'Hello',
+    replyToId: ids.groupMessageId,
+    mentionedUserIds: [ids.peerUserId],
+  };
   const ignoredMention = { ignoredIdFields: ['body.mentionedUserIds.0'] };
   const ignoredMember = { ignoredIdFields: ['body.memberIds.0'] };
   const command = { spaceId, idempotencyKey: randomUUID() };
   const report = { id: randomUUID(), reason: 'other', details: 'Unkind' };
   return {
-    createGroup: { ...ignoredMember, body: { id: randomUUID(), name: 'Trip', memberIds: [ids.peerUserId] } },
+    createGroup: {
+      ...ignoredMember,
+      body: { id: randomUUID(), name: 'Trip', memberIds: [ids.peerUserId] },
+    },
     renameGroup: { ...group, body: { name: 'Trip' } },
-    addGroupMembers: { ...group, ...ignoredMember, body: { memberIds: [ids.peerUserId, actors.admin.id] } },
+    addGroupMembers: {
+      ...group,
+      ...ignoredMember,
+      body: { memberIds: [ids.peerUserId, actors.admin.id] },
+    },
     leaveGroup: group,
     setChatMuted: { ...group, body: { isMuted: true } },
     markChatRead: { ...group, body: { readSequence: 1 } },
@@ -69,9 +107,16 @@ export const createChatCases: CreateCaseTable = ({ spaceId, ids, actors }) => {
     getMessage: groupMessage,
     removeMessage: { ...ADMIN_ONLY, ...familyMessage },
     deleteMessageAttachment: [groupMessage, { ...AUTHOR_OR_ADMIN, ...familyMessage }],
-    'message.send': { ...AUTHOR_ONLY, ...ignoredMention, body: { ...command, chatId: ids.groupId, ...text } },
+    'message.send': {
+      ...AUTHOR_ONLY,
+      ...ignoredMention,
+      body: { ...command, chatId: ids.groupId, ...text },
+    },
     'message.recall': { ...AUTHOR_ONLY, body: { ...command, messageId: ids.familyMessageId } },
-    nudge: { ...AUTHOR_ONLY, body: { ...command, chatId: ids.groupId, nudgedUserId: ids.peerUserId } },
+    nudge: {
+      ...AUTHOR_ONLY,
+      body: { ...command, chatId: ids.groupId, nudgedUserId: ids.peerUserId },
+    },
 
     blockUser: { path: { userId: ids.peerUserId } },
     unblockUser: { ignoredIdFields: ['path.userId'], path: { userId: ids.peerUserId } },
@@ -80,7 +125,11 @@ export const createChatCases: CreateCaseTable = ({ spaceId, ids, actors }) => {
       { body: { ...report, targetType: 'photo', targetId: ids.albumItemId } },
       { body: { ...report, targetType: 'person', targetId: ids.peerUserId } },
     ],
-    resolveReport: { ...ADMIN_ONLY, path: { reportId: ids.reportId }, body: { decision: 'remove' } },
+    resolveReport: {
+      ...ADMIN_ONLY,
+      path: { reportId: ids.reportId },
+      body: { decision: 'remove' },
+    },
   };
 };
 
@@ -90,12 +139,25 @@ export const createAlbumCases: CreateCaseTable = ({ spaceId, ids, photo }) => {
   const deletedItem = { ...AUTHOR_ONLY, path: { itemId: ids.deletedItemId } };
   // Deleting an item that the space does not have succeeds, as a repeated deletion does.
   const ignoredIdFields = ['path.itemId'];
-  const downloadCases = [ids.groupMediaId, ids.uploadId].map((id) => ({ ...AUTHOR_ONLY, path: { id } }));
+  const downloadCases = [ids.groupMediaId, ids.uploadId].map((id) => ({
+    ...AUTHOR_ONLY,
+    path: { id },
+  }));
   return {
-    uploadMedia: { form: { id: randomUUID(), spaceId, thumbnail: photo.toString('base64'), file: createVideo() } },
+    uploadMedia: {
+      form: { id: randomUUID(), spaceId, thumbnail: photo.toString('base64'), file: createVideo() },
+    },
     downloadMedia: downloadCases,
     downloadThumbnail: downloadCases,
-    addAlbumItem: { body: { id: randomUUID(), mediaId: ids.uploadId, caption: 'Tea', fallbackTakenLocal: takenLocal, checksum: 'a1' } },
+    addAlbumItem: {
+      body: {
+        id: randomUUID(),
+        mediaId: ids.uploadId,
+        caption: 'Tea',
+        fallbackTakenLocal: takenLocal,
+        checksum: 'a1',
+      },
+    },
     editAlbumItem: { ...item, body: buildEdit({ caption: 'Tea', takenLocal }) },
     deleteAlbumItem: { ...item, ignoredIdFields },
     restoreAlbumItem: deletedItem,
@@ -114,7 +176,10 @@ export const createLedgerCases: CreateCaseTable = ({ ids }) => {
   return {
     createLedgerEntry: { body: buildNewEntry(payment, receipt) },
     editLedgerEntry: [
-      { ...entry, body: buildEdit({ ...ENTRY_DETAILS, ...receipt, payment: { ...payment, kind: 'refund' } }) },
+      {
+        ...entry,
+        body: buildEdit({ ...ENTRY_DETAILS, ...receipt, payment: { ...payment, kind: 'refund' } }),
+      },
       { ...privateEntry, body: buildEdit({ note: 'Gift' }) },
     ],
     deleteLedgerEntry: [entry, privateEntry],
@@ -134,7 +199,12 @@ export const createTreeCases: CreateCaseTable = ({ ids }) => {
   const { authorPersonId, peerPersonId, sonId, husbandId } = ids;
   const link = { step: 'child', personId: husbandId };
   const edits = [
-    { type: 'place', personId: peerPersonId, anchorPersonId: authorPersonId, relationship: { kind: 'sister', age: 'older' } },
+    {
+      type: 'place',
+      personId: peerPersonId,
+      anchorPersonId: authorPersonId,
+      relationship: { kind: 'sister', age: 'older' },
+    },
     { type: 'link', personId: peerPersonId, link },
     { type: 'setMarriageStatus', personId: authorPersonId, spouseId: husbandId, isFormer: true },
     { type: 'orderByAge', olderPersonId: peerPersonId, youngerPersonId: sonId },
@@ -142,8 +212,18 @@ export const createTreeCases: CreateCaseTable = ({ ids }) => {
   ];
   return {
     addRelative: [
-      { ignoredIdFields: ['body.relationship.links.0.personId'], body: buildNewRelative(authorPersonId, { kind: 'son', links: [link] }) },
-      { ignoredIdFields: ['body.relationship.viaPersonId'], body: buildNewRelative(authorPersonId, { kind: 'grandson', side: 'son', viaPersonId: sonId }) },
+      {
+        ignoredIdFields: ['body.relationship.links.0.personId'],
+        body: buildNewRelative(authorPersonId, { kind: 'son', links: [link] }),
+      },
+      {
+        ignoredIdFields: ['body.relationship.viaPersonId'],
+        body: buildNewRelative(authorPersonId, {
+          kind: 'grandson',
+          side: 'son',
+          viaPersonId: sonId,
+        }),
+      },
     ],
     editPerson: [
       { path: { personId: sonId }, body: buildEdit(PERSON_DETAILS) },

@@ -1,6 +1,12 @@
 import { createAccountCases, createMembershipCases } from './account-cases.ts';
 import type { Operation } from './api-description.ts';
-import { createAlbumCases, createChatCases, createLedgerCases, createMemoCases, createTreeCases } from './content-cases.ts';
+import {
+  createAlbumCases,
+  createChatCases,
+  createLedgerCases,
+  createMemoCases,
+  createTreeCases,
+} from './content-cases.ts';
 import type { OperationFixture } from './operation-fixture.ts';
 
 const CASE_TABLES = [

@@ -30,7 +30,11 @@ async function createFixture(server: TestServer) {
   const { payload, headers } = await encodeForm({ file: photo });
   await family.author.sendRequest('POST', '/profile-photos', payload, headers);
   const signUpEmail = 'new@example.com';
-  await server.app.inject({ method: 'POST', url: '/auth/email-codes', body: { email: signUpEmail } });
+  await server.app.inject({
+    method: 'POST',
+    url: '/auth/email-codes',
+    body: { email: signUpEmail },
+  });
 
   return {
     ...space,
@@ -46,7 +50,9 @@ async function createFixture(server: TestServer) {
     soleMemberSpaceId: soleMemberSpace.spaceId,
     photo,
     profilePhotoId: String((await readAccount(family.author)).user.photoId),
-    cursor: String((await family.author.sendRequest('GET', `/spaces/${space.spaceId}/snapshot`)).json().cursor),
+    cursor: String(
+      (await family.author.sendRequest('GET', `/spaces/${space.spaceId}/snapshot`)).json().cursor,
+    ),
     signUp: { email: signUpEmail, code: /\d{6}/.exec(server.mailer.sentMails[0]?.text ?? '')?.[0] },
     tokens: await server.app.get(SessionsService).startSession(server.db, family.author.id),
     snapshot: await DatabaseSnapshot.createSnapshot(server.app.get(Database).pool),

@@ -42,7 +42,11 @@ export function getField(value: unknown, fieldPath: string[]): unknown {
 }
 
 /** Returns a copy of `parent` with `newValue` at `fieldPath`. */
-export function replaceField<Parent>(parent: Parent, fieldPath: string[], newValue: unknown): Parent {
+export function replaceField<Parent>(
+  parent: Parent,
+  fieldPath: string[],
+  newValue: unknown,
+): Parent {
   const [key, ...childPath] = fieldPath;
   if (key === undefined) return newValue as Parent;
   const child = replaceField(getField(parent, [key]), childPath, newValue);
@@ -121,5 +125,7 @@ export async function sendOperation(
     headers: { ...headers, ...(accessToken && { authorization: `Bearer ${accessToken}` }) },
   });
   const status = response.statusCode;
-  return status < 300 ? { status, code: 'OK' } : { status, ...response.json<Omit<Outcome, 'status'>>() };
+  return status < 300
+    ? { status, code: 'OK' }
+    : { status, ...response.json<Omit<Outcome, 'status'>>() };
 }

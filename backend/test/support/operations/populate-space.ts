@@ -7,7 +7,14 @@ import { createJpeg } from '../media-files.ts';
 import { uploadMedia } from '../media-uploads.ts';
 import type { TestServer } from '../test-server.ts';
 import type { TestUser } from '../test-user.ts';
-import { buildNewBill, buildNewEntry, buildNewMemo, buildNewRelative, buildPayment, CLOSED_MONTH } from './request-bodies.ts';
+import {
+  buildNewBill,
+  buildNewEntry,
+  buildNewMemo,
+  buildNewRelative,
+  buildPayment,
+  CLOSED_MONTH,
+} from './request-bodies.ts';
 
 /** `author` and `bystander` have the role `member`; `removed` was an admin in the author's group. */
 export type Family = Record<'creator' | 'admin' | 'author' | 'bystander' | 'removed', TestUser>;
@@ -45,7 +52,9 @@ export async function populateSpace(server: TestServer, family: Family) {
 
   const groupId = await createRecord('chats', { name: 'Party', memberIds: [peer.id, removed.id] });
   const groupMediaId = await uploadPhoto('green');
-  const familyMessageId = await createRecord(`chats/${spaceId}/messages`, { mediaId: await uploadPhoto('pink') });
+  const familyMessageId = await createRecord(`chats/${spaceId}/messages`, {
+    mediaId: await uploadPhoto('pink'),
+  });
   const invitee = await server.createUser();
   const { inviteCode } = await readSpace(creator, spaceId);
   const ids = {
@@ -63,14 +72,25 @@ export async function populateSpace(server: TestServer, family: Family) {
     memoId: await createRecord('memos', buildNewMemo()),
     privateMemoId: await createRecord('memos', buildNewMemo({ private: true })),
     entryId: await createRecord('ledger/entries', buildNewEntry(sharedPayment)),
-    privateEntryId: await createRecord('ledger/entries', buildNewEntry(buildPayment(authorPersonId))),
+    privateEntryId: await createRecord(
+      'ledger/entries',
+      buildNewEntry(buildPayment(authorPersonId)),
+    ),
     billId: await createRecord('ledger/bills', buildNewBill(sharedPayment)),
     privateBillId: await createRecord('ledger/bills', buildNewBill(buildPayment(authorPersonId))),
     sonId: await createRecord('people', buildNewRelative(authorPersonId, { kind: 'son' })),
     husbandId: await createRecord('people', buildNewRelative(authorPersonId, { kind: 'husband' })),
-    reportId: await createRecord('reports', { targetType: 'message', targetId: familyMessageId, reason: 'scam', details: '' }, peer),
-    invitationId: (await inviteAccount(author, spaceId, invitee.row.accountId)).json<{ id: string }>().id,
-    joinRequestId: String((await confirmJoin(await server.createUser(), { code: inviteCode })).invitationId),
+    reportId: await createRecord(
+      'reports',
+      { targetType: 'message', targetId: familyMessageId, reason: 'scam', details: '' },
+      peer,
+    ),
+    invitationId: (await inviteAccount(author, spaceId, invitee.row.accountId)).json<{
+      id: string;
+    }>().id,
+    joinRequestId: String(
+      (await confirmJoin(await server.createUser(), { code: inviteCode })).invitationId,
+    ),
   };
   await createRecord('ledger/months/close', { shared: true, month: CLOSED_MONTH }, admin);
   await sendWrite(author, 'DELETE', `/spaces/${spaceId}/album/items/${ids.deletedItemId}`);

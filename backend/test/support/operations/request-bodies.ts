@@ -26,13 +26,26 @@ export function buildNewMemo(fields: object = {}) {
 
 /** Without `debtorPersonId`, the payment is private. */
 export function buildPayment(payerPersonId: string, debtorPersonId?: string) {
-  const splits = debtorPersonId ? [{ personId: debtorPersonId, amountMinor: 500, shareCount: 1 }] : [];
+  const splits = debtorPersonId
+    ? [{ personId: debtorPersonId, amountMinor: 500, shareCount: 1 }]
+    : [];
   return { shared: splits.length > 0, amountMinor: 500, currency: 'GBP', payerPersonId, splits };
 }
 
-export const ENTRY_DETAILS = { category: 'dining', date: '2027-03-09', note: 'Lunch', receiptMediaId: null };
+export const ENTRY_DETAILS = {
+  category: 'dining',
+  date: '2027-03-09',
+  note: 'Lunch',
+  receiptMediaId: null,
+};
 
-export const BILL_DETAILS = { name: 'Rent', category: 'home', dayOfMonth: 20, zone: 'Europe/London', active: true };
+export const BILL_DETAILS = {
+  name: 'Rent',
+  category: 'home',
+  dayOfMonth: 20,
+  zone: 'Europe/London',
+  active: true,
+};
 
 export function buildNewEntry(payment: object, fields: object = {}) {
   return { id: randomUUID(), kind: 'expense', ...payment, ...ENTRY_DETAILS, ...fields };
