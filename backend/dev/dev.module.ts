@@ -10,14 +10,21 @@ import { SpacesModule } from '../src/spaces/spaces.module.ts';
 import { DemoSeeder } from './demo/demo-seeder.ts';
 import { DevController } from './dev.controller.ts';
 import { FakeBillingController } from './fake-billing.controller.ts';
+import { GeneratedSpacesController } from './generator/generated-spaces.controller.ts';
+import { SpaceGenerator } from './generator/space-generator.ts';
 import { InvitationFixturesController } from './invitation-fixtures.controller.ts';
 import { RecordingMailer } from './recording-mailer.ts';
 
 /** The production app, with mail printed to the console and the routes under /dev. */
 @Module({
   imports: [AuthModule, MembersModule, SpacesModule],
-  controllers: [DevController, FakeBillingController, InvitationFixturesController],
-  providers: [DemoSeeder],
+  controllers: [
+    DevController,
+    GeneratedSpacesController,
+    FakeBillingController,
+    InvitationFixturesController,
+  ],
+  providers: [DemoSeeder, SpaceGenerator],
 })
 export class DevModule {
   static register(config: ServerConfig): DynamicModule {

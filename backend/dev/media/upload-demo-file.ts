@@ -13,12 +13,20 @@ export function uploadDemoFile(
   content: Buffer,
   thumbnail: Buffer | null = null,
 ): Promise<string> {
-  const { spaceId, userId } = family.members[uploader];
-  return family.getService(TemporaryDirectories).runInDirectory(async (directory) => {
+  return uploadFile(family, family.members[uploader], content, thumbnail);
+}
+
+export function uploadFile(
+  services: Pick<DemoFamily, 'getService'>,
+  { spaceId, userId }: { spaceId: string; userId: string },
+  content: Buffer,
+  thumbnail: Buffer | null = null,
+): Promise<string> {
+  return services.getService(TemporaryDirectories).runInDirectory(async (directory) => {
     const filePath = path.join(directory, 'upload');
     await writeFile(filePath, content);
     const identity = { id: randomUUID(), spaceId, uploaderId: userId };
-    await family.getService(UploadsService).saveUpload(identity, { filePath, thumbnail });
+    await services.getService(UploadsService).saveUpload(identity, { filePath, thumbnail });
     return identity.id;
   });
 }

@@ -32,6 +32,10 @@ export async function saveItem(write: SpaceWrite, item: AlbumItemRow): Promise<v
     .insert(albumItems)
     .values(item)
     .onConflictDoUpdate({ target: [albumItems.spaceId, albumItems.id], set: item });
+  publishItem(write, item);
+}
+
+export function publishItem(write: SpaceWrite, item: AlbumItemRow): void {
   write.publishRecord(
     'albumItem',
     {

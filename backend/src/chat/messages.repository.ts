@@ -15,7 +15,7 @@ export type MessageContent = Omit<
   'spaceId' | 'chatId' | 'sequence' | 'senderId' | 'sentAt'
 >;
 
-function publishMessage(write: SpaceWrite, message: MessageRow, audience: Audience): void {
+export function publishMessage(write: SpaceWrite, message: MessageRow, audience: Audience): void {
   const record = { ...message, sentAt: message.sentAt.toISOString() };
   write.publishRecord('message', record, { audience, parentId: message.chatId });
 }

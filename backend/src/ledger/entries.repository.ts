@@ -7,7 +7,7 @@ import { releaseMedia } from '../media/media-references.ts';
 import type { SpaceWrite } from '../sync/space-write.ts';
 import { getLedgerAudience } from './ledger.records.ts';
 
-function publishEntry(write: SpaceWrite, entry: LedgerEntryRow): void {
+export function publishEntry(write: SpaceWrite, entry: LedgerEntryRow): void {
   write.publishRecord(
     'ledgerEntry',
     { ...entry, createdAt: entry.createdAt.toISOString() },

@@ -14,7 +14,11 @@ function getHistoryParentId(memoId: string): string {
   return `${memoId}_history`;
 }
 
-function publishEvent(write: SpaceWrite, memo: Memo, { record, isAuthorOnly }: EventRow): void {
+export function publishEvent(
+  write: SpaceWrite,
+  memo: Memo,
+  { record, isAuthorOnly }: EventRow,
+): void {
   write.publishRecord('memoEvent', record, {
     audience: isAuthorOnly ? [memo.authorId] : null,
     parentId: getHistoryParentId(memo.id),

@@ -84,6 +84,6 @@ export async function updateMemo(
   return getSingleRow(rows);
 }
 
-function publishMemo(write: SpaceWrite, memo: Memo): void {
+export function publishMemo(write: SpaceWrite, memo: Memo): void {
   write.publishRecord('memo', memo, { audience: getMemoAudience(memo) });
 }

@@ -66,6 +66,10 @@ export async function saveState(
       target: [occurrenceStates.memoId, occurrenceStates.occurrenceDate],
       set: values,
     });
+  publishState(write, memo, state);
+}
+
+export function publishState(write: SpaceWrite, memo: Memo, state: OccurrenceState): void {
   write.publishRecord('occurrenceState', state, {
     audience: getMemoAudience(memo),
     parentId: memo.id,
