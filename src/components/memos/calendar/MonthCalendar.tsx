@@ -72,29 +72,31 @@ export function MonthCalendar({ selectedDate, today, marksByDate, onSelect }: Pr
 
   return (
     <Card isPadded={false} className="mt-1 px-2 pb-2 pt-1">
-      <View className="flex-row items-center pl-2.5">
-        <Text role="heading" aria-live="polite" variant="barTitle" className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-end pl-2.5">
+        <Text role="heading" aria-live="polite" variant="barTitle" className="max-w-full grow">
           {format.formatMonthYear(selectedDate)}
         </Text>
-        {!isCurrentMonth && (
-          <Chip
-            variant="tonal"
-            label={format.formatRelativeDay(today, today)}
-            onPress={() => onSelect(today)}
+        <View className="flex-row items-center">
+          {!isCurrentMonth && (
+            <Chip
+              variant="tonal"
+              label={format.formatRelativeDay(today, today)}
+              onPress={() => onSelect(today)}
+            />
+          )}
+          <IconButton
+            icon="chevron-back"
+            variant="plain"
+            label={t('calendar.previousMonth')}
+            onPress={() => changeMonth(-1)}
           />
-        )}
-        <IconButton
-          icon="chevron-back"
-          variant="plain"
-          label={t('calendar.previousMonth')}
-          onPress={() => changeMonth(-1)}
-        />
-        <IconButton
-          icon="chevron-forward"
-          variant="plain"
-          label={t('calendar.nextMonth')}
-          onPress={() => changeMonth(1)}
-        />
+          <IconButton
+            icon="chevron-forward"
+            variant="plain"
+            label={t('calendar.nextMonth')}
+            onPress={() => changeMonth(1)}
+          />
+        </View>
       </View>
       <View aria-hidden className="flex-row pb-1">
         {listWeekdays(format.firstWeekday).map((weekday) => (

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { matchesKindQuery } from '@src/models/memos/kindKeywords';
 import { getKind, KIND_GROUPS, listGroupKinds } from '@src/models/memos/memoKinds';
+import { useTheme } from '@src/theme';
 import { Card, EmptyState, SearchField, SectionHeader, Sheet, Text, Touchable } from '@src/ui';
 
 import { KindTile } from '../KindTile';
@@ -17,10 +18,16 @@ interface Props {
   onClose: () => void;
 }
 
+/** Below this window width, in caption font sizes, a quarter cannot hold "Vaccination". */
+const MIN_FOUR_COLUMN_EMS = 32;
+
 /** The 39 kinds by group, with search and the recently used ones first. */
 export function KindSheet({ isVisible, selectedKind, recentKinds, onSelect, onClose }: Props) {
   const { t } = useTranslation('memos');
   const [query, setQuery] = useState('');
+  const { width, fontScale } = useWindowDimensions();
+  const widthInEms = width / (useTheme().typography.caption.fontSize * fontScale);
+  const columnClassName = widthInEms < MIN_FOUR_COLUMN_EMS ? 'w-1/3' : 'w-1/4';
   const sections = [
     { title: t('kindPicker.recent'), kinds: query === '' ? recentKinds.map(getKind) : [] },
     ...KIND_GROUPS.map((group) => ({
@@ -59,7 +66,7 @@ export function KindSheet({ isVisible, selectedKind, recentKinds, onSelect, onCl
                     onSelect(id);
                     close();
                   }}
-                  className={`w-1/4 items-center gap-1.5 rounded-tile border-2 py-2 ${
+                  className={`${columnClassName} items-center gap-1.5 rounded-tile border-2 py-2 ${
                     id === selectedKind ? 'border-primary' : 'border-transparent'
                   }`}
                 >

@@ -64,7 +64,7 @@ export function OccurrenceRow({ occurrence, clock, showsDate }: Props) {
     <ListRow
       leading={<KindTile kind={details.kind} />}
       title={details.title}
-      titleLineCount={2}
+      titleLineCount={3}
       subtitle={<OccurrenceSummary occurrence={occurrence} clock={clock} showsDate={showsDate} />}
       trailing={renderStatus()}
       onPress={openDetail}
