@@ -76,6 +76,7 @@ test('detail, history and editor', async ({ openApp, family, t }) => {
 
 test('new memo', async ({ openApp, family, t }) => {
   const page = await openApp({ user: family.mei, preparePage: setMorningClock });
+  await expect(page.getByText(DENTIST_TITLE)).toBeVisible();
   await pressButton(page, t('memos:add'));
   await pressButton(page, t('actions.save'));
   await expect(page.getByText(t('memos:errors.titleRequired'))).toBeVisible();
