@@ -2,7 +2,7 @@ import pg from 'pg';
 
 import { withClient } from '../src/db/connect-client.ts';
 
-export function getDatabaseName(databaseUrl: string): string {
+function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 

@@ -2,6 +2,7 @@ import { describe, expect, it, vi } from 'vitest';
 
 import { FakePushSender } from '../dev/fakePush.ts';
 import { PushSender } from '../src/adapters/push-sender.ts';
+import { DAY_MS } from '../src/domain/local-date.ts';
 import { JoinsService } from '../src/invitations/joins.service.ts';
 import { SpacePlansService } from '../src/members/space-plans.service.ts';
 import { insertBlock } from '../src/safety/blocks.repository.ts';
@@ -16,8 +17,6 @@ import {
   readSpace,
 } from './support/invitation-requests.ts';
 import { setUpTestServer } from './support/test-server.ts';
-
-const DAY_MS = 86_400_000;
 
 const push = new FakePushSender();
 const server = setUpTestServer({

@@ -1,6 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 
 import { insertSystemAuditEntry } from '../src/audit/audit.repository.ts';
+import { DAY_MS } from '../src/domain/local-date.ts';
 import { MembershipHooks } from '../src/spaces/membership-hooks.ts';
 import {
   confirmJoin,
@@ -13,8 +14,6 @@ import {
 import { uploadMedia } from './support/media-uploads.ts';
 import { setUpTestServer } from './support/test-server.ts';
 import type { TestUser } from './support/test-user.ts';
-
-const DAY_MS = 86_400_000;
 
 const server = setUpTestServer();
 

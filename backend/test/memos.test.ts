@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
+import { DAY_MS } from '../src/domain/local-date.ts';
 import { listMemoOccurrences } from '../src/domain/memos/memo-occurrences.ts';
 import { MembershipHooks } from '../src/spaces/membership-hooks.ts';
 import { readStorageUsed, uploadMedia } from './support/media-uploads.ts';
@@ -210,7 +211,7 @@ describe('deleting a memo', () => {
   it('is final after 30 days', async () => {
     const memo = await createMemo();
     await memo.deleteMemo(member);
-    vi.setSystemTime(Date.now() + 31 * 86_400_000);
+    vi.setSystemTime(Date.now() + 31 * DAY_MS);
 
     await server.jobs.runCronJob('purge_deleted_memos');
 

@@ -3,6 +3,7 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { FakePushSender } from '../dev/fakePush.ts';
 import { PushSender } from '../src/adapters/push-sender.ts';
 import { SessionsService } from '../src/auth/sessions.service.ts';
+import { DAY_MS } from '../src/domain/local-date.ts';
 import { insertBlock } from '../src/safety/blocks.repository.ts';
 import { getSpace } from '../src/spaces/spaces.repository.ts';
 import { MEMO_DATE, MEMO_FIELDS, MemoClient } from './support/memo-client.ts';
@@ -104,7 +105,7 @@ describe('the email fallback', () => {
     await reportDevice(creator);
 
     for (let dayIndex = 0; dayIndex < 10; dayIndex++)
-      await runJobsAt(Date.parse(FIRE_AT) + dayIndex * 86_400_000);
+      await runJobsAt(Date.parse(FIRE_AT) + dayIndex * DAY_MS);
 
     expect(listSubjects(creator)).toHaveLength(3);
   });

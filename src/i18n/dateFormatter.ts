@@ -1,12 +1,13 @@
 import type { TFunction } from 'i18next';
 
+import { DAY_MS, getDatePart, padNumber } from '@domain/local-date';
+
 /**
  * A wall-clock string ('YYYY-MM-DD', 'YYYY-MM-DDTHH:mm', 'YYYY-MM' or 'HH:mm'), which is shown as
  * written, or an instant (a Date or an ISO string with an offset), shown in the device's zone.
  */
 export type DateInput = Date | string;
 
-const MS_PER_DAY = 86_400_000;
 const INSTANT_PATTERN = /T.*(Z|[+-]\d\d:?\d\d)$/;
 /** A Sunday, so that adding a weekday index (0-6) gives a date on that weekday. */
 const REFERENCE_SUNDAY_MS = Date.UTC(2023, 0, 1);
@@ -38,7 +39,7 @@ function isWallClock(value: DateInput): value is string {
 
 /** Returns the calendar day of `value` as the timestamp of that day's midnight in UTC. */
 function getDayTimestamp(value: DateInput): number {
-  if (isWallClock(value)) return Date.parse(value.slice(0, 10));
+  if (isWallClock(value)) return Date.parse(getDatePart(value));
   const date = new Date(value);
   return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate());
 }
@@ -82,15 +83,15 @@ export function createDateFormatter(locale: string, uses24HourClock: boolean, t:
   /** "17:00" or "5:00 pm". */
   function formatTime(value: DateInput): string {
     const { hour, minute } = getClockTime(value);
-    const minuteText = String(minute).padStart(2, '0');
-    if (uses24HourClock) return `${String(hour).padStart(2, '0')}:${minuteText}`;
+    const minuteText = padNumber(minute);
+    if (uses24HourClock) return `${padNumber(hour)}:${minuteText}`;
     const time = `${hour % 12 || 12}:${minuteText}`;
     return t(hour < 12 ? 'format.timeAm' : 'format.timePm', { time });
   }
 
   /** "Today", "Tomorrow" or "Yesterday"; null for any other day. */
   function getRelativeDayName(value: DateInput, now: DateInput = new Date()): string | null {
-    const dayOffset = (getDayTimestamp(value) - getDayTimestamp(now)) / MS_PER_DAY;
+    const dayOffset = (getDayTimestamp(value) - getDayTimestamp(now)) / DAY_MS;
     if (dayOffset === 0) return t('format.today');
     if (dayOffset === 1) return t('format.tomorrow');
     if (dayOffset === -1) return t('format.yesterday');
@@ -127,6 +128,6 @@ export function createDateFormatter(locale: string, uses24HourClock: boolean, t:
       formatTimestamp(Date.UTC(LEAP_YEAR, month - 1), `${width}Month`),
     /** "Tue", "Tuesday" or "T". `weekday` is 0 for Sunday to 6, as in `Date.getDay`. */
     formatWeekday: (weekday: number, width: Width | 'narrow' = 'short') =>
-      formatTimestamp(REFERENCE_SUNDAY_MS + weekday * MS_PER_DAY, `${width}Weekday`),
+      formatTimestamp(REFERENCE_SUNDAY_MS + weekday * DAY_MS, `${width}Weekday`),
   };
 }

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Language } from '@domain/fields';
+import { MINUTE_MS, padNumber } from '@domain/local-date';
 
 import { createDateFormatter } from './dateFormatter';
 
@@ -14,7 +15,6 @@ export interface FormatSettings {
   firstWeekday: number;
 }
 
-const MS_PER_MINUTE = 60_000;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 1440;
 const BYTE_UNITS = ['B', 'KB', 'MB', 'GB', 'TB'];
@@ -59,7 +59,7 @@ export function createFormatter(settings: FormatSettings, t: TFunction) {
 
     /** "in 45 min", "3 hours ago" or "now". */
     formatRelativeTime(instant: Date | string, now: Date = new Date()): string {
-      const minutes = Math.round((new Date(instant).getTime() - now.getTime()) / MS_PER_MINUTE);
+      const minutes = Math.round((new Date(instant).getTime() - now.getTime()) / MINUTE_MS);
       if (minutes === 0) return t('format.now');
       const duration = formatDuration(roundMinutes(Math.abs(minutes)));
       return t(minutes > 0 ? 'format.future' : 'format.past', { duration });
@@ -68,7 +68,7 @@ export function createFormatter(settings: FormatSettings, t: TFunction) {
     /** The length of a recording: "0:42". */
     formatSeconds(totalSeconds: number): string {
       const seconds = Math.max(0, Math.round(totalSeconds));
-      return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+      return `${Math.floor(seconds / 60)}:${padNumber(seconds % 60)}`;
     },
 
     /** "1,284.5", with at most one decimal. */

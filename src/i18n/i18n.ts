@@ -6,8 +6,8 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { LANGUAGES, type Language } from '@domain/fields';
+import { resolveLanguage } from '@domain/languages';
 
-import { resolveLanguage } from './languages';
 import { resources } from './resources';
 
 export function getDeviceLanguage(): Language {

@@ -2,6 +2,8 @@ import { getCalendars, getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 
+import { isSameValue } from '@domain/values';
+
 import { createFormatter, type FormatSettings, type Formatter } from './formatter';
 import { getLanguage, i18n } from './i18n';
 
@@ -28,7 +30,7 @@ const useFormatterStore = create(() => createState(readFormatSettings()));
 
 function refreshFormatter(): void {
   const settings = readFormatSettings();
-  if (JSON.stringify(settings) === JSON.stringify(useFormatterStore.getState().settings)) return;
+  if (isSameValue(settings, useFormatterStore.getState().settings)) return;
   useFormatterStore.setState(createState(settings));
 }
 

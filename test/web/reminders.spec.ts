@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
+import { DAY_MS } from '@domain/local-date';
+
 import { expect, test } from './support/fixtures';
 import { listPendingNotifications } from './support/reminderSteps';
 
 /** The next `MM-DD` that is at least two days away. */
 function getUpcomingDate(monthAndDay: string): string {
   const year = new Date().getUTCFullYear();
-  const isAhead = Date.parse(`${year}-${monthAndDay}`) > Date.now() + 2 * 86_400_000;
+  const isAhead = Date.parse(`${year}-${monthAndDay}`) > Date.now() + 2 * DAY_MS;
   return `${isAhead ? year : year + 1}-${monthAndDay}`;
 }
 
@@ -57,7 +59,7 @@ test("the author sees when a reminder has reached the assignee's phone", async (
 }) => {
   const { spaceId, mei, xiulan } = family;
   const memoId = randomUUID();
-  const date = new Date(Date.now() + 2 * 86_400_000).toISOString().slice(0, 10);
+  const date = new Date(Date.now() + 2 * DAY_MS).toISOString().slice(0, 10);
   await mei.api.post(`/spaces/${spaceId}/memos`, {
     data: {
       id: memoId,

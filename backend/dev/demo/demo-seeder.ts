@@ -6,6 +6,7 @@ import { ModuleRef } from '@nestjs/core';
 import { insertUser } from '../../src/accounts/users.repository.ts';
 import { Database } from '../../src/db/database.ts';
 import { LANGUAGES, type Language } from '../../src/domain/fields.ts';
+import { DAY_MS } from '../../src/domain/local-date.ts';
 import { toSpaceRecord } from '../../src/spaces/spaces.records.ts';
 import { insertSpace } from '../../src/spaces/spaces.repository.ts';
 import { SpacesService } from '../../src/spaces/spaces.service.ts';
@@ -22,7 +23,7 @@ import { seedTree } from './seed-tree.ts';
 export const DEMO_DOMAIN = 'lin.example';
 
 const FEATURE_SEEDS = [seedTree, seedMembers, seedMemos, seedAlbum, seedChat, seedLedger];
-const YEAR_MS = 365 * 86_400_000;
+const YEAR_MS = 365 * DAY_MS;
 
 @Injectable()
 export class DemoSeeder {

@@ -2,13 +2,16 @@ import { randomUUID } from 'node:crypto';
 
 import {
   createWeightedSplits,
-  getDateInMonth,
-  getMonthOfDate,
   MAX_BILL_DAY,
-  shiftMonth,
   type LedgerCategory,
 } from '../../src/domain/ledger.ts';
-import { addDays, parseDateParts } from '../../src/domain/local-date.ts';
+import {
+  addDays,
+  getDateInMonth,
+  getMonthOfDate,
+  parseDateParts,
+  shiftMonth,
+} from '../../src/domain/local-date.ts';
 import { getLocalDate } from '../../src/domain/time-zone.ts';
 import { BillsService } from '../../src/ledger/bills.service.ts';
 import { insertEntry } from '../../src/ledger/entries.repository.ts';

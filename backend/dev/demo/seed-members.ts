@@ -1,10 +1,9 @@
 import { insertUser } from '../../src/accounts/users.repository.ts';
 import { insertSystemAuditEntry } from '../../src/audit/audit.repository.ts';
+import { DAY_MS } from '../../src/domain/local-date.ts';
 import { insertInvitation } from '../../src/invitations/invitations.repository.ts';
 import { SpaceWriter } from '../../src/sync/space-writer.ts';
 import type { DemoFamily } from './demo-family.ts';
-
-const DAY_MS = 86_400_000;
 
 /** Adds the family's past to the management log, and Mei's brother Jun as an applicant. */
 export async function seedMembers(family: DemoFamily): Promise<void> {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { addDays, DAY_MS, MINUTE_MS } from '../../src/domain/local-date.ts';
+import { addDays, DAY_MS, getDatePart, MINUTE_MS } from '../../src/domain/local-date.ts';
 import { pickSchedule } from '../../src/domain/memos/memo-edits.ts';
 import {
   memoInputSchema,
@@ -189,7 +189,7 @@ async function actAfterStart(
   const delayMs = (action === 'confirm' ? 25 : 4) * MINUTE_MS;
   const actedAt = new Date(convertLocalToEpochMs(memo.startLocal, memo.zone) + delayMs);
   if (actedAt > new Date()) return;
-  const key = { memoId: memo.id, occurrenceDate: memo.startLocal.slice(0, 10) };
+  const key = { memoId: memo.id, occurrenceDate: getDatePart(memo.startLocal) };
   await family
     .getService(OccurrencesService)
     .applyAction(family.members[actor], key, { action, actedAt: actedAt.toISOString() });

@@ -71,8 +71,8 @@ function encodeKeyFrame(frame: Buffer, width: number, height: number, frameIndex
       new Uint8Array(size * size).map((_, index) => {
         const y = top + Math.floor(index / size) * step;
         const pixel = (y * width + left + (index % size) * step) * 3;
-        const read = (channel: number) => frame.readUInt8(pixel + channel);
-        return red * read(0) + green * read(1) + blue * read(2) + offset;
+        const readChannel = (channel: number) => frame.readUInt8(pixel + channel);
+        return red * readChannel(0) + green * readChannel(1) + blue * readChannel(2) + offset;
       });
   };
   const samplers = [sampleBlock(LUMA, 1), sampleBlock(BLUE_CHROMA, 2), sampleBlock(RED_CHROMA, 2)];

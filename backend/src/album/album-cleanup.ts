@@ -11,6 +11,7 @@ import { getPlanLimits } from '../domain/plans.ts';
 import { JobRunner } from '../jobs/job-runner.ts';
 import { UploadsService } from '../media/uploads.service.ts';
 import { MembershipHooks } from '../spaces/membership-hooks.ts';
+import { listSpaceIds } from '../spaces/spaces.repository.ts';
 import type { SpaceWrite } from '../sync/space-write.ts';
 import { SpaceWriter } from '../sync/space-writer.ts';
 import { eraseItems } from './album.repository.ts';
@@ -41,11 +42,7 @@ export class AlbumCleanup implements OnModuleInit {
 
   private async purgeItems(): Promise<void> {
     const isExpired = lte(albumItems.deletedAt, new Date(Date.now() - RETENTION_MS));
-    const spaces = await this.database.db
-      .selectDistinct({ spaceId: albumItems.spaceId })
-      .from(albumItems)
-      .where(isExpired);
-    for (const { spaceId } of spaces) {
+    for (const spaceId of await listSpaceIds(this.database.db, albumItems, isExpired)) {
       await this.writer.applySystemWrite(spaceId, (write) => eraseItems(write, isExpired));
     }
   }

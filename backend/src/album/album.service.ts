@@ -110,7 +110,7 @@ export class AlbumService {
 }
 
 /** Deletes an item as its adder, or as an admin (logged). An item already deleted stays as it is. */
-export async function moveItemToRecentlyDeleted(write: MemberWrite, itemId: string): Promise<void> {
+async function moveItemToRecentlyDeleted(write: MemberWrite, itemId: string): Promise<void> {
   const item = await findItem(write, eq(albumItems.id, itemId));
   if (!item || item.deletedAt) return;
   const { userId } = write.member;

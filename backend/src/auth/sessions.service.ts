@@ -7,6 +7,7 @@ import { Database, type Executor } from '../db/database.ts';
 import { sessions } from '../db/schema/accounts.ts';
 import { memberships } from '../db/schema/spaces.ts';
 import { idSchema } from '../domain/fields.ts';
+import { DAY_MS } from '../domain/local-date.ts';
 import { ApiError } from '../errors/api-error.ts';
 import { publishEvent } from '../events/server-events.ts';
 import { isActiveMembership } from '../spaces/memberships.repository.ts';
@@ -15,7 +16,7 @@ import type { Tokens } from './auth.schemas.ts';
 import { generateToken, hashToken } from './secrets.ts';
 
 /** A sign-in ends after this long without a refresh. */
-const IDLE_LIFETIME_MS = 180 * 86_400_000;
+const IDLE_LIFETIME_MS = 180 * DAY_MS;
 
 /** A refresh token is `<sessionId>.<random>`, so that a stale one still identifies its sign-in. */
 function generateRefreshToken(sessionId: string) {

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
 import { idSchema } from './fields.ts';
+import { DAY_MS } from './local-date.ts';
 import { relationshipSchema, type Relationship } from './tree/relationship.ts';
 
-export const INVITATION_LIFETIME_MS = 7 * 86_400_000;
+export const INVITATION_LIFETIME_MS = 7 * DAY_MS;
 
 /** A character of the server's readable alphabet, which has no 0, 1, I, L or O. */
 const CODE_CHARACTER = '[2-9A-HJKMNP-Z]';
@@ -26,7 +27,7 @@ function createTypedCodeSchema(length: number) {
     .regex(new RegExp(`^${CODE_CHARACTER}{${length}}$`), 'invalidCode');
 }
 
-export const inviteCodeSchema = createTypedCodeSchema(8);
+const inviteCodeSchema = createTypedCodeSchema(8);
 export const accountIdSchema = createTypedCodeSchema(9);
 
 const tokenKeySchema = z.object({

@@ -2,7 +2,7 @@ import { formatCsv, type CsvCell } from './csv.ts';
 import { getSpendingMinor, type EntryKind, type LedgerCategory, type Payment } from './ledger.ts';
 import { formatAmountText } from './money.ts';
 
-export const LEDGER_CSV_COLUMNS = [
+const LEDGER_CSV_COLUMNS = [
   'date',
   'ledger',
   'kind',

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { isCurrencyCode } from './currency.ts';
 import { createTextSchema, idSchema } from './fields.ts';
-import { addMonths, isValidLocalDate } from './local-date.ts';
+import { addMonths, getDateInMonth, getMonthOfDate, isValidLocalDate } from './local-date.ts';
 import { MAX_AMOUNT_MINOR, splitAmount, sumAmounts } from './money.ts';
 
 export const LEDGER_CATEGORIES = [
@@ -103,19 +103,6 @@ export function canEditLedgerRecord(
 ): boolean {
   if (record.ownerId === editor.userId) return true;
   return record.shared && (editor.isAdmin || record.payerPersonId === editor.personId);
-}
-
-/** `date` is 'YYYY-MM-DD' and the result is 'YYYY-MM'. */
-export function getMonthOfDate(date: string): string {
-  return date.slice(0, 7);
-}
-
-export function shiftMonth(month: string, monthCount: number): string {
-  return getMonthOfDate(addMonths(getDateInMonth(month, 1), monthCount));
-}
-
-export function getDateInMonth(month: string, dayOfMonth: number): string {
-  return `${month}-${String(dayOfMonth).padStart(2, '0')}`;
 }
 
 /** The first date, from `today` on, that falls on `dayOfMonth`. */

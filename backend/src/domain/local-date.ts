@@ -75,6 +75,25 @@ export function addMonths(localDate: string, monthCount: number): string {
   return formatDateParts({ year, month, day: Math.min(start.day, getDaysInMonth(year, month)) });
 }
 
+/** Returns `YYYY-MM`. Accepts a local date or a local date-time. */
+export function getMonthOfDate(local: string): string {
+  return local.slice(0, 7);
+}
+
+/** `month` is `YYYY-MM`. */
+export function getDateInMonth(month: string, dayOfMonth: number): string {
+  return `${month}-${padNumber(dayOfMonth)}`;
+}
+
+export function getMonthStart(localDate: string): string {
+  return getDateInMonth(getMonthOfDate(localDate), 1);
+}
+
+/** `month` and the result are `YYYY-MM`. */
+export function shiftMonth(month: string, monthCount: number): string {
+  return getMonthOfDate(addMonths(getDateInMonth(month, 1), monthCount));
+}
+
 /** 0 is Sunday and 6 is Saturday, as in `Date.getDay`. */
 export function getWeekday(localDate: string): number {
   return new Date(toEpochDay(localDate) * DAY_MS).getUTCDay();

@@ -1,10 +1,8 @@
-import { ALBUM_ERROR_STATUSES } from '../album/album.errors.ts';
 import { CHAT_ERROR_STATUSES } from '../chat/chat.errors.ts';
 import { LEDGER_ERROR_STATUSES } from '../ledger/ledger.errors.ts';
 import { MEDIA_ERROR_STATUSES } from '../media/media.errors.ts';
 import { MEMBERS_ERROR_STATUSES } from '../members/members.errors.ts';
 import { MEMOS_ERROR_STATUSES } from '../memos/memos.errors.ts';
-import { NOTIFICATIONS_ERROR_STATUSES } from '../notifications/notifications.errors.ts';
 import { SETTINGS_ERROR_STATUSES } from '../settings/settings.errors.ts';
 import { TREE_ERROR_STATUSES } from '../tree/tree.errors.ts';
 
@@ -28,10 +26,8 @@ export const ERROR_STATUSES = {
   MAIL_UNAVAILABLE: 503,
   UNAVAILABLE: 503,
   ...MEMOS_ERROR_STATUSES,
-  ...NOTIFICATIONS_ERROR_STATUSES,
   ...TREE_ERROR_STATUSES,
   ...MEDIA_ERROR_STATUSES,
-  ...ALBUM_ERROR_STATUSES,
   ...CHAT_ERROR_STATUSES,
   ...LEDGER_ERROR_STATUSES,
   ...MEMBERS_ERROR_STATUSES,

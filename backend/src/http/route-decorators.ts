@@ -20,6 +20,9 @@ import { writeResultSchema } from '../sync/write-schemas.ts';
 
 export const IS_PUBLIC = 'isPublic';
 
+/** The OpenAPI schema of a file, as a form's part or as a response. */
+export const BINARY_SCHEMA = { type: 'string', format: 'binary' };
+
 /** Exempts a route from sign-in. */
 export function Public() {
   return applyDecorators(SetMetadata(IS_PUBLIC, true), ApiExtension('x-public', true));

@@ -3,9 +3,11 @@ import { and, eq, lt, lte, notInArray } from 'drizzle-orm';
 
 import { Database } from '../db/database.ts';
 import { invitations, OPEN_STATUSES } from '../db/schema/invitations.ts';
+import { DAY_MS } from '../domain/local-date.ts';
 import { signalUser } from '../events/server-events.ts';
 import { JobRunner } from '../jobs/job-runner.ts';
 import { MembershipHooks } from '../spaces/membership-hooks.ts';
+import { listSpaceIds } from '../spaces/spaces.repository.ts';
 import type { SpaceWrite } from '../sync/space-write.ts';
 import { SpaceWriter } from '../sync/space-writer.ts';
 import {
@@ -15,7 +17,7 @@ import {
 } from './invitations.repository.ts';
 
 /** How long an old link still says why it stopped working. */
-const CLOSED_RETENTION_MS = 365 * 86_400_000;
+const CLOSED_RETENTION_MS = 365 * DAY_MS;
 
 /** Keeps invitations in step with membership and time. */
 @Injectable()
@@ -46,11 +48,7 @@ export class InvitationCleanup implements OnModuleInit {
     const { db } = this.database;
     const now = new Date();
     const isExpired = and(eq(invitations.status, 'pending'), lte(invitations.expiresAt, now));
-    const rows = await db
-      .selectDistinct({ spaceId: invitations.spaceId })
-      .from(invitations)
-      .where(isExpired);
-    for (const { spaceId } of rows) {
+    for (const spaceId of await listSpaceIds(db, invitations, isExpired)) {
       await this.writer.applySystemWrite(spaceId, (write) =>
         closeOpenInvitations(write, isExpired, 'expired'),
       );

@@ -7,9 +7,8 @@ import { invitations, OPEN_STATUSES, type InvitationRow } from '../db/schema/inv
 import { blocks } from '../db/schema/safety.ts';
 import { spaces } from '../db/schema/spaces.ts';
 import { INVITATION_LIFETIME_MS } from '../domain/invitations.ts';
-import { hasAdminPowers } from '../domain/spaces.ts';
 import { signalUser } from '../events/server-events.ts';
-import { listActiveMembers } from '../spaces/memberships.repository.ts';
+import { listAdminIds } from '../spaces/memberships.repository.ts';
 import type { SpaceWrite } from '../sync/space-write.ts';
 
 export type NewInvitation = Omit<typeof invitations.$inferInsert, 'spaceId' | 'expiresAt'>;
@@ -31,11 +30,6 @@ export function listOpenInvitations(write: SpaceWrite, condition?: SQL): Promise
     .select()
     .from(invitations)
     .where(and(eq(invitations.spaceId, write.space.id), isOpen, condition));
-}
-
-export async function listAdminIds({ db, space }: SpaceWrite): Promise<string[]> {
-  const members = await listActiveMembers(db, space.id);
-  return members.filter(({ role }) => hasAdminPowers(role)).map(({ userId }) => userId);
 }
 
 /** Sends an open invitation to its inviter and the admins, and a tombstone for a closed one. */

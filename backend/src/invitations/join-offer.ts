@@ -53,7 +53,7 @@ export async function loadJoinOffer(
     : offer;
 }
 
-export function findWaitingRequest(db: Executor, spaceId: string, userId: string) {
+function findWaitingRequest(db: Executor, spaceId: string, userId: string) {
   return findInvitation(
     db,
     eq(invitations.spaceId, spaceId),

@@ -14,6 +14,8 @@ import { requireFound } from '../errors/api-error.ts';
 import { findMedia, getThumbnailKey } from '../media/media.repository.ts';
 import { MediaStore } from '../media/store/media-store.ts';
 import { RateLimiter } from '../rate-limit/rate-limiter.ts';
+import { listAdminIds } from '../spaces/memberships.repository.ts';
+import { listSpaceIds } from '../spaces/spaces.repository.ts';
 import type { SpaceWrite } from '../sync/space-write.ts';
 import { SpaceWriter } from '../sync/space-writer.ts';
 import { AdmissionService, assertCapacity } from './admission.service.ts';
@@ -22,7 +24,6 @@ import {
   closeOwnInvitations,
   findInvitation,
   insertInvitation,
-  listAdminIds,
   updateInvitation,
 } from './invitations.repository.ts';
 import type { JoinConfirmation, JoinPreview } from './invitations.schemas.ts';
@@ -81,11 +82,12 @@ export class JoinsService {
 
   /** Takes the user's name off every waiting list. Call it before deleting their account. */
   async withdrawAllJoins(userId: string): Promise<void> {
-    const rows = await this.database.db
-      .selectDistinct({ spaceId: invitations.spaceId })
-      .from(invitations)
-      .where(eq(invitations.inviteeId, userId));
-    for (const { spaceId } of rows) {
+    const spaceIds = await listSpaceIds(
+      this.database.db,
+      invitations,
+      eq(invitations.inviteeId, userId),
+    );
+    for (const spaceId of spaceIds) {
       await this.writer.applySystemWrite(spaceId, (write) => closeOwnInvitations(write, userId));
     }
   }

@@ -4,6 +4,7 @@ import type { Executor } from '../db/database.ts';
 import { recurringBills, type RecurringBillRow } from '../db/schema/ledger.ts';
 import { getLedgerKey } from '../domain/ledger.ts';
 import { getStartOfDay } from '../domain/time-zone.ts';
+import { listSpaceIds } from '../spaces/spaces.repository.ts';
 import type { SpaceWrite } from '../sync/space-write.ts';
 import { getLedgerAudience } from './ledger.records.ts';
 
@@ -41,12 +42,8 @@ export function listDueBills(write: SpaceWrite): Promise<RecurringBillRow[]> {
   return listBills(write, isDue(write.now));
 }
 
-export async function listSpaceIdsWithDueBills(db: Executor, now: Date): Promise<string[]> {
-  const rows = await db
-    .selectDistinct({ spaceId: recurringBills.spaceId })
-    .from(recurringBills)
-    .where(isDue(now));
-  return rows.map((row) => row.spaceId);
+export function listSpaceIdsWithDueBills(db: Executor, now: Date): Promise<string[]> {
+  return listSpaceIds(db, recurringBills, isDue(now));
 }
 
 export async function insertBill(write: SpaceWrite, bill: BillValues): Promise<RecurringBillRow> {

@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
 
 import type { RecurringBillRow } from '../db/schema/ledger.ts';
-import { getDateInMonth, getMonthOfDate, getNextBillDate } from '../domain/ledger.ts';
+import { getNextBillDate } from '../domain/ledger.ts';
+import { getDateInMonth, getMonthOfDate } from '../domain/local-date.ts';
 import { getLocalDate } from '../domain/time-zone.ts';
 import type { MemberContext } from '../http/request-context.ts';
 import { mergeFieldEdits } from '../sync/field-merge.ts';

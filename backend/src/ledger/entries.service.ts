@@ -2,7 +2,8 @@ import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 
 import { ledgerEntries, type LedgerEntryRow } from '../db/schema/ledger.ts';
-import { getLedgerKey, getMonthOfDate } from '../domain/ledger.ts';
+import { getLedgerKey } from '../domain/ledger.ts';
+import { getMonthOfDate } from '../domain/local-date.ts';
 import type { MemberContext } from '../http/request-context.ts';
 import { attachMedia } from '../media/media-references.ts';
 import { mergeFieldEdits } from '../sync/field-merge.ts';

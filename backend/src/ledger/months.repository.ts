@@ -2,14 +2,8 @@ import { and, eq } from 'drizzle-orm';
 
 import { getSingleRow } from '../db/database.ts';
 import { budgets, closedMonths } from '../db/schema/ledger.ts';
-import {
-  getBudgetId,
-  getClosedMonthId,
-  getDateInMonth,
-  getMonthOfDate,
-  listBudgetLimits,
-  shiftMonth,
-} from '../domain/ledger.ts';
+import { getBudgetId, getClosedMonthId, listBudgetLimits } from '../domain/ledger.ts';
+import { addMonths, getMonthOfDate, getMonthStart } from '../domain/local-date.ts';
 import { ApiError } from '../errors/api-error.ts';
 import type { MemberWrite, SpaceWrite } from '../sync/space-write.ts';
 import { getLedgerAudience } from './ledger.records.ts';
@@ -49,7 +43,7 @@ export async function findFirstOpenDate(
 ): Promise<string> {
   let openDate = date;
   while (await isMonthClosed(write, ledgerKey, getMonthOfDate(openDate))) {
-    openDate = getDateInMonth(shiftMonth(getMonthOfDate(openDate), 1), 1);
+    openDate = addMonths(getMonthStart(openDate), 1);
   }
   return openDate;
 }

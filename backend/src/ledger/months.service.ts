@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
 
 import { insertAuditEntry } from '../audit/audit.repository.ts';
-import { getClosedMonthId, getLedgerKey, getMonthOfDate } from '../domain/ledger.ts';
+import { getClosedMonthId, getLedgerKey } from '../domain/ledger.ts';
+import { getMonthOfDate } from '../domain/local-date.ts';
 import { getLocalDate } from '../domain/time-zone.ts';
 import { ApiError } from '../errors/api-error.ts';
 import type { MemberContext } from '../http/request-context.ts';

@@ -5,6 +5,7 @@ import { Database } from '../db/database.ts';
 import { mediaFiles } from '../db/schema/media.ts';
 import { JobRunner } from '../jobs/job-runner.ts';
 import { MembershipHooks } from '../spaces/membership-hooks.ts';
+import { listSpaceIds } from '../spaces/spaces.repository.ts';
 import { SpaceWriter } from '../sync/space-writer.ts';
 import { getThumbnailKey } from './media.repository.ts';
 import { DELETE_OBJECTS_JOB, enqueueObjectDeletion, reconcileMedia } from './storage-accounting.ts';
@@ -40,11 +41,7 @@ export class MediaCleanup implements OnModuleInit {
 
   private async purgeUploads(): Promise<void> {
     const isExpired = lte(mediaFiles.expiresAt, new Date());
-    const spaces = await this.database.db
-      .selectDistinct({ spaceId: mediaFiles.spaceId })
-      .from(mediaFiles)
-      .where(isExpired);
-    for (const { spaceId } of spaces) {
+    for (const spaceId of await listSpaceIds(this.database.db, mediaFiles, isExpired)) {
       await this.writer.applySystemWrite(spaceId, async (write) => {
         const files = await write.db
           .select({ id: mediaFiles.id })

@@ -7,7 +7,7 @@ import type { MediaRow } from '../db/schema/media.ts';
 import { MAX_RECORDING_BYTES } from '../domain/media-limits.ts';
 import { ApiError, requireFound } from '../errors/api-error.ts';
 import { CurrentUser, type UserContext } from '../http/request-context.ts';
-import { IdParam, Returns } from '../http/route-decorators.ts';
+import { BINARY_SCHEMA, IdParam, Returns } from '../http/route-decorators.ts';
 import { parseByteRange } from './byte-range.ts';
 import { findReadableMedia, getThumbnailKey } from './media.repository.ts';
 import { mediaSummarySchema, uploadFieldsSchema } from './media.schemas.ts';
@@ -16,7 +16,6 @@ import { MediaStore } from './store/media-store.ts';
 import { TemporaryDirectories } from './temporary-directories.ts';
 import { UploadsService } from './uploads.service.ts';
 
-const BINARY_SCHEMA = { type: 'string', format: 'binary' };
 const UPLOAD_FORM_SCHEMA = {
   type: 'object',
   required: ['id', 'spaceId', 'file'],

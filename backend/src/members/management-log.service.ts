@@ -2,11 +2,12 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 
 import { deleteAuditEntriesBefore, listAuditEntries } from '../audit/audit.repository.ts';
 import { Database } from '../db/database.ts';
+import { DAY_MS } from '../domain/local-date.ts';
 import type { MemberContext } from '../http/request-context.ts';
 import { JobRunner } from '../jobs/job-runner.ts';
 import { assertAdmin } from '../spaces/permissions.ts';
 
-const RETENTION_MS = 365 * 86_400_000;
+const RETENTION_MS = 365 * DAY_MS;
 const PAGE_SIZE = 50;
 
 @Injectable()

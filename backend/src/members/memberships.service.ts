@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { insertSystemAuditEntry } from '../audit/audit.repository.ts';
 import { spaces } from '../db/schema/spaces.ts';
 import { idSchema } from '../domain/fields.ts';
+import { DAY_MS } from '../domain/local-date.ts';
 import type { Role } from '../domain/spaces.ts';
 import { ApiError, requireFound } from '../errors/api-error.ts';
 import { signalUser } from '../events/server-events.ts';
@@ -15,7 +16,7 @@ import { findActiveMembership, saveMembership } from '../spaces/memberships.repo
 import type { SpaceWrite } from '../sync/space-write.ts';
 import { SpaceWriter } from '../sync/space-writer.ts';
 
-const PRIVATE_DATA_RETENTION_MS = 30 * 86_400_000;
+const PRIVATE_DATA_RETENTION_MS = 30 * DAY_MS;
 
 const erasureSchema = z.object({ spaceId: idSchema, userId: idSchema });
 const ERASURE_JOB = { name: 'erase_former_member_data', payloadSchema: erasureSchema };

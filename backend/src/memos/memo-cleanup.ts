@@ -8,6 +8,7 @@ import { DAY_MS } from '../domain/local-date.ts';
 import { JobRunner } from '../jobs/job-runner.ts';
 import { releaseMedia } from '../media/media-references.ts';
 import { MembershipHooks } from '../spaces/membership-hooks.ts';
+import { listSpaceIds } from '../spaces/spaces.repository.ts';
 import type { SpaceWrite } from '../sync/space-write.ts';
 import { SpaceWriter } from '../sync/space-writer.ts';
 import { deleteEvents } from './memo-history.ts';
@@ -58,11 +59,7 @@ export class MemoCleanup implements OnModuleInit {
 
   private async purgeDeletedMemos(): Promise<void> {
     const isExpired = lt(memos.deletedAt, new Date(Date.now() - DELETED_RETENTION_MS));
-    const rows = await this.database.db
-      .selectDistinct({ spaceId: memos.spaceId })
-      .from(memos)
-      .where(isExpired);
-    for (const { spaceId } of rows) {
+    for (const spaceId of await listSpaceIds(this.database.db, memos, isExpired)) {
       await this.writer.applySystemWrite(spaceId, (write) => purgeMemos(write, isExpired));
     }
   }

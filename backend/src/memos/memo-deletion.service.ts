@@ -5,11 +5,11 @@ import type { MemoRow } from '../db/schema/memos.ts';
 import {
   applyMemoDeletion,
   applyMemoRestoration,
-  isSameValue,
   resolveScope,
   type MemoTarget,
 } from '../domain/memos/memo-edits.ts';
 import { hasAdminPowers } from '../domain/spaces.ts';
+import { isSameValue } from '../domain/values.ts';
 import type { MemberContext } from '../http/request-context.ts';
 import { setMediaSuspended } from '../media/media-references.ts';
 import { eraseNotifications } from '../notifications/notifications.repository.ts';

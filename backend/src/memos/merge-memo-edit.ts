@@ -1,13 +1,13 @@
 import type { MemoRow } from '../db/schema/memos.ts';
 import {
   getMemoInput,
-  isSameValue,
   pickSchedule,
   resolveScope,
   toFieldValues,
 } from '../domain/memos/memo-edits.ts';
 import type { MemoChanges } from '../domain/memos/memo-input.ts';
 import { isSeries } from '../domain/memos/memo-series.ts';
+import { isSameValue } from '../domain/values.ts';
 import { mergeFieldEdits } from '../sync/field-merge.ts';
 import type { MemberWrite } from '../sync/space-write.ts';
 import type { NewMemoEvent } from './memo-history.ts';

@@ -5,9 +5,8 @@ import { hashWithSecret } from '../auth/secrets.ts';
 import { ServerConfig } from '../config/server-config.ts';
 import { Database, getSingleRow } from '../db/database.ts';
 import { rateLimits } from '../db/schema/accounts.ts';
+import { HOUR_MS } from '../domain/local-date.ts';
 import { ApiError } from '../errors/api-error.ts';
-
-const WINDOW_MS = 3_600_000;
 
 export interface RateLimit {
   name: string;
@@ -29,7 +28,7 @@ export class RateLimiter {
     const isExpired = sql`${rateLimits.expiresAt} <= ${now.toISOString()}`;
     const rows = await this.database.db
       .insert(rateLimits)
-      .values({ keyHash, requestCount: 1, expiresAt: new Date(now.getTime() + WINDOW_MS) })
+      .values({ keyHash, requestCount: 1, expiresAt: new Date(now.getTime() + HOUR_MS) })
       .onConflictDoUpdate({
         target: rateLimits.keyHash,
         set: {

@@ -7,7 +7,7 @@ import { currencySchema } from '../domain/ledger.ts';
 import { MAX_PHOTO_BYTES } from '../domain/media-limits.ts';
 import { ApiError } from '../errors/api-error.ts';
 import { CurrentUser, type UserContext } from '../http/request-context.ts';
-import { Returns } from '../http/route-decorators.ts';
+import { BINARY_SCHEMA, Returns } from '../http/route-decorators.ts';
 import { receiveUpload } from '../media/receive-upload.ts';
 import { TemporaryDirectories } from '../media/temporary-directories.ts';
 import { RateLimiter, type RateLimit } from '../rate-limit/rate-limiter.ts';
@@ -17,7 +17,7 @@ const READING_LIMIT: RateLimit = { name: 'receiptReading', requestsPerHour: 100 
 const FORM_SCHEMA = {
   type: 'object',
   required: ['currency', 'file'],
-  properties: { currency: { type: 'string' }, file: { type: 'string', format: 'binary' } },
+  properties: { currency: { type: 'string' }, file: BINARY_SCHEMA },
 };
 const readingSchema = z
   .object({ amountText: z.string().nullable() })

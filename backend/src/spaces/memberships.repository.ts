@@ -3,6 +3,7 @@ import { and, eq, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-or
 import type { Executor } from '../db/database.ts';
 import { users } from '../db/schema/accounts.ts';
 import { memberships, type MembershipRow } from '../db/schema/spaces.ts';
+import { hasAdminPowers } from '../domain/spaces.ts';
 import type { SpaceWrite } from '../sync/space-write.ts';
 
 export function isActiveMembership(
@@ -43,6 +44,12 @@ export function listActiveMembers(db: Executor, spaceId: string) {
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .where(and(eq(memberships.spaceId, spaceId), eq(memberships.status, 'active')));
+}
+
+/** The creator counts as an admin. */
+export async function listAdminIds({ db, space }: SpaceWrite): Promise<string[]> {
+  const members = await listActiveMembers(db, space.id);
+  return members.filter(({ role }) => hasAdminPowers(role)).map(({ userId }) => userId);
 }
 
 /** Inserts or replaces a membership and publishes it. A removed member's time zone is not shared. */

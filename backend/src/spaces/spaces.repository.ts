@@ -1,4 +1,5 @@
-import { and, asc, eq } from 'drizzle-orm';
+import { and, asc, eq, type SQL } from 'drizzle-orm';
+import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
 
 import { generateCode, READABLE_ALPHABET } from '../auth/secrets.ts';
 import type { Executor } from '../db/database.ts';
@@ -36,4 +37,14 @@ export function listUserSpaces(db: Executor, userId: string) {
     .innerJoin(spaces, eq(spaces.id, memberships.spaceId))
     .where(and(eq(memberships.userId, userId), eq(memberships.status, 'active')))
     .orderBy(asc(spaces.id));
+}
+
+/** Lists the spaces that have a row of `table` matching `condition`, for work under each one's lock. */
+export async function listSpaceIds(
+  db: Executor,
+  table: PgTable & { spaceId: AnyPgColumn<{ data: string; notNull: true }> },
+  condition: SQL | undefined,
+): Promise<string[]> {
+  const rows = await db.selectDistinct({ spaceId: table.spaceId }).from(table).where(condition);
+  return rows.map(({ spaceId }) => spaceId);
 }

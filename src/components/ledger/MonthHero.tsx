@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getMonthOfDate } from '@domain/ledger';
-import { getDaysInMonth, parseDateParts } from '@domain/local-date';
+import { getDaysInMonth, getMonthOfDate, parseDateParts } from '@domain/local-date';
 import type { LedgerMonthData } from '@src/hooks/ledger/useLedgerMonth';
 import { useLedgerText } from '@src/hooks/ledger/useLedgerText';
 import { useSpace } from '@src/hooks/spaces/useSpace';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { shiftMonth } from '@domain/ledger';
+import { shiftMonth } from '@domain/local-date';
 import { useFormat } from '@src/i18n';
 import { IconButton, Text } from '@src/ui';
 

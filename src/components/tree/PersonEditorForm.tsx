@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { PersonDetails } from '@domain/tree/person';
+import { pickChangedFields } from '@domain/values';
 import { usePersonForm } from '@src/hooks/tree/usePersonForm';
 import { useTreeActions } from '@src/hooks/tree/useTreeActions';
 import { getBirthday } from '@src/models/tree/birthdays';
@@ -10,8 +11,6 @@ import { CardGroup, EditorShell, FieldError, ListRow } from '@src/ui';
 
 import { NameRow } from './NameRow';
 import { PersonDetailsCard } from './PersonDetailsCard';
-
-const EDITABLE_FIELDS = ['name', 'gender', 'birthday', 'isDeceased'] as const;
 
 interface Props {
   /** The record as it was when the editor opened. */
@@ -32,16 +31,9 @@ export function PersonEditorForm({ person, term, isViewer }: Props) {
   // The person already has a position in the tree, so the form's relationship stays neutral.
   const { form, nameError, saveError, submitForm } = usePersonForm(
     { ...initialDetails, relationship: { kind: 'relative' } },
-    async (values) => {
-      const changedFields = EDITABLE_FIELDS.filter(
-        (field) => JSON.stringify(values[field]) !== JSON.stringify(initialDetails[field]),
-      );
-      if (changedFields.length > 0) {
-        await editPerson(
-          person,
-          Object.fromEntries(changedFields.map((field) => [field, values[field]])),
-        );
-      }
+    async ({ relationship: _relationship, ...details }) => {
+      const changes = pickChangedFields(initialDetails, details);
+      if (Object.keys(changes).length > 0) await editPerson(person, changes);
       navigation.goBack();
     },
   );

@@ -1,16 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 
 import { getNextBillDate } from '@domain/ledger';
+import { pickChangedFields } from '@domain/values';
 import { getDeviceTimeZone } from '@src/lib/deviceTimeZone';
 import { useSpace } from '@src/hooks/spaces/useSpace';
 import { useEnqueueMutation, useFailedMutations } from '@src/hooks/sync/useOutbox';
 import { useToday } from '@src/hooks/useToday';
-import {
-  pickChangedFields,
-  toBillForm,
-  toPaymentFields,
-  type BillForm,
-} from '@src/models/ledger/ledgerForms';
+import { toBillForm, toPaymentFields, type BillForm } from '@src/models/ledger/ledgerForms';
 import type { StoredRecord } from '@src/store/records';
 
 /** Queues the writes to `bill`, or with `null` the creation of one in the device's zone. */

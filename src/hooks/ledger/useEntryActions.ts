@@ -1,10 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 
+import { pickChangedFields } from '@domain/values';
 import { useSpace } from '@src/hooks/spaces/useSpace';
 import { useEnqueueMutation, useFailedMutations } from '@src/hooks/sync/useOutbox';
 import { isAttachment } from '@src/lib/media/attachments';
 import { toEntryForm } from '@src/models/ledger/entryDefaults';
-import { pickChangedFields, toPaymentFields, type EntryForm } from '@src/models/ledger/ledgerForms';
+import { toPaymentFields, type EntryForm } from '@src/models/ledger/ledgerForms';
 import type { StoredRecord } from '@src/store/records';
 
 import { useLedgerText } from './useLedgerText';

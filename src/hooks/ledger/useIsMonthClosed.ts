@@ -1,4 +1,5 @@
-import { getClosedMonthId, getMonthOfDate } from '@domain/ledger';
+import { getClosedMonthId } from '@domain/ledger';
+import { getMonthOfDate } from '@domain/local-date';
 import { useRecord } from '@src/hooks/sync/useRecords';
 
 import { useLedgerKey } from './useLedgerKey';

@@ -1,4 +1,4 @@
-import { shiftMonth } from '@domain/ledger';
+import { shiftMonth } from '@domain/local-date';
 import { useSpaceQuery } from '@src/hooks/sync/useRecords';
 import type { LedgerView } from '@src/models/ledger/ledgerView';
 import {

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
-import { addDays, addMonths } from '@domain/local-date';
+import { addDays, addMonths, getMonthStart } from '@domain/local-date';
 import { useSpaceQuery } from '@src/hooks/sync/useRecords';
 import { useBirthdays } from '@src/hooks/tree/useBirthdays';
 import { groupPlansByDate } from '@src/models/memos/dayPlans';
 import { getKind, getKindByKey } from '@src/models/memos/memoKinds';
-import { buildDayMarks, getMonthStart } from '@src/models/memos/monthGrid';
+import { buildDayMarks } from '@src/models/memos/monthGrid';
 import { readOccurrences } from '@src/store/memos/occurrenceQueries';
 
 /** Reads the plans and calendar marks of the month that contains `date`, as seen from `zone`. */

@@ -3,7 +3,6 @@ import {
   applyMemoEdit,
   applyMemoRestoration,
   buildMemo,
-  isSameValue,
   type MemoEdit,
   type MemoTarget,
 } from '@domain/memos/memo-edits';
@@ -15,6 +14,7 @@ import {
   copyStatusToMemo,
   createOpenState,
 } from '@domain/memos/occurrence-actions';
+import { isSameValue } from '@domain/values';
 import type { NewMutation } from '@src/lib/sync/outbox';
 import type { Effect, StoredRecord } from '@src/store/records';
 

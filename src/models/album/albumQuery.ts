@@ -1,3 +1,5 @@
+import { padNumber } from '@domain/local-date';
+
 import { normalizeSearchText } from '../searchText';
 
 /** One word or date of a query. An item matches it through any of the three fields. */
@@ -65,7 +67,7 @@ function parseNumber(text: string): number {
 }
 
 function createDatePattern({ year = '____', month, day }: DateParts): string {
-  const formatPart = (part?: string) => (part ? String(parseNumber(part)).padStart(2, '0') : '__');
+  const formatPart = (part?: string) => (part ? padNumber(parseNumber(part)) : '__');
   return `${year}-${formatPart(month)}-${formatPart(day)}`;
 }
 

@@ -1,5 +1,5 @@
-import { getDateInMonth, getMonthOfDate } from '@domain/ledger';
 import type { Repayment } from '@domain/ledger-balances';
+import { getDateInMonth, getMonthOfDate } from '@domain/local-date';
 import { formatAmountText } from '@domain/money';
 import type { LedgerEntry } from '@src/lib/api/generated';
 

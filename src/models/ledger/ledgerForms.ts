@@ -113,16 +113,3 @@ export function toPaymentFields(form: PaymentForm, ownPersonId: string): Payment
     splits: shared ? listSplits(form.split, amountMinor, currency) : [],
   };
 }
-
-/** The fields of `edited` whose JSON differs from that in `original`. */
-export function pickChangedFields<Fields extends object>(
-  original: Fields,
-  edited: Fields,
-): Partial<Fields> {
-  const fields = Object.keys(edited) as (keyof Fields)[];
-  return Object.fromEntries(
-    fields
-      .filter((field) => JSON.stringify(original[field]) !== JSON.stringify(edited[field]))
-      .map((field) => [field, edited[field]]),
-  ) as Partial<Fields>;
-}

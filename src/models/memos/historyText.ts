@@ -1,9 +1,9 @@
 import { getDatePart } from '@domain/local-date';
-import { isSameValue } from '@domain/memos/memo-edits';
 import type { MemoSchedule } from '@domain/memos/memo-input';
 import { getMemoKindKey } from '@domain/memos/memo-kinds';
 import type { MemoEvent } from '@domain/memos/memo-records';
 import { getLocalDate } from '@domain/time-zone';
+import { isSameValue } from '@domain/values';
 
 import { describeOffsets, describeRepeat, type TextContext } from './scheduleText';
 import { getZoneCity } from './timeZones';

@@ -5,7 +5,7 @@ import {
   isValidLocalDateTime,
   padNumber,
 } from '@domain/local-date';
-import { isSameValue, pickSchedule } from '@domain/memos/memo-edits';
+import { pickSchedule } from '@domain/memos/memo-edits';
 import {
   MAX_TITLE_LENGTH,
   MEMO_SCOPES,
@@ -16,6 +16,7 @@ import {
 } from '@domain/memos/memo-input';
 import { ALL_DATES } from '@domain/memos/memo-series';
 import { iterateOccurrenceDates } from '@domain/recurrence';
+import { isSameValue } from '@domain/values';
 
 import { suggestKind } from './kindKeywords';
 import { getKindByKey } from './memoKinds';

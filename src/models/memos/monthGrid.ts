@@ -1,6 +1,12 @@
-import { addDays, getDaysInMonth, getWeekday, parseDateParts } from '@domain/local-date';
+import {
+  addDays,
+  getDaysInMonth,
+  getMonthStart,
+  getWeekday,
+  parseDateParts,
+} from '@domain/local-date';
 
-export const DAYS_PER_WEEK = 7;
+const DAYS_PER_WEEK = 7;
 
 const MAX_MARK_COUNT = 3;
 
@@ -8,10 +14,6 @@ export interface DayMarks {
   planCount: number;
   /** Accent colour indexes of the day's first plans. */
   colorIndexes: number[];
-}
-
-export function getMonthStart(date: string): string {
-  return `${date.slice(0, 7)}-01`;
 }
 
 /** The seven weekdays (0 is Sunday) in display order. */

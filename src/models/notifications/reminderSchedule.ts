@@ -9,7 +9,7 @@ import {
 } from '@domain/memos/memo-reminders';
 
 /** iOS keeps 64 pending notifications. One slot stays free for the test reminder. */
-export const MAX_PENDING_ALERT_COUNT = 63;
+const MAX_PENDING_ALERT_COUNT = 63;
 export const SNOOZE_MINUTES = 10;
 /** An alarm-style reminder alerts at these minutes after its time, until the user acts on it. */
 const ALARM_DELAY_MINUTES = [0, 2, 5];

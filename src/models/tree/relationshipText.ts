@@ -3,7 +3,7 @@ import { getRelationshipPath, type Relationship } from '@domain/tree/relationshi
 import { getAddressTerm, getGenericTerm } from './addressTerm';
 
 /** Returns the term for a relationship as a label: "Daughter", "外婆". */
-export function formatRelationship(relationship: Relationship, language: Language): string {
+function formatRelationship(relationship: Relationship, language: Language): string {
   const path = getRelationshipPath(relationship);
   if (path.length === 0) return getGenericTerm(language);
   return getAddressTerm({ viewerGender: 'unknown', path }, language);

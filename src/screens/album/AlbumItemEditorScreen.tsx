@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { z } from 'zod';
 
 import { captionSchema, MAX_CAPTION_LENGTH, takenLocalSchema } from '@domain/album';
-import { getDatePart } from '@domain/local-date';
+import { getDatePart, getTimePart } from '@domain/local-date';
 import { MediaImage } from '@src/components/media/MediaImage';
 import { useEnqueueMutation } from '@src/hooks/sync/useOutbox';
 import { getErrorMessage } from '@src/lib/api/errorMessage';
@@ -95,7 +95,7 @@ export function AlbumItemEditorScreen({ navigation, route }: ScreenProps<'AlbumI
                   />
                   <TimeChip
                     label={t('common:fields.time')}
-                    value={value.slice(11, 16)}
+                    value={getTimePart(value)}
                     onChange={(time) => onChange(`${getDatePart(value)}T${time}:00`)}
                   />
                 </ChipRow>

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getDateInMonth, getMonthOfDate, shiftMonth } from '@domain/ledger';
+import { getDateInMonth, getMonthOfDate, shiftMonth } from '@domain/local-date';
 import type { LedgerEntry, Member } from '@src/lib/api/generated';
 import { confirmPickerValue } from '@test/fakes/fakeDatePicker';
 import { ANNA, createFamilyServer, MEI, SPACE_ID, WEI } from '@test/fakes/fakeFamily';

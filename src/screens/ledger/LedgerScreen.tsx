@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getMonthOfDate } from '@domain/ledger';
+import { getMonthOfDate } from '@domain/local-date';
 import { BalanceCard } from '@src/components/ledger/BalanceCard';
 import { BudgetForm } from '@src/components/ledger/BudgetForm';
 import { LedgerMenu } from '@src/components/ledger/LedgerMenu';

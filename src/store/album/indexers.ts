@@ -1,3 +1,4 @@
+import { getMonthOfDate } from '@domain/local-date';
 import type { AlbumItem } from '@src/lib/api/generated';
 import type { RecordIndexers } from '@src/store/records';
 
@@ -14,7 +15,7 @@ export const ALBUM_INDEXERS: RecordIndexers = {
     item.deletedAt
       ? { groupKey: DELETED_GROUP_KEY, sortKey: item.deletedAt }
       : {
-          groupKey: item.takenLocal.slice(0, 7),
+          groupKey: getMonthOfDate(item.takenLocal),
           sortKey: getItemSortKey(item),
           searchText: item.caption,
         },

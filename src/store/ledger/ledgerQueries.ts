@@ -1,12 +1,6 @@
-import {
-  getClosedMonthId,
-  getLedgerKey,
-  getMonthOfDate,
-  listBudgetLimits,
-  shiftMonth,
-  type Payment,
-} from '@domain/ledger';
+import { getClosedMonthId, getLedgerKey, listBudgetLimits, type Payment } from '@domain/ledger';
 import { listBalanceChanges, sumBalances, type Balance } from '@domain/ledger-balances';
+import { getMonthOfDate, shiftMonth } from '@domain/local-date';
 import type { LedgerEntry } from '@src/lib/api/generated';
 import type { SpendingRow } from '@src/models/ledger/spending';
 import type { RecordQuery, RecordReader } from '@src/store/recordReader';

@@ -1,5 +1,6 @@
 import { getDatePart, MIN_LOCAL_DATE } from '../local-date.ts';
 import { convertLocalToInstant } from '../time-zone.ts';
+import { pickChangedFields } from '../values.ts';
 import type { MemoChanges, MemoInput, MemoSchedule, MemoScope } from './memo-input.ts';
 import type { Memo } from './memo-records.ts';
 import { findSegment, getOccurrenceDetails, isSeries } from './memo-series.ts';
@@ -74,18 +75,9 @@ export function toFieldValues(input: MemoInput): Required<MemoChanges> {
   };
 }
 
-export function isSameValue(left: unknown, right: unknown): boolean {
-  return JSON.stringify(left) === JSON.stringify(right);
-}
-
 /** The fields of `edited` that differ from `original`. */
 export function diffMemoInput(original: MemoInput, edited: MemoInput): MemoChanges {
-  const originalValues: Record<string, unknown> = toFieldValues(original);
-  return Object.fromEntries(
-    Object.entries(toFieldValues(edited)).filter(
-      ([field, value]) => !isSameValue(value, originalValues[field]),
-    ),
-  );
+  return pickChangedFields(toFieldValues(original), toFieldValues(edited));
 }
 
 /** A private memo can have no assignee but its author, in any part of the series. */

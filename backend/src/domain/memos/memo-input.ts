@@ -7,8 +7,8 @@ import { isValidTimeZone } from '../time-zone.ts';
 import { MEMO_KIND_KEYS } from './memo-kinds.ts';
 
 export const MAX_TITLE_LENGTH = 100;
-export const MAX_PLACE_LENGTH = 200;
-export const MAX_NOTES_LENGTH = 10_000;
+const MAX_PLACE_LENGTH = 200;
+const MAX_NOTES_LENGTH = 10_000;
 export const MAX_REPEAT_INTERVAL = 99;
 export const MAX_REMINDER_COUNT = 5;
 /** Four weeks. */
@@ -51,7 +51,7 @@ function sortUnique(values: number[]): number[] {
 export const occurrenceDateSchema = z.string().refine(isValidLocalDate, MESSAGES.invalidDate);
 
 /** Minutes before the start. */
-export const reminderOffsetsSchema = z
+const reminderOffsetsSchema = z
   .array(z.int().min(0).max(MAX_REMINDER_OFFSET_MINUTES))
   .overwrite(sortUnique)
   .max(MAX_REMINDER_COUNT, MESSAGES.tooManyReminders);

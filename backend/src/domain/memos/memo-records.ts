@@ -51,7 +51,7 @@ const exceptionSchema = z
   })
   .meta({ id: 'MemoException' });
 
-export const OCCURRENCE_STATUSES = ['open', 'done', 'confirmed', 'skipped'] as const;
+const OCCURRENCE_STATUSES = ['open', 'done', 'confirmed', 'skipped'] as const;
 
 /** A whole series in one record, so that no edit can duplicate it. */
 export const memoSchema = segmentSchema
@@ -102,7 +102,7 @@ export const memoSubscriptionSchema = z
   })
   .meta({ id: 'MemoSubscription' });
 
-export const MEMO_EVENT_TYPES = [
+const MEMO_EVENT_TYPES = [
   'created',
   'edited',
   'conflict',

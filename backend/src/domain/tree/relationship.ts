@@ -36,7 +36,7 @@ export const RELATIONSHIP_KINDS = [
 ] as const;
 
 /** The relative through whom a relationship of several steps runs. */
-export const RELATIONSHIP_SIDES = [
+const RELATIONSHIP_SIDES = [
   'father',
   'mother',
   'son',

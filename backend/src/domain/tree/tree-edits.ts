@@ -83,7 +83,7 @@ export function listPeopleAtPath<Person extends TreePerson>(
 }
 
 /** Returns the person before the subject on the path, where the tree identifies exactly one. */
-export function findViaPersonId(
+function findViaPersonId(
   graph: FamilyGraph,
   anchorPersonId: string,
   relationship: Relationship,

@@ -1,4 +1,5 @@
 import type { Language } from '../../domain/fields.ts';
+import { resolveLanguage } from '../../domain/languages.ts';
 
 const ENGLISH_TEXTS = {
   title: 'You’re invited to Kinyard',
@@ -48,7 +49,5 @@ export const LANDING_TEXTS: Record<Language, typeof ENGLISH_TEXTS> = {
 
 /** Returns the first supported language of an `Accept-Language` header, which lists them by preference. */
 export function selectLanguage(acceptLanguage = ''): Language {
-  const tag = acceptLanguage.split(',').find((entry) => /^\s*(en|zh)\b/i.test(entry)) ?? 'en';
-  if (!/zh/i.test(tag)) return 'en';
-  return /zh-(hant|tw|hk|mo)/i.test(tag) ? 'zh-Hant' : 'zh-Hans';
+  return resolveLanguage(acceptLanguage.split(',').map((entry) => entry.replace(/;.*/, '').trim()));
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getMonthOfDate, MAX_NOTE_LENGTH } from '@domain/ledger';
-import { MAX_LOCAL_DATE, MIN_LOCAL_DATE } from '@domain/local-date';
+import { MAX_NOTE_LENGTH } from '@domain/ledger';
+import { getMonthOfDate, MAX_LOCAL_DATE, MIN_LOCAL_DATE } from '@domain/local-date';
 import { useSession } from '@src/hooks/auth/useSession';
 import { useEntryActions } from '@src/hooks/ledger/useEntryActions';
 import { useIsMonthClosed } from '@src/hooks/ledger/useIsMonthClosed';

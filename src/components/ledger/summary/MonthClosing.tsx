@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getMonthOfDate } from '@domain/ledger';
+import { getMonthOfDate } from '@domain/local-date';
 import type { LedgerMonthData } from '@src/hooks/ledger/useLedgerMonth';
 import { useLedgerText } from '@src/hooks/ledger/useLedgerText';
 import { useMonthClosing } from '@src/hooks/ledger/useMonthClosing';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { shiftMonth } from '@domain/ledger';
+import { shiftMonth } from '@domain/local-date';
 import type { LedgerMonthData } from '@src/hooks/ledger/useLedgerMonth';
 import { useSpace } from '@src/hooks/spaces/useSpace';
 import { findTotal, listActiveCurrencies, sumSpendingBy } from '@src/models/ledger/spending';

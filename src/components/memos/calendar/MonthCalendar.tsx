@@ -7,14 +7,9 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { addMonths, isValidLocalDate } from '@domain/local-date';
+import { addMonths, getMonthStart, isValidLocalDate } from '@domain/local-date';
 import { useTextContext } from '@src/hooks/memos/useTextContext';
-import {
-  buildMonthGrid,
-  getMonthStart,
-  listWeekdays,
-  type DayMarks,
-} from '@src/models/memos/monthGrid';
+import { buildMonthGrid, listWeekdays, type DayMarks } from '@src/models/memos/monthGrid';
 import { TRANSITION_DURATION_MS } from '@src/theme';
 import { Card, Chip, IconButton, Text } from '@src/ui';
 
