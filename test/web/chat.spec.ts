@@ -124,7 +124,7 @@ test('an older page loads without moving the messages on screen', async ({
     (resolve) => void page.route('**/messages?*', resolve, { times: 1 }),
   );
   await openFamilyChat(page, t);
-  const oldestLoaded = page.getByText('Filler 42', { exact: true });
+  const oldestLoaded = page.getByText('Filler 41', { exact: true });
   await expect(async () => {
     await page.mouse.move(200, 400);
     await page.mouse.wheel(0, -2000);
@@ -138,11 +138,7 @@ test('an older page loads without moving the messages on screen', async ({
   await (await pageRequest).continue();
 
   await expect(page.getByText('Filler 40', { exact: true })).toBeInViewport();
-  await expect
-    .poll(async () =>
-      Math.abs(((await oldestLoaded.boundingBox())?.y ?? 0) - (positionBefore?.y ?? 0)),
-    )
-    .toBeLessThan(30);
+  await expect.poll(() => oldestLoaded.boundingBox()).toEqual(positionBefore);
 });
 
 test('a photo and a voice message are stored, and the voice message plays', async ({

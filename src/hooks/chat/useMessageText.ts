@@ -22,7 +22,10 @@ export function useMessageText() {
   function describeNudge({ senderId, nudgedUserId }: Message): string {
     const names = { sender: getSpokenName(senderId), nudged: getSpokenName(nudgedUserId) };
     if (senderId === viewerId) return t('nudge.byViewer', names);
-    return t(nudgedUserId === viewerId ? 'nudge.toViewer' : 'nudge.betweenOthers', names);
+    if (nudgedUserId === viewerId) return t('nudge.toViewer', names);
+    // A second term of address would read as the sender's relative, not the viewer's.
+    const nudged = getPersonByUserId(nudgedUserId)?.name ?? names.nudged;
+    return t('nudge.betweenOthers', { ...names, nudged });
   }
 
   /** One line without the sender: the start of the text, or what kind of message it is. */

@@ -40,10 +40,11 @@ export function useRoomMessages(state: ChatState) {
   const { startSequence = 0, unreadRange = { firstSequence: 1, lastSequence: 0 } } =
     openingQuery.data ?? {};
   const [pagedSequence, setPagedSequence] = useState(Infinity);
+  const [pageStarts, setPageStarts] = useState<number[]>([]);
   const fromSequence = Math.min(startSequence, pagedSequence);
 
   const roomQuery = useSpaceQuery({
-    key: ['room', visitId, fromSequence, firstSequence, unreadRange],
+    key: ['room', visitId, fromSequence, firstSequence, unreadRange, pageStarts],
     topics: ['message', 'block'],
     isEnabled: openingQuery.isSuccess,
     keepsPreviousData: true,
@@ -53,7 +54,7 @@ export function useRoomMessages(state: ChatState) {
       const messages = selectContiguousMessages(await reader.listRecords('message', query));
       const oldestSequence = messages[0]?.sequence ?? 0;
       const hasOlderMessages = oldestSequence > firstSequence;
-      const rows = buildRoomRows(messages, viewer, { unreadRange, hasOlderMessages });
+      const rows = buildRoomRows(messages, viewer, { unreadRange, hasOlderMessages, pageStarts });
       const lastReceived = messages.findLast((message) => message.senderId !== userId);
       const lastReceivedSequence = lastReceived?.sequence ?? 0;
       return { rows, oldestSequence, hasOlderMessages, lastReceivedSequence };
@@ -66,6 +67,7 @@ export function useRoomMessages(state: ChatState) {
     mutationFn: async (sequence: number) => {
       const targetSequence = Math.max(sequence, firstSequence);
       setPagedSequence((current) => Math.min(current, targetSequence));
+      setPageStarts((current) => [...current, oldestSequence]);
       const reader = new RecordReader(database, spaceId);
       for (let end = oldestSequence; end > targetSequence; end -= MAX_HISTORY_PAGE_SIZE) {
         const limit = Math.min(end - targetSequence, MAX_HISTORY_PAGE_SIZE);

@@ -17,6 +17,8 @@ interface RowOptions {
   /** The sequences that were unread when the room opened, both inclusive. */
   unreadRange: { firstSequence: number; lastSequence: number };
   hasOlderMessages: boolean;
+  /** Sequences that were once at the top. They keep their sender's name, and so their height. */
+  pageStarts?: readonly number[];
 }
 
 /**
@@ -34,7 +36,7 @@ export function selectContiguousMessages<Item extends Message>(messages: Item[])
 export function buildRoomRows<Item extends Message>(
   messages: Item[],
   viewer: ChatViewer,
-  { unreadRange, hasOlderMessages }: RowOptions,
+  { unreadRange, hasOlderMessages, pageStarts = [] }: RowOptions,
 ): RoomRow<Item>[] {
   const visibleMessages = messages.filter(
     (message) => message.state !== 'erased' && !isHiddenFrom(message, viewer),
@@ -64,6 +66,7 @@ export function buildRoomRows<Item extends Message>(
     const previous = rows.at(-1);
     const continuesRun =
       previous?.type === 'bubble' &&
+      !pageStarts.includes(message.sequence) &&
       previous.message.senderId === message.senderId &&
       Date.parse(sentAt) - Date.parse(previous.message.sentAt) < RUN_GAP_MS;
     if (continuesRun) previous.isRunEnd = false;

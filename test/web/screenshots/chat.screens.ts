@@ -40,7 +40,8 @@ test('room', async ({ family, openApp, t }) => {
   const page = await openApp({ user: family.mei, permissions: ['microphone'] });
   const pressButton = (name: string) => page.getByRole('button', { name }).last().click();
   const input = page.getByRole('textbox');
-  const photo = page.getByRole('button', { name: t('chat:kinds.photo') }).first();
+  const photoPattern = t('chat:message.from', { kind: t('chat:kinds.photo'), name: '.+' });
+  const photo = page.getByLabel(new RegExp(photoPattern));
   await openFamilyChat(page, t);
   await expect(photo).toBeVisible();
   await captureScreen(page, 'room');

@@ -120,20 +120,13 @@ export function Composer({ ref, joinedChat: { chat, members } }: Props) {
           onSend={() => void voice.endRecording(true)}
         />
       ) : (
-        <View className="flex-row items-end gap-1.5 py-2.5 pl-1.5 pr-4">
+        <View className="flex-row items-end gap-2 py-2.5 pl-1.5 pr-4">
           <RecordButton onPress={() => void voice.startRecording()} />
           <MessageInput
             ref={inputRef}
             value={text}
             onChangeText={setText}
             onCursorChange={setCursorIndex}
-          />
-          <IconButton
-            icon="image-outline"
-            variant="plain"
-            label={t('composer.pickMedia')}
-            isLoading={isPreparing}
-            onPress={sendFromLibrary}
           />
           {text.trim() ? (
             <IconButton
@@ -144,12 +137,21 @@ export function Composer({ ref, joinedChat: { chat, members } }: Props) {
               onPress={sendText}
             />
           ) : (
-            <IconButton
-              icon="camera"
-              variant="primary"
-              label={t('composer.camera')}
-              onPress={() => navigation.navigate('ChatCamera', { chatId: chat.id })}
-            />
+            <>
+              <IconButton
+                icon="image-outline"
+                variant="plain"
+                label={t('composer.pickMedia')}
+                isLoading={isPreparing}
+                onPress={sendFromLibrary}
+              />
+              <IconButton
+                icon="camera"
+                variant="primary"
+                label={t('composer.camera')}
+                onPress={() => navigation.navigate('ChatCamera', { chatId: chat.id })}
+              />
+            </>
           )}
         </View>
       )}
