@@ -55,6 +55,7 @@ module.exports = {
       displayName: 'simulation',
       testEnvironment: 'node',
       testMatch: ['**/*.simulation.ts'],
+      globalSetup: '<rootDir>/test/simulation/globalSetup.ts',
       setupFiles: [`${SUPPORT_DIRECTORY}/mockDeviceServices.ts`],
     },
     createScreenProject('ios'),

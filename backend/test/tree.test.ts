@@ -134,6 +134,18 @@ describe('adding a relative', () => {
     expect(response.statusCode).toBe(404);
   });
 
+  it('refuses the nil UUID, from which no relation ID can be derived', async () => {
+    const { mei } = await createFamily();
+
+    const response = await mei.sendRelative(
+      'Leo',
+      { kind: 'son' },
+      { id: '00000000-0000-0000-0000-000000000000' },
+    );
+
+    expect(response.json().code).toBe('INVALID_INPUT');
+  });
+
   it('refuses person 1,001', async () => {
     const { spaceId, mei } = await createFamily();
     await server.db

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 
 import { listMutations } from '@src/store/outboxTable';
-import { SERVER_BUILD, updateBuild } from '@test/web/support/builds';
+import { SERVER_BUILD } from '@test/web/support/builds';
 import { resolveRepositoryPath } from '@test/web/support/paths';
 import { startApiServer } from '@test/web/support/servers';
 
@@ -28,10 +28,18 @@ let reader: SimulatedDevice;
 let lostIds: string[];
 let queuedId: string | undefined;
 
-/** Follows docs/operations.md, into the emptied database. */
+/** Follows the procedure in docs/operations.md. */
 async function restoreDump(dump: Buffer): Promise<void> {
   const { databaseUrl } = server;
-  execFileSync('psql', [databaseUrl, '--quiet', '--command=drop owned by current_user cascade']);
+  const databaseName = new URL(databaseUrl).pathname.slice(1);
+  const maintenanceOption = `--maintenance-db=${databaseUrl.replace(databaseName, 'postgres')}`;
+  execFileSync('dropdb', [maintenanceOption, '--force', databaseName]);
+  execFileSync('createdb', [
+    maintenanceOption,
+    '--template=template0',
+    '--encoding=UTF8',
+    databaseName,
+  ]);
   execFileSync('pg_restore', ['--no-owner', '--single-transaction', `--dbname=${databaseUrl}`], {
     input: dump,
   });
@@ -79,7 +87,6 @@ async function listDeviceIds(device: SimulatedDevice): Promise<string[]> {
 }
 
 beforeAll(async () => {
-  await updateBuild(SERVER_BUILD);
   server = await startApiServer();
   simulation = await Simulation.startSimulation(server.url, 1);
   [reader, , writer] = simulation.devices as [SimulatedDevice, SimulatedDevice, SimulatedDevice];

@@ -1,5 +1,4 @@
 import { listMutations } from '@src/store/outboxTable';
-import { SERVER_BUILD, updateBuild } from '@test/web/support/builds';
 import { startApiServer } from '@test/web/support/servers';
 
 import { Simulation } from './simulation';
@@ -11,7 +10,6 @@ const EXPECTED_REFUSALS = ['NOT_FOUND', 'RECORD_DELETED'];
 let server: Awaited<ReturnType<typeof startApiServer>>;
 
 beforeAll(async () => {
-  await updateBuild(SERVER_BUILD);
   server = await startApiServer();
 }, 300_000);
 

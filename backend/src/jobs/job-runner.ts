@@ -16,7 +16,7 @@ import type { JobType } from './job-queue.ts';
 const CONCURRENCY = 4;
 const RESTART_DELAY_MS = 5000;
 /** Without batching, a database error while a job's result is stored is an unhandled rejection. */
-const RETRYING_PRESET = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
+const BATCHING_PRESET = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
 
 /** Runs background jobs. Features register their handlers in `onModuleInit`. */
 @Injectable()
@@ -44,9 +44,9 @@ export class JobRunner implements BeforeApplicationShutdown {
 
   async startWorkers(): Promise<void> {
     const parsedCronItems = parseCronItems(this.cronItems);
-    const options = { concurrency: CONCURRENCY, parsedCronItems, preset: RETRYING_PRESET };
+    const options = { concurrency: CONCURRENCY, parsedCronItems, preset: BATCHING_PRESET };
     this.runner = await run({ ...this.getOptions(), ...options });
-    // The runner stops by itself once an outage outlasts its retries.
+    // The runner stops by itself when it cannot store a job's result.
     const restartWorkers = () => this.scheduleRestart();
     this.runner.promise.then(restartWorkers, restartWorkers);
   }

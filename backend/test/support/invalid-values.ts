@@ -45,7 +45,15 @@ export const invalidText = fc.oneof(
 );
 
 const invalidNumber = fc.constantFrom(
-  -1, 0, 0.5, 2 ** 15, 2 ** 31, -(2 ** 31) - 1, Number.MAX_SAFE_INTEGER, 2 ** 64, 1e308,
+  -1,
+  0,
+  0.5,
+  2 ** 15,
+  2 ** 31,
+  -(2 ** 31) - 1,
+  Number.MAX_SAFE_INTEGER,
+  2 ** 64,
+  1e308,
   new RawJson('1e999'),
 );
 
