@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 
 import { formatAccountId } from '@domain/invitations';
@@ -7,18 +6,15 @@ import { Footnote } from '@src/components/settings/Footnote';
 import { PreferenceRows } from '@src/components/settings/PreferenceRows';
 import { ProfilePhoto } from '@src/components/settings/ProfilePhoto';
 import { useUser } from '@src/hooks/auth/useUser';
+import { useCopyText } from '@src/hooks/members/useCopyText';
 import type { ScreenProps } from '@src/navigation/routes';
-import { BarHeader, Button, CardGroup, ListRow, ListSkeleton, Screen, showSnackbar } from '@src/ui';
+import { BarHeader, Button, CardGroup, ListRow, ListSkeleton, Screen } from '@src/ui';
 
 /** The profile, and every setting that needs no open space. */
 export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
   const { t } = useTranslation(['settings', 'common']);
   const user = useUser();
-
-  async function copyAccountId(accountId: string) {
-    await setStringAsync(formatAccountId(accountId));
-    showSnackbar({ message: t('common:states.copied') });
-  }
+  const copyText = useCopyText();
 
   return (
     <Screen header={<BarHeader title={t('account.title')} />}>
@@ -43,7 +39,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
                   variant="tonal"
                   label={t('common:actions.copy')}
                   accessibilityLabel={t('account.copyId')}
-                  onPress={() => copyAccountId(user.accountId)}
+                  onPress={() => copyText(formatAccountId(user.accountId))}
                 />
               }
             />

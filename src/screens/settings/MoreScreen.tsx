@@ -34,20 +34,20 @@ export function MoreScreen() {
       <PreferenceRows>
         <ReceiptReadingRow />
       </PreferenceRows>
-      {isAdmin && (
-        <CardGroup>
-          <ListRow
-            icon="image-outline"
-            title={t('more.spaceSettings')}
-            onPress={() => navigation.navigate('SpaceSettings')}
-          />
+      <CardGroup>
+        <ListRow
+          icon="home-outline"
+          title={t('more.spaceSettings')}
+          onPress={() => navigation.navigate('SpaceSettings')}
+        />
+        {isAdmin && (
           <ListRow
             icon="server-outline"
             title={t('more.storage')}
             onPress={() => navigation.navigate('Storage')}
           />
-        </CardGroup>
-      )}
+        )}
+      </CardGroup>
 
       <SectionHeader title={t('more.safety')} className="-mb-1 mt-1" />
       <SafetyRows />
