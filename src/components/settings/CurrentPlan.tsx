@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { usePlanUsage } from '@src/hooks/settings/usePlanUsage';
 import { useSpace } from '@src/hooks/spaces/useSpace';
 import { useFormat } from '@src/i18n';
-import { Banner, HeroCard, Text } from '@src/ui';
+import { Banner, HeroCard, Skeleton, SkeletonGroup, Text } from '@src/ui';
 
 import { UsageMeter } from './UsageMeter';
 
@@ -17,8 +17,10 @@ export function CurrentPlan() {
   const { t } = useTranslation('settings');
   const { formatBytes, formatDate, formatNumber } = useFormat();
   const { space } = useSpace();
-  const { activePlan, hasLapsed, members, memberLimit, storageUsedBytes, storageLimitBytes } =
+  const { isLoading, activePlan, hasLapsed, members, memberLimit, storageUsedBytes, storageLimitBytes } =
     usePlanUsage();
+  if (isLoading) return <SkeletonGroup><Skeleton className="h-52 rounded-hero" /></SkeletonGroup>;
+
   const date = space.planExpiresAt && formatDate(space.planExpiresAt);
   const pausedActivity = getPausedActivity(
     members.length >= memberLimit,

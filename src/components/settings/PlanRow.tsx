@@ -29,6 +29,8 @@ export function PlanRow({ plan, isCurrent, price, isPurchasing, isDisabled, onPu
   const { formatBytes } = useFormat();
   const { memberLimit, storageLimitBytes } = PLAN_LIMITS[plan];
   const name = t(`plan.names.${plan}`);
+  // A no-break space keeps the size with its unit when the row wraps.
+  const storage = formatBytes(storageLimitBytes).replace(' ', '\u00A0');
   const purchaseButton = price && (
     <Button
       size="small"
@@ -44,7 +46,7 @@ export function PlanRow({ plan, isCurrent, price, isPurchasing, isDisabled, onPu
     <ListRow
       leading={<IconTile {...PLAN_TILES[plan]} />}
       title={name}
-      subtitle={t('plan.limits', { people: memberLimit, storage: formatBytes(storageLimitBytes) })}
+      subtitle={t('plan.limits', { people: memberLimit, storage })}
       trailing={
         isCurrent ? (
           <Tag label={t('plan.current')} icon="checkmark" tone="success" />

@@ -22,6 +22,7 @@ export function ReportCard({ report }: Props) {
   const navigation = useAppNavigation();
   const { getPersonByUserId, getUserLabel } = usePeople();
   const { resolveReport } = useReportActions();
+  const reportedPerson = getPersonByUserId(report.reportedUserId);
   const hasContent = report.targetType === 'message' || report.targetType === 'photo';
   const labels = { remove: t('common:actions.remove'), dismiss: t('reports.dismiss') };
 
@@ -38,11 +39,11 @@ export function ReportCard({ report }: Props) {
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
-        <PersonAvatar person={getPersonByUserId(report.reportedUserId)} />
+        <PersonAvatar person={reportedPerson} />
         <View className="flex-1 items-start gap-1">
           <Text variant="bodyStrong">
             {t(`reports.targets.${report.targetType}`, {
-              name: getUserLabel(report.reportedUserId),
+              name: reportedPerson?.spokenName ?? getUserLabel(report.reportedUserId),
             })}
           </Text>
           <Tag

@@ -14,8 +14,9 @@ export function SpaceTiles() {
   const { formatBytes } = useFormat();
   const navigation = useAppNavigation();
   const { isAdmin } = useSpace();
-  const { members, hasLapsed, storageUsedBytes, storageLimitBytes } = usePlanUsage();
+  const { isLoading, members, hasLapsed, storageUsedBytes, storageLimitBytes } = usePlanUsage();
   const waitingCount = useWaitingCount();
+  const memberSummary = isLoading ? undefined : t('more.memberCount', { count: members.length });
   const storageSummary = t('more.storageUsed', {
     used: formatBytes(storageUsedBytes),
     limit: formatBytes(storageLimitBytes),
@@ -30,7 +31,7 @@ export function SpaceTiles() {
         subtitle={
           waitingCount > 0
             ? t('more.waitingCount', { count: waitingCount })
-            : t('more.memberCount', { count: members.length })
+            : memberSummary
         }
         badgeCount={waitingCount}
         onPress={() => navigation.navigate('Members')}

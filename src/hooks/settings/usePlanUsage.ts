@@ -12,6 +12,8 @@ export function usePlanUsage() {
     hasLapsed: activePlan !== space.plan,
     ...PLAN_LIMITS[activePlan],
     members,
+    /** True until the members have been read, since the user is always one. */
+    isLoading: members.length === 0,
     storageUsedBytes: space.storageUsedBytes,
   };
 }

@@ -28,7 +28,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
               value={user.displayName}
               onPress={() => navigation.navigate('NameEditor', { name: user.displayName })}
             />
-            <ListRow icon="mail-outline" title={t('account.email')} value={user.email} />
+            <ListRow icon="mail-outline" title={t('account.email')} subtitle={user.email} />
             <ListRow
               icon="id-card-outline"
               title={t('account.id')}
