@@ -17,9 +17,21 @@ export function CurrentPlan() {
   const { t } = useTranslation('settings');
   const { formatBytes, formatDate, formatNumber } = useFormat();
   const { space } = useSpace();
-  const { isLoading, activePlan, hasLapsed, members, memberLimit, storageUsedBytes, storageLimitBytes } =
-    usePlanUsage();
-  if (isLoading) return <SkeletonGroup><Skeleton className="h-52 rounded-hero" /></SkeletonGroup>;
+  const {
+    isLoading,
+    activePlan,
+    hasLapsed,
+    members,
+    memberLimit,
+    storageUsedBytes,
+    storageLimitBytes,
+  } = usePlanUsage();
+  if (isLoading)
+    return (
+      <SkeletonGroup>
+        <Skeleton className="h-52 rounded-hero" />
+      </SkeletonGroup>
+    );
 
   const date = space.planExpiresAt && formatDate(space.planExpiresAt);
   const pausedActivity = getPausedActivity(

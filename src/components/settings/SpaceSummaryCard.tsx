@@ -15,7 +15,11 @@ export function SpaceSummaryCard() {
   return (
     <SpaceCoverCard
       space={space}
-      summary={isLoading ? plan : t('more.peopleCount', { plan, people: members.length, limit: memberLimit })}
+      summary={
+        isLoading
+          ? plan
+          : t('more.peopleCount', { plan, people: members.length, limit: memberLimit })
+      }
       onPress={() => navigation.navigate('SpaceSettings')}
     />
   );

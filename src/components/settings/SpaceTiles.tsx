@@ -29,9 +29,7 @@ export function SpaceTiles() {
         tone="blue"
         title={t('more.members')}
         subtitle={
-          waitingCount > 0
-            ? t('more.waitingCount', { count: waitingCount })
-            : memberSummary
+          waitingCount > 0 ? t('more.waitingCount', { count: waitingCount }) : memberSummary
         }
         badgeCount={waitingCount}
         onPress={() => navigation.navigate('Members')}

@@ -17,7 +17,7 @@ const MORE_TAB = { name: 'Home', params: { screen: 'More' } };
 
 async function pressControl(name, role = 'button') {
   const controls = await screen.findAllByRole(role, { name });
-  await act(async () => fireEvent.press(controls.at(-1)));
+  fireEvent.press(controls.at(-1));
 }
 
 async function expectText(text) {
