@@ -29,10 +29,9 @@ function prepareImage(image: HTMLImageElement, pass: OcrPass): HTMLCanvasElement
 async function startWorker(language: OcrLanguage, onProgress: (fraction: number) => void) {
   const assets = await loadOcrAssets();
   // tesseract.js requires corePath to end in .js and appends a file name to langPath. Both go into
-  // the fragment, which an object URL ignores.
+  // the fragment, which a data URI ignores.
   return createWorker(language, OEM.LSTM_ONLY, {
     workerPath: assets.worker,
-    workerBlobURL: false,
     corePath: `${assets.core}#core.js`,
     langPath: `${assets[language]}#`,
     cacheMethod: 'none',
