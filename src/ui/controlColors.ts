@@ -8,7 +8,6 @@ export type ControlVariant =
   | 'danger'
   | 'dangerPlain'
   | 'inverse'
-  | 'black'
   | 'translucent';
 
 interface ControlColors {
@@ -38,8 +37,6 @@ export function getControlColors({ colors }: Theme, variant: ControlVariant): Co
       return createColors(colors.danger);
     case 'inverse':
       return createColors(colors.primary, colors.inverse);
-    case 'black':
-      return createColors(colors.inverse, colors.media);
     case 'translucent':
       return createColors(colors.inverse, colors.inverseTint);
   }

@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAdapters } from '@src/adapters/AdaptersContext';
+import { PlatformSignInButton } from '@src/components/auth/PlatformSignInButton';
 import { WelcomeHero } from '@src/components/auth/WelcomeHero';
 import { useAuthState } from '@src/hooks/auth/useAuthenticator';
 import { usePlatformSignIn, useSignInMethods } from '@src/hooks/auth/usePlatformSignIn';
@@ -46,11 +47,9 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
           <Banner variant="danger" message={getErrorMessage(platformSignIn.error)} />
         )}
         {methods.map((method) => (
-          <Button
+          <PlatformSignInButton
             key={method.provider}
-            label={t(`welcome.${method.provider}`)}
-            icon={`logo-${method.provider}`}
-            variant={method.provider === 'apple' ? 'black' : 'secondary'}
+            provider={method.provider}
             isLoading={platformSignIn.isPending && platformSignIn.variables === method}
             isDisabled={platformSignIn.isPending}
             onPress={() => platformSignIn.mutate(method)}

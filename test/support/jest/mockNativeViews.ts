@@ -23,6 +23,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+jest.mock('expo-apple-authentication', () => ({
+  ...jest.requireActual('expo-apple-authentication'),
+  AppleAuthenticationButton: jest.requireActual('react-native').Pressable,
+}));
+
 jest.mock('expo-font', () => ({
   isLoaded: () => true,
   loadAsync: async () => {},
