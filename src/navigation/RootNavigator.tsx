@@ -3,6 +3,7 @@ import {
   useNavigationContainerRef,
   StackActions,
   CommonActions,
+  type Route,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ComponentType } from 'react';
@@ -38,6 +39,15 @@ const SCREENS: Record<string, ScreenDefinition> = {
   ...TREE_SCREENS,
 };
 
+/** iOS cannot push onto a modal, and by default shows such a screen as an inset page sheet. */
+function getDefaultPresentation(route: Route<string>, routes: readonly Route<string>[]) {
+  const index = routes.findIndex(({ key }) => key === route.key);
+  const isAboveModal = routes
+    .slice(0, index)
+    .some(({ name }) => SCREENS[name]?.options?.presentation);
+  return isAboveModal ? 'fullScreenModal' : 'card';
+}
+
 interface Props {
   /** The open space. Give the navigator this as its `key`, so that a switch starts afresh. */
   spaceId: string | null;
@@ -66,7 +76,10 @@ export function RootNavigator({ spaceId }: Props) {
     >
       <Stack.Navigator
         initialRouteName={spaceId ? 'Home' : 'SpaceList'}
-        screenOptions={{ headerShown: false }}
+        screenOptions={({ navigation, route }) => ({
+          headerShown: false,
+          presentation: getDefaultPresentation(route, navigation.getState().routes),
+        })}
       >
         {Object.entries(SCREENS)
           .filter(([, screen]) => spaceId !== null || screen.isAccountLevel)

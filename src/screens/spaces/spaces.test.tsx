@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { openAccountScreen } from '@src/store/navigationRequest';
 import {
   createAccountServer,
   createFamilyServer,
@@ -127,5 +128,20 @@ describe('sync state', () => {
 
     expect(await screen.findByText('Nothing left to fix')).toBeOnTheScreen();
     expect(server.listRequests('editPerson')).toHaveLength(2);
+  });
+});
+
+describe('screen presentation', () => {
+  it.each([
+    ['a pushed screen', 'SpaceList', 'push'],
+    ['an editor', 'CreateSpace', 'fullScreenModal'],
+  ] as const)('above %s (%s), uses %s', async (_description, name, expected) => {
+    await renderApp({ destination: { name } });
+
+    act(() => openAccountScreen({ name: 'Theme' }));
+
+    await screen.findByRole('heading', { name: 'Theme' });
+    const nativeScreens = screen.UNSAFE_root.findAll(({ type }) => /^RNS\w*Screen$/.test(type));
+    expect(nativeScreens.at(-1)?.props.stackPresentation).toBe(expected);
   });
 });
