@@ -1,5 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withGradleProperties,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 import englishLocale from './assets/locales/en.json';
 
 const APPLICATION_ID = 'app.kinyard';
@@ -23,7 +28,6 @@ const BLOCKED_ANDROID_PERMISSIONS = [
   'READ_CONTACTS',
   'WRITE_CONTACTS',
   'READ_EXTERNAL_STORAGE',
-  'WRITE_EXTERNAL_STORAGE',
   'READ_MEDIA_AUDIO',
   'READ_MEDIA_IMAGES',
   'READ_MEDIA_VIDEO',
@@ -46,6 +50,23 @@ const withoutAndroidBarcodeScanner: ConfigPlugin = (config) =>
     return gradleConfig;
   });
 
+/** expo-image-picker opens the camera only with this permission up to Android 9 (API level 28). */
+const withLegacyStoragePermission: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (manifestConfig) => {
+    const { manifest } = manifestConfig.modResults;
+    const name = 'android.permission.WRITE_EXTERNAL_STORAGE';
+    const attributes = {
+      'android:name': name,
+      'android:maxSdkVersion': '28',
+      'tools:replace': 'android:maxSdkVersion',
+    };
+    manifest['uses-permission'] = [
+      ...(manifest['uses-permission'] ?? []).filter(({ $ }) => $['android:name'] !== name),
+      { $: attributes },
+    ];
+    return manifestConfig;
+  });
+
 /** Both platforms verify app links over HTTPS only, so any other `apiUrl` has no host. */
 function getAppLinkHost(apiUrl: string | undefined): string | undefined {
   return apiUrl?.startsWith('https://') ? new URL(apiUrl).hostname : undefined;
@@ -54,7 +75,7 @@ function getAppLinkHost(apiUrl: string | undefined): string | undefined {
 export default function createAppConfig(): ExpoConfig {
   const appLinkHost = getAppLinkHost(process.env.EXPO_PUBLIC_API_URL);
 
-  return withoutAndroidBarcodeScanner({
+  const config: ExpoConfig = {
     name: 'Kinyard',
     slug: 'kinyard',
     version: '1.0.0',
@@ -121,5 +142,6 @@ export default function createAppConfig(): ExpoConfig {
       ['expo-video', { supportsBackgroundPlayback: false, supportsPictureInPicture: false }],
       'expo-web-browser',
     ],
-  });
+  };
+  return withLegacyStoragePermission(withoutAndroidBarcodeScanner(config));
 }

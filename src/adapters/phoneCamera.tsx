@@ -29,6 +29,8 @@ export const phoneCamera: Camera = {
   Viewfinder,
   requestCameraPermission: async () => (await ExpoCamera.requestCameraPermissionsAsync()).granted,
   hasCameraPermission: async () => (await ExpoCamera.getCameraPermissionsAsync()).granted,
+  // On Android even a granted request can start a system activity, which cancels the held shutter.
   requestMicrophonePermission: async () =>
+    (await ExpoCamera.getMicrophonePermissionsAsync()).granted ||
     (await ExpoCamera.requestMicrophonePermissionsAsync()).granted,
 };

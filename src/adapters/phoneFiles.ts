@@ -3,6 +3,9 @@ import { Image } from 'expo-image';
 
 import { AttachmentMissingError, type Files, type FormRequest, type MediaVariant } from './files';
 
+/** Where the picker, the camera and the recorder (by platform) leave their files in the cache. */
+const CAPTURE_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator', 'Camera', 'Audio', 'ExpoAudio'];
+
 // Paths are derived on every use, since iOS moves the app's container on each update.
 const getAttachmentRoot = () => new Directory(Paths.document, 'attachments');
 const getAttachmentDirectory = (mediaId: string) => new Directory(getAttachmentRoot(), mediaId);
@@ -85,8 +88,7 @@ export const phoneFiles: Files = {
 
   async deleteAllFiles() {
     deleteDirectory(getAttachmentRoot());
-    // The picker and the camera leave their copies in the cache directory.
-    const captureDirectories = ['ImagePicker', 'ImageManipulator', 'Camera'].map(
+    const captureDirectories = CAPTURE_DIRECTORY_NAMES.map(
       (name) => new Directory(Paths.cache, name),
     );
     [getTemporaryDirectory(), ...captureDirectories].forEach(deleteDirectory);

@@ -7,7 +7,7 @@ import {
   UIImagePickerControllerQualityType,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
-import { createVideoPlayer } from 'expo-video';
+import { createVideoPlayer, type VideoPlayer } from 'expo-video';
 import { Platform } from 'react-native';
 
 import type { MediaPicker, PickedMedia } from './mediaPicker';
@@ -15,6 +15,8 @@ import type { MediaPicker, PickedMedia } from './mediaPicker';
 const MAX_VIDEO_SECONDS = 60;
 const THUMBNAIL_SIZE = 720;
 const THUMBNAIL_QUALITY = 0.7;
+const FRAME_RETRY_DELAY_MS = 50;
+const MAX_FRAME_ATTEMPT_COUNT = 20;
 
 function listPickedMedia({ assets }: ImagePickerResult): PickedMedia[] {
   return (assets ?? []).map((asset) => ({
@@ -35,6 +37,17 @@ async function pickTrimmedVideo(): Promise<PickedMedia[]> {
     videoQuality: UIImagePickerControllerQualityType.High,
   });
   return listPickedMedia(result);
+}
+
+/** iOS attaches the video only after `replaceAsync` has resolved, and returns no frame until then. */
+async function readFirstFrame(player: VideoPlayer) {
+  const maxSize = { maxWidth: THUMBNAIL_SIZE, maxHeight: THUMBNAIL_SIZE };
+  for (let attemptCount = 0; attemptCount < MAX_FRAME_ATTEMPT_COUNT; attemptCount += 1) {
+    const [frame] = await player.generateThumbnailsAsync([0], maxSize);
+    if (frame) return frame;
+    await new Promise((resolve) => setTimeout(resolve, FRAME_RETRY_DELAY_MS));
+  }
+  return null;
 }
 
 export const phoneMediaPicker: MediaPicker = {
@@ -61,10 +74,7 @@ export const phoneMediaPicker: MediaPicker = {
     const player = createVideoPlayer(null);
     try {
       await player.replaceAsync(videoUri);
-      const [frame] = await player.generateThumbnailsAsync(0, {
-        maxWidth: THUMBNAIL_SIZE,
-        maxHeight: THUMBNAIL_SIZE,
-      });
+      const frame = await readFirstFrame(player);
       if (!frame) throw new Error(`videoUri ${videoUri} has no frame`);
       const image = await ImageManipulator.manipulate(frame).renderAsync();
       const { uri } = await image.saveAsync({

@@ -39,6 +39,7 @@ async function registerAndroidChannels(labels: NotificationLabels): Promise<void
   await Expo.setNotificationChannelAsync('reminders', {
     name: labels.reminders,
     importance: Expo.AndroidImportance.HIGH,
+    enableVibrate: true,
   });
   await Expo.setNotificationChannelAsync('alarms', {
     name: labels.alarms,
@@ -49,6 +50,7 @@ async function registerAndroidChannels(labels: NotificationLabels): Promise<void
   await Expo.setNotificationChannelAsync('activity', {
     name: labels.activity,
     importance: Expo.AndroidImportance.HIGH,
+    enableVibrate: true,
   });
 }
 

@@ -13,7 +13,7 @@ export const phoneSharing: Sharing = {
   shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
 
   async saveToLibrary(uri) {
-    // Older versions need the external storage permission, which the app does not declare.
+    // Older versions need the external storage permission, which the app does not ask for here.
     if (Platform.OS === 'android' && Platform.Version < ANDROID_11_API_LEVEL) {
       await shareAsync(uri);
       return 'shared';
