@@ -33,6 +33,7 @@ function createScreenProject(platform) {
     setupFilesAfterEnv: [
       `${SUPPORT_DIRECTORY}/teardown.ts`,
       `${SUPPORT_DIRECTORY}/configureTestingLibrary.ts`,
+      `${SUPPORT_DIRECTORY}/testClock.ts`,
     ],
   };
 }

@@ -44,12 +44,12 @@ it('counts exactly the files of live records after each step of a seeded random 
   );
 
   for (const [action, choice] of steps) {
-    const choose = <Value>(values: Value[]) => values[choice % values.length];
+    const chooseValue = <Value>(values: Value[]) => values[choice % values.length];
     // A few colours, so that the same file is often uploaded again.
     const uploadPhoto = async () =>
-      uploadMedia(user, spaceId, await createJpeg({ color: choose(COLORS) }));
-    const message = choose(await readMessages());
-    const item = choose(await readItems());
+      uploadMedia(user, spaceId, await createJpeg({ color: chooseValue(COLORS) }));
+    const message = chooseValue(await readMessages());
+    const item = chooseValue(await readItems());
 
     if (action === 'add') {
       await addAlbumItem(user, spaceId, (await uploadPhoto()).id);

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { cleanup, render, screen, waitFor } from '@testing-library/react-native';
 
 import { Authenticator } from '@src/auth/authenticator';
 import { closeUserSession } from '@src/auth/userSession';
@@ -44,6 +44,8 @@ export async function renderApp({
 
   const authenticator = new Authenticator(adapters);
   registerTeardown(async () => {
+    // Unmounted first, since closing the session would update the screens outside `act`.
+    cleanup();
     const { session } = authenticator.stateStore.getState();
     if (session) await closeUserSession(session);
     await AsyncStorage.clear();

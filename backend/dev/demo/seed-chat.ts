@@ -8,6 +8,7 @@ import { updateMessages } from '../../src/chat/messages.repository.ts';
 import { MessagesService } from '../../src/chat/messages.service.ts';
 import { messages } from '../../src/db/schema/chat.ts';
 import { getFamilyChatId } from '../../src/domain/chat.ts';
+import { MINUTE_MS } from '../../src/domain/local-date.ts';
 import { SpaceWriter } from '../../src/sync/space-writer.ts';
 import { drawPicture } from '../media/demo-pictures.ts';
 import { writeMp4 } from '../media/mp4-writer.ts';
@@ -15,7 +16,6 @@ import { createSilentAudioTrack } from '../media/tracks.ts';
 import { uploadDemoFile } from '../media/upload-demo-file.ts';
 import type { DemoFamily, DemoMemberKey, DemoText } from './demo-family.ts';
 
-const MINUTE_MS = 60_000;
 const DAY_MINUTES = 1440;
 const VOICE_DURATION_MS = 14_000;
 const VOICE_WAVEFORM = [

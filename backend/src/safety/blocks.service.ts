@@ -13,12 +13,16 @@ import type { WriteContext } from '../http/request-context.ts';
 import { enqueueJob } from '../jobs/job-queue.ts';
 import { JobRunner } from '../jobs/job-runner.ts';
 import { MembershipHooks } from '../spaces/membership-hooks.ts';
+import { listSpaceIds } from '../spaces/spaces.repository.ts';
 import { findVisibleRecord, isVisibleTo } from '../sync/changes.repository.ts';
 import type { MemberWrite, SpaceWrite } from '../sync/space-write.ts';
 import { SpaceWriter } from '../sync/space-writer.ts';
 import { deleteBlock, insertBlock, listBlocks } from './blocks.repository.ts';
 
-const PUBLISH_BLOCKS_JOB = { name: 'publishBlocks', payloadSchema: z.object({ userId: idSchema }) };
+const PUBLISH_BLOCKS_JOB = {
+  name: 'publish_blocks',
+  payloadSchema: z.object({ userId: idSchema }),
+};
 
 /** A block belongs to the account. Each of the user's spaces carries a private copy as a record. */
 @Injectable()
@@ -60,11 +64,12 @@ export class BlocksService implements OnModuleInit {
   }
 
   private async publishToEverySpace(userId: string): Promise<void> {
-    const rows = await this.database.db
-      .select({ spaceId: memberships.spaceId })
-      .from(memberships)
-      .where(and(eq(memberships.userId, userId), eq(memberships.status, 'active')));
-    for (const { spaceId } of rows) {
+    const spaceIds = await listSpaceIds(
+      this.database.db,
+      memberships,
+      and(eq(memberships.userId, userId), eq(memberships.status, 'active')),
+    );
+    for (const spaceId of spaceIds) {
       await this.writer.applySystemWrite(spaceId, (write) => publishBlocks(write, userId));
     }
   }

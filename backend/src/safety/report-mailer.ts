@@ -13,7 +13,7 @@ import { JobRunner } from '../jobs/job-runner.ts';
 import type { SpaceWrite } from '../sync/space-write.ts';
 
 const MAIL_REPORT_JOB = {
-  name: 'mailReport',
+  name: 'mail_report',
   payloadSchema: z.object({ spaceId: idSchema, reportId: idSchema }),
 };
 

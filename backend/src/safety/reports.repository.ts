@@ -3,9 +3,8 @@ import { and, eq, gt, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../db/conditions.ts';
 import { reports, type ReportRow } from '../db/schema/safety.ts';
 import type { ReportTargetType } from '../domain/safety.ts';
-import { hasAdminPowers } from '../domain/spaces.ts';
 import { releaseMedia } from '../media/media-references.ts';
-import { listActiveMembers } from '../spaces/memberships.repository.ts';
+import { listAdminIds } from '../spaces/memberships.repository.ts';
 import type { MemberWrite, SpaceWrite } from '../sync/space-write.ts';
 import { enqueueReportMail } from './report-mailer.ts';
 
@@ -36,9 +35,7 @@ export function countReportsSince(write: MemberWrite, since: Date): Promise<numb
  * or a report that no such admin can take, is forwarded to the operator instead.
  */
 export async function routeReport(write: SpaceWrite, report: ReportRow): Promise<void> {
-  const audience = (await listActiveMembers(write.db, write.space.id))
-    .filter(({ role, userId }) => hasAdminPowers(role) && userId !== report.reportedUserId)
-    .map(({ userId }) => userId);
+  const audience = (await listAdminIds(write)).filter((userId) => userId !== report.reportedUserId);
   if (report.targetType !== 'problem' && audience.length > 0) {
     const record = { ...report, createdAt: report.createdAt.toISOString() };
     write.publishRecord('report', record, { audience });

@@ -7,6 +7,7 @@ import { removeMessageAsAdmin } from '../chat/message-erasure.service.ts';
 import { findMessage } from '../chat/messages.repository.ts';
 import { albumItems } from '../db/schema/album.ts';
 import { reports, type ReportRow } from '../db/schema/safety.ts';
+import { HOUR_MS } from '../domain/local-date.ts';
 import { ApiError, requireFound } from '../errors/api-error.ts';
 import type { WriteContext } from '../http/request-context.ts';
 import { attachMedia } from '../media/media-references.ts';
@@ -27,7 +28,6 @@ import {
 import type { NewReport, ReportDecision } from './safety.schemas.ts';
 
 const MAX_REPORTS_PER_HOUR = 20;
-const HOUR_MS = 3_600_000;
 
 type ReportTarget = Partial<Pick<ReportRow, 'reportedUserId' | 'messageBody' | 'messageMedia'>>;
 

@@ -2,9 +2,9 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
+import { RECORDING_STOP_MS } from '@domain/media-limits';
 import { useAdapters } from '@src/adapters/AdaptersContext';
 import type { PickedMedia } from '@src/adapters/mediaPicker';
-import { MAX_RECORDING_MS } from '@src/lib/camera/videoCapture';
 import { convertDecibelsToLevel, createWaveform } from '@src/models/chat/waveform';
 import { showConfirmDialog, showSnackbar } from '@src/ui';
 
@@ -73,7 +73,7 @@ export function useVoiceRecording(onRecorded: (file: PickedMedia, waveform: numb
     const { durationMs, decibels } = recorder.getStatus();
     const level = convertDecibelsToLevel(decibels);
     setProgress((current) => current && { durationMs, levels: [...current.levels, level] });
-    if (durationMs >= MAX_RECORDING_MS) void endRecording(true);
+    if (durationMs >= RECORDING_STOP_MS) void endRecording(true);
   });
   const discardRecording = useEffectEvent(() => void endRecording(false));
 

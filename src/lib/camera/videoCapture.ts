@@ -1,8 +1,7 @@
+import { RECORDING_STOP_MS } from '@domain/media-limits';
 import type { CameraHandle } from '@src/adapters/camera';
 import type { PickedMedia } from '@src/adapters/mediaPicker';
 
-/** Where a video or voice recording stops by itself. */
-export const MAX_RECORDING_MS = 60_000;
 /** iOS ignores a stop that precedes the native start, and Android fails one before the first frame. */
 const MIN_RECORDING_MS = 1000;
 const RETRY_DELAY_MS = 100;
@@ -17,7 +16,7 @@ export class VideoCapture {
   constructor(private readonly camera: CameraHandle) {}
 
   get elapsedMs(): number {
-    return Math.min(Date.now() - (this.startedAtMs ?? Date.now()), MAX_RECORDING_MS);
+    return Math.min(Date.now() - (this.startedAtMs ?? Date.now()), RECORDING_STOP_MS);
   }
 
   get isDiscarded(): boolean {
@@ -53,7 +52,7 @@ export class VideoCapture {
     this.startedAtMs = Date.now();
     // H.264 plays on every phone, and iOS applies the bitrate only to a named codec.
     const file = await this.camera
-      .recordAsync({ maxDuration: MAX_RECORDING_MS / 1000, codec: 'avc1' })
+      .recordAsync({ maxDuration: RECORDING_STOP_MS / 1000, codec: 'avc1' })
       .finally(() => clearTimeout(this.stopTimer));
     // A release after the 60 s stop changes nothing.
     this.decision ??= 'send';

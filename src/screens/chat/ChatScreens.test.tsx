@@ -6,6 +6,7 @@ import { createFakeAdapters, type FakeAdapters } from '@test/fakes/fakeAdapters'
 import { createFamilyChat, createMessage, FakeChat } from '@test/fakes/fakeChat';
 import { ANNA, MEI, SPACE_ID, WEI } from '@test/fakes/fakeFamily';
 import { createPickedMedia } from '@test/fakes/fakeMediaPicker';
+import { dispatchEvent, pressButton, pressControl, typeText } from '@test/support/interactions';
 import { renderApp } from '@test/support/renderApp';
 
 const GROUP = {
@@ -32,17 +33,13 @@ function renderRoom({ server, id }: FakeChat, adapters?: FakeAdapters) {
   return renderApp({ server, adapters, destination: { name: 'ChatRoom', params: { chatId: id } } });
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function openMenu(text: string) {
-  fireEvent(await screen.findByText(text), 'longPress');
+  await dispatchEvent(await screen.findByText(text), 'longPress');
   await screen.findByRole('button', { name: 'Reply' });
 }
 
 async function typeMessage(text: string) {
-  fireEvent.changeText(await screen.findByLabelText('Message'), text);
+  await typeText('Message', text);
 }
 
 async function sendText(text: string) {
@@ -114,8 +111,8 @@ describe('chat list', () => {
     expect(await screen.findByText('Give the group a name.')).toBeOnTheScreen();
     expect(screen.getByText('Choose at least one person.')).toBeOnTheScreen();
 
-    fireEvent.changeText(screen.getByLabelText('Group name'), 'Trip');
-    fireEvent.press(screen.getByRole('checkbox', { name: /Anna/ }));
+    await typeText('Group name', 'Trip');
+    await pressControl('checkbox', /Anna/);
     await pressButton('Create group');
 
     expect(await screen.findByText('Say hello')).toBeOnTheScreen();
@@ -131,7 +128,7 @@ describe('chat details', () => {
     const { server } = await renderRoom(createFamilyChat());
     await pressButton('Chat details');
 
-    fireEvent.press(await screen.findByRole('switch', { name: 'Mute notifications' }));
+    await pressControl('switch', 'Mute notifications');
 
     expect(await screen.findByRole('switch', { checked: true })).toBeOnTheScreen();
     expect(server.listRequests('setChatMuted')[0]?.body).toEqual({ isMuted: true });
@@ -142,8 +139,8 @@ describe('chat details', () => {
     await pressButton('Chat details');
     await pressButton('Add people');
 
-    fireEvent.changeText(await screen.findByLabelText('Group name'), 'Party');
-    fireEvent.press(screen.getByRole('checkbox', { name: /Anna/ }));
+    await typeText('Group name', 'Party');
+    await pressControl('checkbox', /Anna/);
     await pressButton('Save');
 
     expect(await screen.findByRole('heading', { name: '3 people' })).toBeOnTheScreen();
@@ -284,7 +281,7 @@ describe('messages', () => {
     expect(screen.queryByRole('button', { name: 'Remove' })).toBeNull();
 
     await pressButton('Report');
-    fireEvent.press(await screen.findByRole('radio', { name: 'Bullying or harassment' }));
+    await pressControl('radio', 'Bullying or harassment');
     await pressButton('Send report');
 
     await waitFor(() =>
@@ -330,7 +327,7 @@ describe('messages', () => {
     chat.lastSequence = 1;
     chat.addMessage({ body: 'Second' });
     await renderRoom(chat);
-    fireEvent.press(await screen.findByRole('button', { name: /earlier messages/i }));
+    await pressButton(/earlier messages/i);
     await screen.findByRole('button', { name: /didn’t load/ });
     const record = createMessage({ body: 'First' });
     chat.server.handleOperation('listMessages', () => ({
@@ -350,7 +347,10 @@ describe('voice', () => {
     const chat = createFamilyChat();
     const { adapters } = await renderRoom(chat);
     const recordButton = await screen.findByRole('button', { name: 'Record a voice message' });
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+    jest.useFakeTimers({
+      now: Date.now(),
+      doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+    });
     fireEvent.press(recordButton);
     await screen.findByRole('button', { name: 'Send voice message' });
     return { chat, adapters };
@@ -393,7 +393,10 @@ describe('camera', () => {
     const { adapters } = await renderRoom(chat);
     await pressButton('Open camera');
     const shutter = await screen.findByRole('button', { name: 'Take a photo', disabled: false });
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+    jest.useFakeTimers({
+      now: Date.now(),
+      doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+    });
     const touchShutter = (eventName: string, pageY = 700) =>
       fireEvent(shutter, eventName, { nativeEvent: { pageY } });
     return { chat, camera: adapters.camera, files: adapters.files, touchShutter };

@@ -1,14 +1,15 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { getDateInMonth, getMonthOfDate, shiftMonth } from '@domain/local-date';
+import { getLocalDate } from '@domain/time-zone';
 import type { LedgerEntry, Member } from '@src/lib/api/generated';
 import { confirmPickerValue } from '@test/fakes/fakeDatePicker';
 import { ANNA, createFamilyServer, MEI, SPACE_ID, WEI } from '@test/fakes/fakeFamily';
 import { createClosedMonth, createCoupleSplits, createLedgerEntry } from '@test/fakes/fakeLedger';
-import type { FakeServer } from '@test/fakes/fakeServer';
+import { pressButton, pressControl, typeText, waitForRequest } from '@test/support/interactions';
 import { renderApp } from '@test/support/renderApp';
 
-const TODAY = new Date().toISOString().slice(0, 10);
+const TODAY = getLocalDate(Date.now(), 'UTC');
 const MONTH = getMonthOfDate(TODAY);
 
 async function renderLedger(entries: Partial<LedgerEntry>[] = [], role?: Member['role']) {
@@ -24,31 +25,16 @@ async function renderLedger(entries: Partial<LedgerEntry>[] = [], role?: Member[
   return app;
 }
 
-async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
-async function type(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
 async function renderEditor(amountText = '') {
   const app = await renderLedger();
-  await press('Add an entry');
-  await type('Amount', amountText);
+  await pressButton('Add an entry');
+  await typeText('Amount', amountText);
   return app;
 }
 
 async function attachReceipt() {
-  await press('Add a receipt');
-  await press('Choose from library');
-}
-
-function findRequestBody(server: FakeServer, operation: Parameters<FakeServer['listRequests']>[0]) {
-  return waitFor(() => {
-    expect(server.listRequests(operation)).not.toHaveLength(0);
-    return server.listRequests(operation).at(-1)?.body;
-  });
+  await pressButton('Add a receipt');
+  await pressButton('Choose from library');
 }
 
 describe('the month', () => {
@@ -72,9 +58,9 @@ describe('the month', () => {
   it('shows by how much spending exceeds a new budget', async () => {
     await renderLedger([{ amountMinor: 12050 }]);
 
-    await press('Set a budget');
-    await type('Amount', '100');
-    await press('Save');
+    await pressButton('Set a budget');
+    await typeText('Amount', '100');
+    await pressButton('Save');
 
     expect(await screen.findByText('£20.50 over £100')).toBeOnTheScreen();
   });
@@ -82,9 +68,9 @@ describe('the month', () => {
   it('clears a balance with a repayment', async () => {
     await renderLedger([{ amountMinor: 8420, splits: createCoupleSplits(4210) }]);
 
-    await press(/^Settle up, Wei owes you/);
-    await press(/^Record/);
-    await press('Save');
+    await pressButton(/^Settle up, Wei owes you/);
+    await pressButton(/^Record/);
+    await pressButton('Save');
 
     expect(await screen.findByText('All square')).toBeOnTheScreen();
   });
@@ -95,10 +81,10 @@ describe('the month', () => {
       server.publishRecord(SPACE_ID, 'closedMonth', createClosedMonth(MONTH)),
     );
 
-    await press('Month summary');
-    await press(/^Close \w+ \d{4}$/);
+    await pressButton('Month summary');
+    await pressButton(/^Close \w+ \d{4}$/);
     expect(await screen.findByText(/^1 entry, £20.00 spent/)).toBeOnTheScreen();
-    await press('Close month');
+    await pressButton('Close month');
 
     expect(await screen.findByRole('button', { name: 'Reopen month' })).toBeOnTheScreen();
   });
@@ -106,7 +92,7 @@ describe('the month', () => {
   it('offers a member no edit of an entry that another wrote and paid', async () => {
     await renderLedger([{ ownerId: ANNA.userId, payerPersonId: ANNA.personId }], 'member');
 
-    await press(/^Groceries/);
+    await pressButton(/^Groceries/);
 
     expect(await screen.findByText('Added by')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
@@ -115,17 +101,17 @@ describe('the month', () => {
   it('adds a recurring bill', async () => {
     const { server } = await renderLedger();
 
-    await press('More options');
-    await press('Recurring bills');
-    await press('Add a bill');
-    await type('Amount', '96');
-    await type('Name', 'Electricity');
-    await press(/^Day of the month/);
-    await press('22nd', 'radio');
-    await press('Save');
+    await pressButton('More options');
+    await pressButton('Recurring bills');
+    await pressButton('Add a bill');
+    await typeText('Amount', '96');
+    await typeText('Name', 'Electricity');
+    await pressButton(/^Day of the month/);
+    await pressControl('radio', '22nd');
+    await pressButton('Save');
 
     expect(await screen.findByText('Every month on the 22nd')).toBeOnTheScreen();
-    expect(await findRequestBody(server, 'createRecurringBill')).toMatchObject({
+    expect((await waitForRequest(server, 'createRecurringBill')).body).toMatchObject({
       amountMinor: 9600,
       dayOfMonth: 22,
     });
@@ -136,34 +122,34 @@ describe('the entry editor', () => {
   it('explains an ambiguous amount', async () => {
     await renderEditor('1.234');
 
-    await press('Save');
+    await pressButton('Save');
 
     expect(await screen.findByText(/^That could mean two amounts/)).toBeOnTheScreen();
   });
 
   it('shows the remainder of an exact split and rejects it', async () => {
     await renderEditor('20');
-    await press(/^Split/);
-    await press(/Wei/, 'checkbox');
-    await press('Exact', 'radio');
+    await pressButton(/^Split/);
+    await pressControl('checkbox', /Wei/);
+    await pressControl('radio', 'Exact');
 
-    await type('Amount for Wei', '12.50');
+    await typeText('Amount for Wei', '12.50');
 
     expect(screen.getByText('£7.50 left to assign')).toBeOnTheScreen();
-    await press('Done');
-    await press('Save');
+    await pressButton('Done');
+    await pressButton('Save');
     expect(await screen.findByText('The parts must add up to the amount.')).toBeOnTheScreen();
   });
 
   it('sends only the changed field of an edit', async () => {
     const { server } = await renderLedger([{ splits: createCoupleSplits(1000) }]);
 
-    await press(/^Groceries/);
-    await press('Edit');
-    await type('Note', 'Rice');
-    await press('Save');
+    await pressButton(/^Groceries/);
+    await pressButton('Edit');
+    await typeText('Note', 'Rice');
+    await pressButton('Save');
 
-    expect(await findRequestBody(server, 'editLedgerEntry')).toHaveProperty('changes', {
+    expect((await waitForRequest(server, 'editLedgerEntry')).body).toHaveProperty('changes', {
       note: 'Rice',
     });
   });
@@ -171,17 +157,17 @@ describe('the entry editor', () => {
   it('keeps an entry that a closed month refused, and sends it again with a new date', async () => {
     const { server } = await renderEditor('20');
     server.refuseOperation('createLedgerEntry', 'MONTH_CLOSED');
-    await press('Save');
+    await pressButton('Save');
     const date = getDateInMonth(shiftMonth(MONTH, 1), 1);
 
-    await press(/Not saved/);
-    await press('Edit');
-    await press(/^Date, /);
-    act(() => confirmPickerValue(date));
-    await press('Save');
+    await pressButton(/Not saved/);
+    await pressButton('Edit');
+    await pressButton(/^Date, /);
+    await confirmPickerValue(date);
+    await pressButton('Save');
 
     await waitFor(() => expect(server.listRequests('createLedgerEntry')).toHaveLength(2));
-    expect(await findRequestBody(server, 'createLedgerEntry')).toMatchObject({
+    expect((await waitForRequest(server, 'createLedgerEntry')).body).toMatchObject({
       date,
       amountMinor: 2000,
       payerPersonId: MEI.personId,
@@ -193,11 +179,11 @@ describe('receipt reading', () => {
   it('stays on the device after a remembered No', async () => {
     const { adapters } = await renderEditor();
     await attachReceipt();
-    await press(/^Remember my choice/, 'switch');
-    await press('No, read it on this phone');
+    await pressControl('switch', /^Remember my choice/);
+    await pressButton('No, read it on this phone');
     expect(await screen.findByDisplayValue('62.75')).toBeOnTheScreen();
 
-    await press('Remove photo');
+    await pressButton('Remove photo');
     await attachReceipt();
 
     await waitFor(() => expect(adapters.receiptReader.requests).toHaveLength(2));
@@ -209,7 +195,7 @@ describe('receipt reading', () => {
     adapters.files.formResponse = { status: 200, body: '{"amountText":"18.40"}' };
 
     await attachReceipt();
-    await press('Yes, send it');
+    await pressButton('Yes, send it');
 
     expect(await screen.findByText('The receipt says £18.40.')).toBeOnTheScreen();
     expect(screen.getByDisplayValue('5')).toBeOnTheScreen();
@@ -220,8 +206,8 @@ describe('receipt reading', () => {
     adapters.files.formResponse = { status: 503, body: '{"code":"RECEIPT_READER_BUSY"}' };
 
     await attachReceipt();
-    await press('Yes, send it');
-    await press('Read on this phone');
+    await pressButton('Yes, send it');
+    await pressButton('Read on this phone');
 
     expect(await screen.findByDisplayValue('62.75')).toBeOnTheScreen();
   });
@@ -230,9 +216,9 @@ describe('receipt reading', () => {
     const { adapters } = await renderEditor();
     adapters.receiptReader.readAmount = () => new Promise(() => undefined);
     await attachReceipt();
-    await press('No, read it on this phone');
+    await pressButton('No, read it on this phone');
 
-    await press('Cancel');
+    await pressButton('Cancel');
 
     expect(adapters.receiptReader.requests[0]?.signal.aborted).toBe(true);
     expect(screen.queryByText('Reading on this phone…')).toBeNull();

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { Invitation, JoinPreview } from '@src/lib/api/generated';
 import { createFakeAdapters } from '@test/fakes/fakeAdapters';
@@ -13,6 +13,13 @@ import {
   SPACE_ID,
   WEI,
 } from '@test/fakes/fakeFamily';
+import {
+  dispatchEvent,
+  pressButton,
+  pressControl,
+  pressTopmostButton,
+  typeText,
+} from '@test/support/interactions';
 import { renderApp } from '@test/support/renderApp';
 
 const TOKEN = 't'.repeat(43);
@@ -44,15 +51,6 @@ const REQUEST: Invitation = {
   expiresAt: '2027-01-08T00:00:00.000Z',
 };
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-/** A sheet or dialog is drawn last, and may repeat the label of a button below it. */
-function pressTopmostButton(name: string) {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
-}
-
 function createInviteeDevice(preview = PREVIEW) {
   const server = createAccountServer();
   server.handleOperation('previewJoin', () => preview);
@@ -82,7 +80,7 @@ describe('inviting', () => {
     await pressButton('Share a link');
     expect(await screen.findByText('Choose how you’re related.')).toBeOnTheScreen();
 
-    fireEvent.press(screen.getByRole('radio', { name: 'Sister' }));
+    await pressControl('radio', 'Sister');
     await pressButton('Share a link');
 
     await waitFor(() =>
@@ -101,7 +99,7 @@ describe('inviting', () => {
     await screen.findByText(/^Son · /);
 
     await pressButton('Invite by account ID');
-    fireEvent.changeText(await screen.findByLabelText('Their account ID'), 'm4k 8pq 2wy');
+    await typeText('Their account ID', 'm4k 8pq 2wy');
     await pressButton('Send invitation');
 
     expect(await screen.findByText(/Nobody has that account ID/)).toBeOnTheScreen();
@@ -118,7 +116,7 @@ describe('joining', () => {
     expect(await screen.findByText('You are Ping’s daughter')).toBeOnTheScreen();
 
     await pressButton('That’s not right');
-    fireEvent.press(screen.getByRole('radio', { name: 'Wife' }));
+    await pressControl('radio', 'Wife');
     await pressButton('Ask to join');
 
     expect(await screen.findByRole('heading', { name: 'Waiting for approval' })).toBeOnTheScreen();
@@ -157,11 +155,11 @@ describe('joining', () => {
     const device = createInviteeDevice({ ...PREVIEW, hasInviter: false, relationship: null });
     const { server } = await renderApp({ ...device, destination: { name: 'JoinSpace' } });
     const field = await screen.findByLabelText('Invite code or link');
-    fireEvent.changeText(field, 'K7QM 2XR0');
+    await dispatchEvent(field, 'changeText', 'K7QM 2XR0');
     await pressButton('Continue');
     expect(await screen.findByText(/never 0, 1, I, L or O/)).toBeOnTheScreen();
 
-    fireEvent.changeText(field, 'Use the code k7qm 2xrd, thanks');
+    await dispatchEvent(field, 'changeText', 'Use the code k7qm 2xrd, thanks');
     await pressButton('Continue');
 
     expect(await screen.findByText('You are Ping’s…')).toBeOnTheScreen();
@@ -201,7 +199,7 @@ describe('joining', () => {
 
     await pressButton('Decline');
     await screen.findByText('Decline this invitation?');
-    pressTopmostButton('Decline');
+    await pressTopmostButton('Decline');
 
     expect(await screen.findByText('Create or join a family space.')).toBeOnTheScreen();
   });
@@ -215,9 +213,9 @@ describe('members', () => {
     );
 
     await pressButton('Change how Little Leo is related');
-    fireEvent.press(await screen.findByRole('radio', { name: 'Son' }));
-    fireEvent.press(await screen.findByRole('radio', { name: 'Leo' }));
-    pressTopmostButton('Approve');
+    await pressControl('radio', 'Son');
+    await pressControl('radio', 'Leo');
+    await pressTopmostButton('Approve');
 
     expect(await screen.findByText('Little Leo is in the family')).toBeOnTheScreen();
     expect(server.listRequests('approveJoinRequest')).toMatchObject([
@@ -250,7 +248,7 @@ describe('members', () => {
     await pressButton('Manage Anna');
     await pressButton('Remove from space');
     await screen.findByText('Remove Anna?');
-    pressTopmostButton('Remove from space');
+    await pressTopmostButton('Remove from space');
 
     expect(await screen.findByText('2 of 5 people')).toBeOnTheScreen();
   });
@@ -265,7 +263,7 @@ describe('space settings', () => {
     act(() => adapters.network.setOnline(false));
 
     await pressButton('Name and cover');
-    fireEvent.changeText(await screen.findByLabelText('Name'), '林家');
+    await typeText('Name', '林家');
     await pressButton('Save');
     expect(await screen.findByText('Saving…')).toBeOnTheScreen();
     act(() => adapters.network.setOnline(true));

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { addDays } from '@domain/local-date';
 import type { MemoInput } from '@domain/memos/memo-input';
@@ -11,6 +11,7 @@ import { createFakeAdapters } from '@test/fakes/fakeAdapters';
 import { FakeChat } from '@test/fakes/fakeChat';
 import { createFamilyServer, SPACE_ID, WEI } from '@test/fakes/fakeFamily';
 import { createMemo } from '@test/fakes/fakeMemos';
+import { pressButton, pressControl } from '@test/support/interactions';
 import { renderApp } from '@test/support/renderApp';
 
 const MEMO_ID = '00000000-0000-4000-8000-000000000500';
@@ -219,7 +220,7 @@ describe('the Reminders card', () => {
     });
     expect(await screen.findByText('Wei will get an email')).toBeOnTheScreen();
 
-    fireEvent.press(screen.getByRole('switch', { name: 'Remind me too' }));
+    await pressControl('switch', 'Remind me too');
 
     expect(await screen.findByText('Set on your phone')).toBeOnTheScreen();
     await waitForPendingCount(1);
@@ -228,8 +229,8 @@ describe('the Reminders card', () => {
   it("saves Tell me if it isn't done", async () => {
     const { server } = await renderPhone({ memo: {}, destination: DETAIL });
 
-    fireEvent.press(await screen.findByRole('button', { name: /Tell me if it isn’t done/ }));
-    fireEvent.press(await screen.findByRole('radio', { name: 'After 30 min' }));
+    await pressButton(/Tell me if it isn’t done/);
+    await pressControl('radio', 'After 30 min');
 
     await waitFor(() =>
       expect(server.listRequests('setMemoSubscription')[0]?.body).toEqual({
@@ -252,7 +253,7 @@ describe('the Reminders screen', () => {
   it('leads to Settings when notifications are denied', async () => {
     const { notifications } = await renderPhone({ permission: 'denied' });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Open Settings' }));
+    await pressButton('Open Settings');
 
     await waitFor(() => expect(notifications.settingsOpenCount).toBe(1));
   });
@@ -260,7 +261,7 @@ describe('the Reminders screen', () => {
   it('schedules a test reminder', async () => {
     const { listPending } = await renderPhone();
 
-    fireEvent.press(await screen.findByRole('button', { name: /Send a test reminder/ }));
+    await pressButton(/Send a test reminder/);
 
     expect(await screen.findByText('Your test reminder is on its way')).toBeOnTheScreen();
     expect(listPending()).toMatchObject([{ title: 'Reminders are working' }]);
@@ -268,7 +269,7 @@ describe('the Reminders screen', () => {
 
   it('hides the text of messages when previews are off', async () => {
     const { notifications, sendMessages } = await renderPhone();
-    fireEvent.press(await screen.findByRole('switch', { name: /Show message previews/ }));
+    await pressControl('switch', /Show message previews/);
     await screen.findByRole('switch', { name: /Show message previews/, checked: false });
 
     await sendMessages({ id: 'first', chatId: 'other' });
@@ -291,7 +292,7 @@ describe('the Reminders screen', () => {
     const { server } = await renderPhone();
     server.handleOperation('updateNotificationSettings', () => undefined);
 
-    fireEvent.press(await screen.findByRole('switch', { name: /Email me instead/ }));
+    await pressControl('switch', /Email me instead/);
 
     await screen.findByRole('switch', { name: /Email me instead/, checked: false });
     await waitFor(() =>
@@ -304,7 +305,7 @@ describe('the Reminders screen', () => {
   it('keeps the email fallback on, and says why, when the change fails', async () => {
     await renderPhone();
 
-    fireEvent.press(await screen.findByRole('switch', { name: /Email me instead/ }));
+    await pressControl('switch', /Email me instead/);
 
     expect(await screen.findByText(/isn’t answering right now/)).toBeOnTheScreen();
     expect(

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   ANNA,
@@ -9,22 +9,11 @@ import {
   SPACE_ID,
   WEI,
 } from '@test/fakes/fakeFamily';
+import { confirmDialog, pressButton, pressControl, typeText } from '@test/support/interactions';
 import { renderApp } from '@test/support/renderApp';
 
 const UNKNOWN_PERSON_ID = '00000000-0000-4000-8000-999999999999';
 const TREE_TAB = { name: 'Home', params: { screen: 'Tree' } };
-
-async function pressControl(role: 'button' | 'radio' | 'switch', name: string | RegExp) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
-/** The dialog is drawn last, after any button of the same name on the screen. */
-async function confirmDialog(title: string, confirmLabel: string) {
-  await screen.findByRole('heading', { name: title });
-  const button = screen.getAllByRole('button', { name: confirmLabel }).at(-1);
-  await act(async () => fireEvent.press(button));
-}
 
 function openProfile(personId: string) {
   return renderApp({ destination: { name: 'Profile', params: { personId } } });
@@ -70,9 +59,9 @@ describe('the tree', () => {
     );
     await renderApp({ server, destination: TREE_TAB });
 
-    await pressControl('button', 'Set gender');
+    await pressButton('Set gender');
     await pressControl('radio', 'Female');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     await waitFor(() =>
       expect(server.listRequests('editPerson')[0]?.body.changes).toEqual({ gender: 'f' }),
@@ -81,9 +70,9 @@ describe('the tree', () => {
 
   it('searches the list by term', async () => {
     await renderApp({ destination: TREE_TAB });
-    await pressControl('button', 'Show as a list');
+    await pressButton('Show as a list');
 
-    fireEvent.changeText(screen.getByLabelText('Name or relationship'), 'DAUGH');
+    await typeText('Name or relationship', 'DAUGH');
 
     expect(await screen.findByText('Anna')).toBeOnTheScreen();
     expect(screen.queryByText('Leo')).toBeNull();
@@ -93,15 +82,15 @@ describe('the tree', () => {
 describe('adding a relative', () => {
   async function openEditor(name: string) {
     const app = await renderApp({ destination: TREE_TAB });
-    await pressControl('button', 'Add a relative');
-    fireEvent.changeText(await screen.findByLabelText('Name'), name);
+    await pressButton('Add a relative');
+    await typeText('Name', name);
     return app;
   }
 
   it('asks for the name and the relationship', async () => {
     await openEditor(' ');
 
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(await screen.findByText('Enter their name.')).toBeOnTheScreen();
     expect(screen.getByText('Choose how you’re related.')).toBeOnTheScreen();
@@ -111,10 +100,10 @@ describe('adding a relative', () => {
     const { adapters } = await openEditor('Hua');
     act(() => adapters.network.setOnline(false));
 
-    await pressControl('button', 'More…');
+    await pressButton('More…');
     await pressControl('radio', 'Grandma');
     await pressControl('radio', "Mother's mother");
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(await screen.findByRole('button', { name: 'Hua · Grandma' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Mum' })).toBeOnTheScreen();
@@ -125,7 +114,7 @@ describe('adding a relative', () => {
 
     await pressControl('radio', 'Daughter');
     await pressControl('switch', 'Also Wei’s child');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     await waitFor(() =>
       expect(server.listRequests('addRelative')[0]?.body).toMatchObject({
@@ -139,7 +128,7 @@ describe('adding a relative', () => {
   it('explains that February has no day 31', async () => {
     await openEditor('Rose');
 
-    await pressControl('button', /Birthday/);
+    await pressButton(/Birthday/);
     await pressControl('radio', 'Feb');
     await pressControl('radio', '31');
 
@@ -149,11 +138,11 @@ describe('adding a relative', () => {
 
   it('explains why a third parent is refused, and keeps the input', async () => {
     await openProfile(LEO.personId);
-    await pressControl('button', 'Add a relative of Leo');
-    fireEvent.changeText(await screen.findByLabelText('Name'), 'Susan');
+    await pressButton('Add a relative of Leo');
+    await typeText('Name', 'Susan');
 
     await pressControl('radio', 'Mum');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(await screen.findByText(/only two parents/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Susan')).toBeOnTheScreen();
@@ -164,10 +153,10 @@ describe('a profile', () => {
   it('sends only the field that was edited, and shows a refusal', async () => {
     const { server } = await openProfile(LEO.personId);
     server.refuseOperation('editPerson', 'RECORD_DELETED');
-    await pressControl('button', 'Edit profile');
+    await pressButton('Edit profile');
 
-    fireEvent.changeText(await screen.findByLabelText('Name'), 'Leon');
-    await pressControl('button', 'Save');
+    await typeText('Name', 'Leon');
+    await pressButton('Save');
 
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
     expect(server.listRequests('editPerson')[0]?.body.changes).toEqual({ name: 'Leon' });
@@ -183,7 +172,7 @@ describe('a profile', () => {
 
   it('blocks another member after a confirmation', async () => {
     await openProfile(WEI.personId);
-    await pressControl('button', 'Block');
+    await pressButton('Block');
 
     await confirmDialog('Block Wei?', 'Block');
 
@@ -192,10 +181,10 @@ describe('a profile', () => {
 
   it("replaces the term with the viewer's own", async () => {
     await openProfile(LEO.personId);
-    await pressControl('button', /What I call them/);
+    await pressButton(/What I call them/);
 
-    fireEvent.changeText(await screen.findByLabelText('What I call them'), ' Lele ');
-    await pressControl('button', 'Save');
+    await typeText('What I call them', ' Lele ');
+    await pressButton('Save');
 
     expect(await screen.findByRole('button', { name: 'Lele' })).toBeOnTheScreen();
   });
@@ -217,8 +206,8 @@ describe('a profile', () => {
       destination: { name: 'Profile', params: { personId: MEI.personId } },
     });
 
-    await pressControl('button', 'Link someone already in the tree');
-    await pressControl('button', 'Link a parent');
+    await pressButton('Link someone already in the tree');
+    await pressButton('Link a parent');
     await pressControl('radio', 'Bao');
 
     expect(await screen.findByText(/their own ancestor/)).toBeOnTheScreen();
@@ -236,9 +225,9 @@ describe('a profile', () => {
       destination: { name: 'Profile', params: { personId: UNKNOWN_PERSON_ID } },
     });
 
-    await pressControl('button', 'Say how you’re related');
+    await pressButton('Say how you’re related');
     await pressControl('radio', 'Sister');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(await screen.findByText('Qi’s close family')).toBeOnTheScreen();
   });
@@ -246,17 +235,17 @@ describe('a profile', () => {
   it('marks a marriage as ended', async () => {
     await openProfile(MEI.personId);
 
-    await pressControl('button', 'Link with Wei');
-    await pressControl('button', 'No longer married');
+    await pressButton('Link with Wei');
+    await pressButton('No longer married');
 
     expect(await screen.findByText('Ex-husband')).toBeOnTheScreen();
   });
 
   it('removes a relative from the tree after a confirmation', async () => {
     await renderApp({ destination: TREE_TAB });
-    await pressControl('button', 'Leo · Son');
+    await pressButton('Leo · Son');
 
-    await pressControl('button', 'Remove from the tree');
+    await pressButton('Remove from the tree');
     await confirmDialog('Remove Leo?', 'Remove');
 
     expect(await screen.findByRole('button', { name: 'Anna · Daughter' })).toBeOnTheScreen();
@@ -273,13 +262,13 @@ describe('a profile', () => {
 describe('the person picker', () => {
   it('starts empty for a second child', async () => {
     await renderApp({ destination: { name: 'MemoEditor' } });
-    await pressControl('button', 'Add a child');
-    fireEvent.changeText(await screen.findByLabelText('Name'), 'Max');
+    await pressButton('Add a child');
+    await typeText('Name', 'Max');
     await pressControl('radio', /^Grandson$/);
-    await pressControl('button', 'Add');
+    await pressButton('Add');
     await screen.findByRole('radio', { name: 'Max · Grandson' });
 
-    await pressControl('button', 'Add a child');
+    await pressButton('Add a child');
 
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue('');
     expect(screen.getByRole('radio', { name: /^Granddaughter$/ })).not.toBeChecked();
@@ -289,10 +278,10 @@ describe('the person picker', () => {
   it('adds a child and selects them without leaving the form', async () => {
     await renderApp({ destination: { name: 'MemoEditor' } });
 
-    await pressControl('button', 'Add a child');
-    fireEvent.changeText(await screen.findByLabelText('Name'), 'Max');
+    await pressButton('Add a child');
+    await typeText('Name', 'Max');
     await pressControl('radio', /^Grandson$/);
-    await pressControl('button', 'Add');
+    await pressButton('Add');
 
     expect(await screen.findByRole('radio', { name: 'Max · Grandson' })).toBeChecked();
   });

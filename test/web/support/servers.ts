@@ -113,7 +113,7 @@ export async function startApiServer(): Promise<ApiServer> {
     await childExit;
   }
 
-  async function stop(): Promise<void> {
+  async function stopServer(): Promise<void> {
     await stopProcess();
     rmSync(mediaDirectory, { recursive: true, force: true });
     await dropDatabase(databaseName);
@@ -123,7 +123,7 @@ export async function startApiServer(): Promise<ApiServer> {
   return {
     url,
     databaseUrl,
-    stop,
+    stop: stopServer,
     get processId() {
       return child.pid;
     },

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { RECORDING_STOP_MS } from '@domain/media-limits';
 import { useAdapters } from '@src/adapters/AdaptersContext';
 import type { CameraHandle } from '@src/adapters/camera';
 import type { PickedMedia } from '@src/adapters/mediaPicker';
 import { useCameraCapture } from '@src/hooks/chat/useCameraCapture';
 import { useFormat } from '@src/i18n';
-import { MAX_RECORDING_MS } from '@src/lib/camera/videoCapture';
 import { spacing } from '@src/theme';
 import { Banner, IconButton, Text } from '@src/ui';
 
@@ -111,7 +111,7 @@ export function CameraCapture({ onCaptured, onClose, onError }: Props) {
           <ShutterButton
             isRecording={isRecording}
             isDisabled={!capture.isReady}
-            progress={capture.elapsedMs / MAX_RECORDING_MS}
+            progress={capture.elapsedMs / RECORDING_STOP_MS}
             onTap={isRecording ? () => capture.endVideo('send') : capture.takePhoto}
             onHoldChange={handleHoldChange}
           />
