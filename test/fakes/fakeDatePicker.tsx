@@ -1,7 +1,7 @@
+import { fireEvent, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
 import type { DatePicker, DatePickerDialogProps } from '@src/adapters/datePicker';
-import { typeText } from '@test/support/interactions';
 
 const INPUT_LABEL = 'Date picker value';
 
@@ -13,6 +13,6 @@ function FakeDialog({ isVisible, value, onConfirm }: DatePickerDialogProps) {
 export const fakeDatePicker: DatePicker = { Dialog: FakeDialog };
 
 /** Confirms `value` ('YYYY-MM-DD' or 'HH:mm') in the picker that a date or time chip has opened. */
-export function confirmPickerValue(value: string): Promise<void> {
-  return typeText(INPUT_LABEL, value);
+export function confirmPickerValue(value: string): void {
+  fireEvent.changeText(screen.getByLabelText(INPUT_LABEL), value);
 }

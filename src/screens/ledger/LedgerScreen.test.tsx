@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { getDateInMonth, getMonthOfDate, shiftMonth } from '@domain/local-date';
 import { getLocalDate } from '@domain/time-zone';
@@ -163,7 +163,7 @@ describe('the entry editor', () => {
     await pressButton(/Not saved/);
     await pressButton('Edit');
     await pressButton(/^Date, /);
-    await confirmPickerValue(date);
+    await act(async () => confirmPickerValue(date));
     await pressButton('Save');
 
     await waitFor(() => expect(server.listRequests('createLedgerEntry')).toHaveLength(2));
