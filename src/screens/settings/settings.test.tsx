@@ -33,7 +33,7 @@ describe('More', () => {
     await renderApp({ server: createFamilyServer('member'), destination: MORE_TAB });
 
     await expectText('Household · 3 of 5 people');
-    expect(screen.queryByText(/^(Management log|Reports)$/)).toBeNull();
+    expect(screen.queryByText(/^(Management log|Reports)$/)).not.toBeOnTheScreen();
   });
 
   it('sends a problem report', async () => {
@@ -71,7 +71,7 @@ describe('account', () => {
     fireEvent.changeText(await screen.findByLabelText('Name'), ' 林美 ');
     await pressControl('Save');
 
-    await waitFor(() => expect(screen.queryByText('Your name')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Your name')).not.toBeOnTheScreen());
     expect(server.user.displayName).toBe('林美');
   });
 
@@ -194,7 +194,7 @@ describe('plan', () => {
     await renderStore(createFamilyServer('admin'));
 
     await expectText('Wei created this space and chooses its plan.');
-    expect(screen.queryByText('£5.99')).toBeNull();
+    expect(screen.queryByText('£5.99')).not.toBeOnTheScreen();
   });
 
   it('explains what a lapse pauses', async () => {
