@@ -21,7 +21,12 @@ function useRecorder(): Recorder {
   return useMemo(
     () => ({
       async startRecording() {
-        await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+        // By default iOS keeps other apps' music playing, which would be recorded too.
+        await setAudioModeAsync({
+          allowsRecording: true,
+          playsInSilentMode: true,
+          interruptionMode: 'doNotMix',
+        });
         await recorder.prepareToRecordAsync();
         recorder.record();
       },

@@ -65,7 +65,7 @@ export function useVoicePlayerState(): VoicePlayer {
     isPlaying: shouldPlay,
     positionMs,
     togglePlayback(toggledId) {
-      void setAudioModeAsync({ playsInSilentMode: true });
+      void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' });
       if (toggledId !== messageId) setPositionMs(0);
       else if (sourceQuery.isError) void sourceQuery.refetch();
       setIsPaused(toggledId === messageId && shouldPlay);

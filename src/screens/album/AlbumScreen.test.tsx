@@ -138,6 +138,15 @@ describe('adding', () => {
 });
 
 describe('the viewer', () => {
+  it('shows a file from outside the album under its title, with Share but no Delete', async () => {
+    const params = { media: createMediaSummary(), title: 'Receipt' };
+    await renderApp({ destination: { name: 'MediaViewer', params } });
+
+    expect(await screen.findByRole('heading', { name: 'Receipt' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Share' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+  });
+
   it("swipes to another member's video, which plays with a token and cannot be deleted", async () => {
     await renderAlbum([picnic, walk], 'member');
     await pressButton(/^Picnic/);
