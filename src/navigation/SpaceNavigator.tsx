@@ -1,5 +1,6 @@
 import { useAccountSettingsSync } from '@src/hooks/auth/useAccountSettingsSync';
 import { useReminderZoneSync } from '@src/hooks/reminders/useReminderZoneSync';
+import { useErasedSpaceNotice } from '@src/hooks/spaces/useErasedSpaceNotice';
 import { SpaceContext } from '@src/hooks/spaces/useSpace';
 import { SpaceIdContext } from '@src/hooks/spaces/useSpaceId';
 import { useSpaces } from '@src/hooks/spaces/useSpaces';
@@ -11,6 +12,7 @@ import { RootNavigator } from './RootNavigator';
 export function SpaceNavigator() {
   useAccountSettingsSync();
   useReminderZoneSync();
+  useErasedSpaceNotice();
   const lastSpaceId = usePreference('lastSpaceId');
   const spaces = useSpaces();
   if (spaces.isPending) return null;

@@ -13,12 +13,14 @@ interface Props {
   onEyebrowPress?: () => void;
   /** Replaces `eyebrow` for screen readers. */
   eyebrowLabel?: string;
+  /** An `IconButton` before the title. */
+  leading?: ReactNode;
   /** Up to three `IconButton`s. */
   actions?: ReactNode;
 }
 
 /** The large header of a tab or another top-level screen. */
-export function PageHeader({ title, eyebrow, onEyebrowPress, eyebrowLabel, actions }: Props) {
+export function PageHeader({ title, eyebrow, onEyebrowPress, eyebrowLabel, leading, actions }: Props) {
   const eyebrowText = (
     <Text variant="label" tone="muted" numberOfLines={1} className="shrink">
       {eyebrow}
@@ -26,6 +28,7 @@ export function PageHeader({ title, eyebrow, onEyebrowPress, eyebrowLabel, actio
   );
   return (
     <View className="flex-row items-center gap-2 px-4 pb-2 pt-2">
+      {leading}
       <View className="flex-1 items-start">
         {onEyebrowPress ? (
           <Touchable

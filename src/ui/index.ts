@@ -24,6 +24,7 @@ export { ErrorState } from './ErrorState';
 export { FeatureTile } from './FeatureTile';
 export { FieldError } from './FieldError';
 export { getGroupPosition, type GroupPosition } from './groupPosition';
+export { GrowingInput } from './GrowingInput';
 export { HeroCard } from './HeroCard';
 export { HeroGradient } from './HeroGradient';
 export { Icon, type IconName } from './Icon';

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BarHeader, Screen, Text } from '@src/ui';
+import { usePreference } from '@src/hooks/usePreference';
+import { Banner, BarHeader, Screen, Text } from '@src/ui';
 
 const STEP_COUNT = 2;
 
@@ -18,6 +19,7 @@ interface Props {
 /** A screen that asks one thing. */
 export function QuestionScreen({ title, message, stepNumber, footer, children }: Props) {
   const { t } = useTranslation('auth');
+  const isInvited = usePreference('pendingJoinKey') !== null;
   const stepIndicator = stepNumber !== undefined && (
     <View
       accessible
@@ -43,6 +45,8 @@ export function QuestionScreen({ title, message, stepNumber, footer, children }:
         <Text tone="muted">{message}</Text>
       </View>
       {children}
+      {isInvited && stepNumber === 1 && (
+<Banner variant="info" icon="mail-open-outline" message={t('invitationFollows')} />)}
     </Screen>
   );
 }

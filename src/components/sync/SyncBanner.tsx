@@ -2,21 +2,23 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useMutations } from '@src/hooks/sync/useOutbox';
-import { useIsOffline } from '@src/hooks/sync/useSyncStatus';
+import { useIsOffline, useIsServerDiskFull } from '@src/hooks/sync/useSyncStatus';
 import { useAppNavigation } from '@src/navigation/routes';
 import { Banner } from '@src/ui';
 
-/** Says that changes were refused or that the device is offline, and otherwise draws nothing. */
+/** Says that changes were refused or why they wait, and otherwise draws nothing. */
 export function SyncBanner() {
   const { t } = useTranslation(['sync', 'common']);
   const navigation = useAppNavigation();
   const isOffline = useIsOffline();
+  const isDiskFull = useIsServerDiskFull();
   const failedCount = useMutations('failed').length;
-  if (!isOffline && failedCount === 0) return null;
+  if (!isOffline && !isDiskFull && failedCount === 0) return null;
 
   return (
     <View className="gap-2 px-4 pb-3">
       {isOffline && <Banner variant="offline" message={t('common:states.offline')} />}
+      {!isOffline && isDiskFull && <Banner message={t('diskFull')} />}
       {failedCount > 0 && (
         <Banner
           variant="danger"

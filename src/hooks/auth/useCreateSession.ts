@@ -28,8 +28,12 @@ export function useSubmitCredential(): (input: SessionInput) => Promise<void> {
   const { publicApi } = useAuthenticator();
   const navigation = useAuthNavigation();
   const signIn = useSignIn();
-  const showRefusal = () =>
+
+  function showRefusal() {
+    // The invitation was for the refused person, and not for whoever signs in here next.
+    updatePreferences({ pendingJoinKey: null });
     navigation.reset({ routes: [{ name: 'Welcome' }, { name: 'UnderAge' }] });
+  }
 
   return async ({ credential, displayName, ...age }) => {
     const signUpFields =

@@ -11,6 +11,11 @@ export function useIsOffline(): boolean {
   return useStore(useSession().sync.statusStore, (status) => status.isOffline);
 }
 
+/** True while an upload waits for disk space on the server. */
+export function useIsServerDiskFull(): boolean {
+  return useStore(useSession().sync.uploader.diskFullStore, ({ mediaId }) => mediaId !== null);
+}
+
 /** False while the open space's first load is running, when an empty list may not be empty. */
 export function useIsSpaceLoaded(): boolean {
   const spaceId = useSpaceId();

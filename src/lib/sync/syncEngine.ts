@@ -11,6 +11,7 @@ import { Emitter } from '@src/lib/async/emitter';
 import { createSingleFlight } from '@src/lib/async/singleFlight';
 import type { LocalDatabase } from '@src/store/localDatabase';
 import { listMutations } from '@src/store/outboxTable';
+import { RecordReader } from '@src/store/recordReader';
 import { writeSetting } from '@src/store/settingTable';
 import { listSpaceStates } from '@src/store/spaceStateTable';
 
@@ -50,6 +51,8 @@ export class SyncEngine {
   }));
   /** Emits after each successful `pullAccount`. */
   readonly onPulled = new Emitter<Account>();
+  /** Emits the name of a space that was erased because the user is no longer its member. */
+  readonly onSpaceErased = new Emitter<string>();
   readonly outbox: Outbox;
   readonly socket: SocketClient;
   readonly uploader: Uploader;
@@ -135,8 +138,10 @@ export class SyncEngine {
       ]);
       for (const spaceId of knownSpaceIds) {
         if (account.spaces.some((space) => space.id === spaceId)) continue;
+        const space = await new RecordReader(database, spaceId).findRecord('space', spaceId);
         await this.getSpaceSync(spaceId).eraseSpace();
         this.spaces.delete(spaceId);
+        if (space) this.onSpaceErased.emit(space.name);
       }
       await Promise.all(
         account.spaces.map(async ({ id, cursor }) => {

@@ -16,6 +16,8 @@ function parseJsonBody(body: string): unknown {
 export class Uploader {
   /** By media ID, the fraction sent of each attachment whose mutation is still queued. */
   readonly progressStore = createStore<Record<string, number>>(() => ({}));
+  /** The media ID of the latest attachment that the server had no disk space for, while it is retried. */
+  readonly diskFullStore = createStore<{ mediaId: string | null }>(() => ({ mediaId: null }));
 
   constructor(
     private readonly api: ApiClient,
@@ -35,14 +37,24 @@ export class Uploader {
             ? new ApiError('NOT_FOUND', 404, error.message)
             : new ApiError('NETWORK', 0, String(error));
         });
-      if (status >= 300) throw createResponseError(status, parseJsonBody(body));
+      if (status < 300) return;
+      const error = createResponseError(status, parseJsonBody(body));
+      if (error.code === 'DISK_FULL') this.diskFullStore.setState({ mediaId });
+      throw error;
     });
+    this.clearDiskFull(mediaId);
     onProgress(1);
   }
 
   async deleteAttachment(mediaId: string): Promise<void> {
     const { [mediaId]: _fraction, ...otherProgress } = this.progressStore.getState();
     this.progressStore.setState(otherProgress, true);
+    this.clearDiskFull(mediaId);
     await this.files.deleteAttachment(mediaId);
+  }
+
+  private clearDiskFull(mediaId: string): void {
+    if (this.diskFullStore.getState().mediaId === mediaId)
+      this.diskFullStore.setState({ mediaId: null });
   }
 }

@@ -13,6 +13,9 @@ export type Plan = { key: string; date: string } & (
   { type: 'occurrence'; occurrence: MemoOccurrence } | { type: 'birthday'; birthday: BirthdayPlan }
 );
 
+/** Birthdays show this far ahead even where no memo does. */
+export const MIN_BIRTHDAY_DAY_COUNT = 30;
+
 /** A memo stays "next" this long after its start, since that is when people mark it done. */
 const NEXT_UP_GRACE_MS = 30 * MINUTE_MS;
 

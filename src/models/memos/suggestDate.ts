@@ -4,6 +4,7 @@ import utc from 'dayjs/plugin/utc';
 import { chineseGrammar } from './dateText/chineseGrammar';
 import { englishGrammar } from './dateText/englishGrammar';
 import type { ClockMatch, DayPeriod, Rule } from './dateText/grammar';
+import { numericDateRules } from './dateText/numericDateRules';
 
 dayjs.extend(utc);
 
@@ -16,7 +17,7 @@ export interface DateSuggestion {
 
 const GRAMMARS = [englishGrammar, chineseGrammar];
 const DELAY_RULES = GRAMMARS.flatMap((grammar) => grammar.delayRules);
-const DAY_RULES = GRAMMARS.flatMap((grammar) => grammar.dayRules);
+const DAY_RULES = [...numericDateRules, ...GRAMMARS.flatMap((grammar) => grammar.dayRules)];
 const CLOCK_RULES = GRAMMARS.flatMap((grammar) => grammar.clockRules);
 const PERIOD_PATTERNS = GRAMMARS.flatMap((grammar) => grammar.periodPatterns);
 

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { formatInviteCode } from '@domain/invitations';
 import { CurrencyList } from '@src/components/ledger/editor/CurrencyList';
+import { LeaveSpaceRow } from '@src/components/members/LeaveSpaceRow';
 import { SpaceCover } from '@src/components/spaces/SpaceCover';
 import { SyncBanner } from '@src/components/sync/SyncBanner';
 import { useSession } from '@src/hooks/auth/useSession';
-import { useLeaveSpace } from '@src/hooks/members/useLeaveSpace';
 import { useOnlineAction } from '@src/hooks/members/useOnlineAction';
 import { useSpace } from '@src/hooks/spaces/useSpace';
 import { useEnqueueMutation } from '@src/hooks/sync/useOutbox';
@@ -21,7 +21,6 @@ export function SpaceSettingsScreen({ navigation }: ScreenProps<'SpaceSettings'>
   const { space, isAdmin } = useSpace();
   const enqueueMutation = useEnqueueMutation();
   const codeReplacement = useOnlineAction();
-  const leaving = useLeaveSpace(() => navigation.navigate('Members'));
   const [isChoosingCurrency, setIsChoosingCurrency] = useState(false);
 
   function changeCurrency(currency: string) {
@@ -100,13 +99,7 @@ export function SpaceSettingsScreen({ navigation }: ScreenProps<'SpaceSettings'>
         </Text>
       )}
       <CardGroup className="mt-3">
-        <ListRow
-          icon="exit-outline"
-          isDestructive
-          title={leaving.label}
-          isDisabled={leaving.isPending}
-          onPress={() => void leaving.leaveSpace()}
-        />
+<LeaveSpaceRow />
       </CardGroup>
       <Sheet
         isVisible={isChoosingCurrency}

@@ -5,7 +5,7 @@ import type { Memo } from '@domain/memos/memo-records';
 import { getLocalDate } from '@domain/time-zone';
 import type { Destination } from '@src/store/navigationRequest';
 import { confirmPickerValue } from '@test/fakes/fakeDatePicker';
-import { createFamilyServer, LEO, MEI, SPACE_ID, WEI } from '@test/fakes/fakeFamily';
+import { createFamilyServer, createPerson, LEO, MEI, SPACE_ID, WEI } from '@test/fakes/fakeFamily';
 import { createDoneState, createMemo } from '@test/fakes/fakeMemos';
 import { Refusal, type FakeServer } from '@test/fakes/fakeServer';
 import { renderApp } from '@test/support/renderApp';
@@ -61,6 +61,18 @@ describe('memo list', () => {
     await press('button', 'Medicine');
 
     expect(await screen.findByRole('button', { name: 'Kind, Medicine' })).toBeOnTheScreen();
+  });
+
+  it('lists a coming birthday in a space without memos', async () => {
+    const server = createServer([]);
+    const [, birthMonth, birthDay] = TOMORROW.split('-').map(Number);
+    const leo = createPerson({ id: LEO.personId, name: 'Leo', birthMonth, birthDay });
+    server.publishRecord(SPACE_ID, 'person', leo);
+
+    await renderApp({ server });
+
+    expect(await screen.findByText('Leo’s birthday')).toBeOnTheScreen();
+    expect(screen.getByText('Nothing planned yet')).toBeOnTheScreen();
   });
 
   it('marks a memo done with one tap, and undoes it', async () => {
@@ -194,6 +206,25 @@ describe('memo editor', () => {
 
     const body = (await waitForRequest(server, 'createMemo'))?.body;
     expect(adapters.files.uploadedMediaIds).toEqual([body?.photoId]);
+  });
+
+  it('says why a photo waits while the server’s disk is full, until it is sent', async () => {
+    const { adapters, session } = await renderMemos([], {
+      name: 'MemoEditor',
+      params: { title: 'Form' },
+    });
+    const acceptUpload = adapters.files.handleUpload;
+    adapters.files.handleUpload = async () => ({ status: 507, body: '{"code":"DISK_FULL"}' });
+    await press('button', 'Add a photo');
+    await press('button', 'Choose from library');
+    await screen.findByRole('button', { name: /Remove/ });
+    await press('button', 'Save');
+    expect(await screen.findByText(/The server has run out of room/)).toBeOnTheScreen();
+
+    adapters.files.handleUpload = acceptUpload;
+    await act(async () => session?.sync.syncNow());
+
+    expect(screen.queryByText(/The server has run out of room/)).toBeNull();
   });
 
   it('sends only the changed field, for the chosen part of a series', async () => {

@@ -1,3 +1,4 @@
+import { useNavigationState } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -14,7 +15,7 @@ import { getErrorMessage } from '@src/lib/api/errorMessage';
 import type { OwnInvitation } from '@src/lib/api/generated';
 import type { ScreenProps } from '@src/navigation/routes';
 import { openSpace } from '@src/store/navigationRequest';
-import { Button, EmptyState, ErrorState, ListSkeleton, PageHeader, Screen } from '@src/ui';
+import { Button, EmptyState, ErrorState, IconButton, ListSkeleton, PageHeader, Screen } from '@src/ui';
 
 function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
   if (hour >= 5 && hour < 12) return 'morning';
@@ -26,13 +27,17 @@ function renderInvitation(invitation: OwnInvitation) {
 }
 
 /** The user's spaces, and the ways to add one. */
-export function SpaceListScreen({ navigation }: ScreenProps<'SpaceList'>) {
-  const { t } = useTranslation('spaces');
+export function SpaceListScreen({ navigation, route }: ScreenProps<'SpaceList'>) {
+  const { t } = useTranslation(['spaces', 'common']);
   const user = useUser();
   const spaces = useSpaces().data ?? [];
   const invitations = useOwnInvitations();
   const { hasPulled, pullError } = useStore(useSession().sync.statusStore);
   const { onRefresh } = useRefreshProps();
+  const isFirstRoute = useNavigationState((state) => state.routes[0]?.key === route.key);
+  const backButton = !isFirstRoute && (
+    <IconButton icon="chevron-back" label={t('common:actions.back')} onPress={() => navigation.goBack()} />
+  );
   const greeting =
     user && t(`list.greeting.${getDayPeriod(new Date().getHours())}`, { name: user.displayName });
 
@@ -67,6 +72,7 @@ export function SpaceListScreen({ navigation }: ScreenProps<'SpaceList'>) {
           <PageHeader
             eyebrow={greeting ?? undefined}
             title={t('list.title')}
+            leading={backButton}
             actions={<AccountButton />}
           />
           <SyncBanner />

@@ -5,7 +5,7 @@ import { getMemoKindKey } from '@domain/memos/memo-kinds';
 import { useRecentKinds } from '@src/hooks/memos/useRecentKinds';
 import { useTextContext } from '@src/hooks/memos/useTextContext';
 import type { DateSuggestion } from '@src/models/memos/suggestDate';
-import { Card, Chip, ChipRow, FieldError, Icon, Input, Text, Touchable } from '@src/ui';
+import { Card, Chip, ChipRow, FieldError, GrowingInput, Icon, Text, Touchable } from '@src/ui';
 
 import { KindTile } from '../KindTile';
 import type { MemoFieldProps } from './fieldProps';
@@ -17,6 +17,8 @@ interface Props extends MemoFieldProps {
   autoFocus: boolean;
 }
 
+const TITLE_PADDING = { paddingHorizontal: 0, paddingTop: 16, paddingBottom: 6 };
+
 /** The memo's title and kind. */
 export function TitleCard({ input, onChange, getError, suggestion, autoFocus }: Props) {
   const { t, format } = useTextContext();
@@ -26,7 +28,8 @@ export function TitleCard({ input, onChange, getError, suggestion, autoFocus }: 
 
   return (
     <Card isPadded={false} className="px-3.5">
-      <Input
+      <View className="ml-14">
+<GrowingInput
         label={t('editor.titleLabel')}
         placeholder={t('editor.titlePlaceholder')}
         variant="barTitle"
@@ -34,8 +37,9 @@ export function TitleCard({ input, onChange, getError, suggestion, autoFocus }: 
         onChangeText={(title) => onChange({ title: title.replace(/\s*\n\s*/g, ' ') })}
         autoFocus={autoFocus}
         returnKeyType="done"
-        className="ml-14 min-h-11 p-0 pt-2.5"
-      />
+        submitBehavior="blurAndSubmit"
+        padding={TITLE_PADDING}
+      /></View>
       <Touchable
         aria-label={t('editor.kindLabel', { kind: kindName })}
         onPress={() => setIsKindSheetVisible(true)}

@@ -4,7 +4,7 @@ import type { useAgenda } from '@src/hooks/memos/useAgenda';
 import { useTextContext } from '@src/hooks/memos/useTextContext';
 import { useBirthdays } from '@src/hooks/tree/useBirthdays';
 import type { Clock } from '@src/hooks/useClock';
-import { findNextUp, groupPlansByDate, toOccurrencePlan } from '@src/models/memos/dayPlans';
+import { findNextUp, groupPlansByDate, MIN_BIRTHDAY_DAY_COUNT, toOccurrencePlan } from '@src/models/memos/dayPlans';
 import { MEMO_FILTERS } from '@src/models/memos/memoFilter';
 import { describeDay } from '@src/models/memos/scheduleText';
 import type { Agenda } from '@src/store/memos/agendaQueries';
@@ -17,9 +17,6 @@ interface Props extends Omit<ReturnType<typeof useAgenda>, 'query'> {
   agenda: Agenda;
   clock: Clock;
 }
-
-/** Birthdays show this far ahead even where no memo does. */
-const MIN_BIRTHDAY_DAY_COUNT = 30;
 
 function getLastBirthdayDate({ occurrences, continuation }: Agenda, today: string): string {
   const lastDate = occurrences.at(-1)?.viewerDate ?? today;

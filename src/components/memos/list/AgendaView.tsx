@@ -10,7 +10,7 @@ import { useAppNavigation } from '@src/navigation/routes';
 import { AddButton, ErrorState, ListSkeleton, Screen } from '@src/ui';
 
 import { AgendaList } from './AgendaList';
-import { FirstMemoPrompt } from './FirstMemoPrompt';
+import { EmptyAgenda } from './EmptyAgenda';
 
 interface Props {
   header: ReactNode;
@@ -29,13 +29,7 @@ export function AgendaView({ header }: Props) {
     readData: async (reader) => (await reader.listRecords('memo', { limit: 1 })).length > 0,
   });
 
-  if (hasMemos === false && isSpaceLoaded) {
-    return (
-      <Screen header={header}>
-        <FirstMemoPrompt />
-      </Screen>
-    );
-  }
+  if (hasMemos === false && isSpaceLoaded) return <EmptyAgenda header={header} clock={clock} />;
 
   function renderContent() {
     if (query.isError) return <ErrorState onRetry={() => void query.refetch()} />;

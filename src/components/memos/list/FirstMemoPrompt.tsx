@@ -7,12 +7,17 @@ import { Chip, ChipRow, EmptyState } from '@src/ui';
 
 const STARTER_KIND_KEYS = ['medicine', 'schoolRun', 'familyMeal'] as const;
 
-/** The list of a space without memos, with three common kinds to start from. */
-export function FirstMemoPrompt() {
+interface Props {
+  isCompact?: boolean;
+}
+
+/** Invites the first memo, with three common kinds to start from. */
+export function FirstMemoPrompt({ isCompact }: Props) {
   const { t } = useTranslation('memos');
   const navigation = useAppNavigation();
   return (
     <EmptyState
+      isCompact={isCompact}
       illustration="memos"
       title={t('empty.all.title')}
       message={t('empty.all.message')}

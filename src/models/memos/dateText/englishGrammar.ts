@@ -40,7 +40,7 @@ function parseMeridiem(letter: string | undefined): DayPeriod {
   return letter === 'p' ? 'afternoon' : 'earlyMorning';
 }
 
-/** Matches lower-case text. Numeric dates other than ISO are left out: 3/4 has three readings. */
+/** Matches lower-case text. */
 export const englishGrammar: DateGrammar = {
   exclusionPattern: new RegExp(`\\b(?:yesterday|ago|last (?:night|week|month|${WEEKDAY}))\\b`),
   delayRules: [
@@ -51,11 +51,6 @@ export const englishGrammar: DateGrammar = {
     },
   ],
   dayRules: [
-    {
-      pattern: /\b(20\d\d)[-/](\d{1,2})[-/](\d{1,2})\b/,
-      resolve: ([year, month, day], today) =>
-        resolveMonthDay(today, Number(month), Number(day), year),
-    },
     {
       pattern: new RegExp(
         `(?<![\\d:.])\\b(\\d{1,2})${ORDINAL_SUFFIX}? (?:of )?(${MONTH})\\b${OPTIONAL_YEAR}`,
