@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+
 import { useAccountSettingsSync } from '@src/hooks/auth/useAccountSettingsSync';
 import { useReminderZoneSync } from '@src/hooks/reminders/useReminderZoneSync';
 import { useErasedSpaceNotice } from '@src/hooks/spaces/useErasedSpaceNotice';
@@ -5,6 +7,7 @@ import { SpaceContext } from '@src/hooks/spaces/useSpace';
 import { SpaceIdContext } from '@src/hooks/spaces/useSpaceId';
 import { useSpaces } from '@src/hooks/spaces/useSpaces';
 import { usePreference } from '@src/hooks/usePreference';
+import { closeConfirmDialog } from '@src/ui';
 
 import { RootNavigator } from './RootNavigator';
 
@@ -15,10 +18,12 @@ export function SpaceNavigator() {
   useErasedSpaceNotice();
   const lastSpaceId = usePreference('lastSpaceId');
   const spaces = useSpaces();
-  if (spaces.isPending) return null;
-
   const userSpace = spaces.data?.find(({ space }) => space.id === lastSpaceId) ?? null;
   const spaceId = userSpace?.space.id ?? null;
+  // A dialog must not outlive the screens of the space that it would act on.
+  useEffect(() => () => closeConfirmDialog(false), [spaceId]);
+  if (spaces.isPending) return null;
+
   return (
     <SpaceIdContext value={spaceId}>
       <SpaceContext value={userSpace}>

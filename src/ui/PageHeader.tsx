@@ -20,7 +20,14 @@ interface Props {
 }
 
 /** The large header of a tab or another top-level screen. */
-export function PageHeader({ title, eyebrow, onEyebrowPress, eyebrowLabel, leading, actions }: Props) {
+export function PageHeader({
+  title,
+  eyebrow,
+  onEyebrowPress,
+  eyebrowLabel,
+  leading,
+  actions,
+}: Props) {
   const eyebrowText = (
     <Text variant="label" tone="muted" numberOfLines={1} className="shrink">
       {eyebrow}

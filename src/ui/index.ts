@@ -11,7 +11,7 @@ export { CardGroupItem } from './CardGroupItem';
 export { CheckCircle } from './CheckCircle';
 export { Chip } from './Chip';
 export { ChipRow } from './ChipRow';
-export { showConfirmDialog } from './confirmDialog';
+export { closeConfirmDialog, showConfirmDialog } from './confirmDialog';
 export { ConfirmDialogHost } from './ConfirmDialogHost';
 export { CountBadge } from './CountBadge';
 export { CoverArt, COVER_PRESET_COUNT } from './CoverArt';

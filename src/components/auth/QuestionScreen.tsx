@@ -46,7 +46,8 @@ export function QuestionScreen({ title, message, stepNumber, footer, children }:
       </View>
       {children}
       {isInvited && stepNumber === 1 && (
-<Banner variant="info" icon="mail-open-outline" message={t('invitationFollows')} />)}
+        <Banner variant="info" icon="mail-open-outline" message={t('invitationFollows')} />
+      )}
     </Screen>
   );
 }

@@ -176,3 +176,25 @@ describe('age check', () => {
     expect(await screen.findByLabelText('Your name')).toHaveDisplayValue('Mei');
   });
 });
+
+describe('sign-up from an invitation link', () => {
+  const preferences = { pendingJoinKey: { code: 'K7QM2XRD' } };
+
+  it('says that the invitation follows', async () => {
+    await renderSignedOut({ preferences });
+
+    await enterCode();
+
+    expect(await screen.findByText(/you’ll see your family’s invitation/)).toBeOnTheScreen();
+  });
+
+  it('forgets the invitation after an under-age refusal', async () => {
+    await renderSignedOut({ preferences, signUpRefusal: 'UNDER_AGE' });
+    await confirmBirthYear(CURRENT_YEAR - 12);
+
+    await pressButton('Back to start');
+
+    await screen.findByRole('button', { name: 'Continue with email' });
+    expect(screen.queryByText(/You’ve been invited/)).toBeNull();
+  });
+});

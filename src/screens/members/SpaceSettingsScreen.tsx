@@ -99,7 +99,7 @@ export function SpaceSettingsScreen({ navigation }: ScreenProps<'SpaceSettings'>
         </Text>
       )}
       <CardGroup className="mt-3">
-<LeaveSpaceRow />
+        <LeaveSpaceRow />
       </CardGroup>
       <Sheet
         isVisible={isChoosingCurrency}

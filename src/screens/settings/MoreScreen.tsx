@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ReceiptReadingRow } from '@src/components/ledger/ReceiptReadingRow';
+import { LeaveSpaceRow } from '@src/components/members/LeaveSpaceRow';
 import { DataRows } from '@src/components/settings/DataRows';
 import { PreferenceRows } from '@src/components/settings/PreferenceRows';
 import { SafetyRows } from '@src/components/settings/SafetyRows';
@@ -17,7 +18,7 @@ import { CardGroup, IconButton, ListRow, Screen, SectionHeader } from '@src/ui';
 export function MoreScreen() {
   const { t } = useTranslation(['settings', 'common']);
   const navigation = useAppNavigation();
-  const { isAdmin } = useSpace();
+  const { isAdmin, member } = useSpace();
   const user = useUser();
   const inviteButton = (
     <IconButton
@@ -47,6 +48,7 @@ export function MoreScreen() {
             onPress={() => navigation.navigate('Storage')}
           />
         )}
+        {member.role !== 'creator' && <LeaveSpaceRow />}
       </CardGroup>
 
       <SectionHeader title={t('more.safety')} className="-mb-1 mt-1" />

@@ -36,6 +36,17 @@ describe('More', () => {
     expect(screen.queryByText(/^(Management log|Reports)$/)).not.toBeOnTheScreen();
   });
 
+  it('lets a member leave the space', async () => {
+    const server = createFamilyServer('member');
+    server.handleOperation('leaveSpace', () => void server.removeSpace(SPACE_ID));
+    await renderApp({ server, destination: MORE_TAB });
+
+    await pressControl('Leave this space');
+    await pressControl('Leave');
+
+    await expectText('Create or join a family space.');
+  });
+
   it('sends a problem report', async () => {
     const { server } = await renderApp({ destination: MORE_TAB });
 

@@ -15,7 +15,15 @@ import { getErrorMessage } from '@src/lib/api/errorMessage';
 import type { OwnInvitation } from '@src/lib/api/generated';
 import type { ScreenProps } from '@src/navigation/routes';
 import { openSpace } from '@src/store/navigationRequest';
-import { Button, EmptyState, ErrorState, IconButton, ListSkeleton, PageHeader, Screen } from '@src/ui';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  IconButton,
+  ListSkeleton,
+  PageHeader,
+  Screen,
+} from '@src/ui';
 
 function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
   if (hour >= 5 && hour < 12) return 'morning';
@@ -36,7 +44,11 @@ export function SpaceListScreen({ navigation, route }: ScreenProps<'SpaceList'>)
   const { onRefresh } = useRefreshProps();
   const isFirstRoute = useNavigationState((state) => state.routes[0]?.key === route.key);
   const backButton = !isFirstRoute && (
-    <IconButton icon="chevron-back" label={t('common:actions.back')} onPress={() => navigation.goBack()} />
+    <IconButton
+      icon="chevron-back"
+      label={t('common:actions.back')}
+      onPress={() => navigation.goBack()}
+    />
   );
   const greeting =
     user && t(`list.greeting.${getDayPeriod(new Date().getHours())}`, { name: user.displayName });

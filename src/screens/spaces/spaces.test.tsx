@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { openAccountScreen } from '@src/store/navigationRequest';
 import {
@@ -58,6 +58,37 @@ describe('space list', () => {
     act(() => server.removeSpace(SPACE_ID));
 
     expect(await screen.findByText('Create or join a family space.')).toBeOnTheScreen();
+  });
+
+  it('says which space the user was removed from', async () => {
+    const { server } = await renderApp();
+
+    act(() => server.removeSpace(SPACE_ID));
+
+    expect(await screen.findByText(/no longer a member of “The Lin family”/)).toBeOnTheScreen();
+  });
+
+  it('closes a dialog of the space that the user is removed from', async () => {
+    const { server } = await renderApp({
+      server: createFamilyServer('member'),
+      destination: { name: 'SpaceSettings' },
+    });
+    fireEvent.press(await screen.findByRole('button', { name: 'Leave this space' }));
+    await screen.findByText('Leave “The Lin family”?');
+
+    act(() => server.removeSpace(SPACE_ID));
+
+    await screen.findByText('Create or join a family space.');
+    await waitFor(() => expect(screen.queryByText('Leave “The Lin family”?')).toBeNull());
+  });
+
+  it('goes back to the tab that opened it', async () => {
+    await renderApp();
+    fireEvent.press(await screen.findByRole('button', { name: /The Lin family/ }));
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Back' }));
+
+    expect(await screen.findByRole('tab', { name: 'Memos' })).toBeOnTheScreen();
   });
 
   it('offers Retry when the first load fails', async () => {

@@ -11,7 +11,7 @@ import { useMarkRead } from '@src/hooks/chat/useMarkRead';
 import { useMessageText } from '@src/hooks/chat/useMessageText';
 import { useRoomMessages } from '@src/hooks/chat/useRoomMessages';
 import { useOpenChatNotifications } from '@src/hooks/reminders/useOpenChatNotifications';
-import { useIsOffline } from '@src/hooks/sync/useSyncStatus';
+import { useIsOffline, useIsServerDiskFull } from '@src/hooks/sync/useSyncStatus';
 import { getErrorMessage } from '@src/lib/api/errorMessage';
 import type { Message } from '@src/lib/api/generated';
 import { useAppNavigation } from '@src/navigation/routes';
@@ -43,9 +43,10 @@ interface Props {
 /** A chat's messages and its composer. */
 export function ChatRoom({ joinedChat }: Props) {
   const { chat, state, title, members } = joinedChat;
-  const { t } = useTranslation(['chat', 'common']);
+  const { t } = useTranslation(['chat', 'common', 'sync']);
   const navigation = useAppNavigation();
   const isOffline = useIsOffline();
+  const isDiskFull = useIsServerDiskFull();
   const { sendNudge } = useChatCommands();
   const { getSpokenName, getSummary } = useMessageText();
   const { room, isError, refetch, historyStatus, loadBackTo, loadOlderPage } =
@@ -122,6 +123,7 @@ export function ChatRoom({ joinedChat }: Props) {
       header={<BarHeader title={title} subtitle={subtitle} action={detailsButton} />}
     >
       {isOffline && <Banner variant="offline" message={t('room.offline')} className="mx-4 mb-2" />}
+      {!isOffline && isDiskFull && <Banner message={t('sync:diskFull')} className="mx-4 mb-2" />}
       <VoicePlayerProvider>
         <RoomContext value={actions}>
           <View className="flex-1 overflow-hidden border-t border-border">{renderHistory()}</View>

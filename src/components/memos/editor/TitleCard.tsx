@@ -29,17 +29,18 @@ export function TitleCard({ input, onChange, getError, suggestion, autoFocus }: 
   return (
     <Card isPadded={false} className="px-3.5">
       <View className="ml-14">
-<GrowingInput
-        label={t('editor.titleLabel')}
-        placeholder={t('editor.titlePlaceholder')}
-        variant="barTitle"
-        value={input.title}
-        onChangeText={(title) => onChange({ title: title.replace(/\s*\n\s*/g, ' ') })}
-        autoFocus={autoFocus}
-        returnKeyType="done"
-        submitBehavior="blurAndSubmit"
-        padding={TITLE_PADDING}
-      /></View>
+        <GrowingInput
+          label={t('editor.titleLabel')}
+          placeholder={t('editor.titlePlaceholder')}
+          variant="barTitle"
+          value={input.title}
+          onChangeText={(title) => onChange({ title: title.replace(/\s*\n\s*/g, ' ') })}
+          autoFocus={autoFocus}
+          returnKeyType="done"
+          submitBehavior="blurAndSubmit"
+          padding={TITLE_PADDING}
+        />
+      </View>
       <Touchable
         aria-label={t('editor.kindLabel', { kind: kindName })}
         onPress={() => setIsKindSheetVisible(true)}

@@ -4,7 +4,12 @@ import type { useAgenda } from '@src/hooks/memos/useAgenda';
 import { useTextContext } from '@src/hooks/memos/useTextContext';
 import { useBirthdays } from '@src/hooks/tree/useBirthdays';
 import type { Clock } from '@src/hooks/useClock';
-import { findNextUp, groupPlansByDate, MIN_BIRTHDAY_DAY_COUNT, toOccurrencePlan } from '@src/models/memos/dayPlans';
+import {
+  findNextUp,
+  groupPlansByDate,
+  MIN_BIRTHDAY_DAY_COUNT,
+  toOccurrencePlan,
+} from '@src/models/memos/dayPlans';
 import { MEMO_FILTERS } from '@src/models/memos/memoFilter';
 import { describeDay } from '@src/models/memos/scheduleText';
 import type { Agenda } from '@src/store/memos/agendaQueries';

@@ -22,7 +22,8 @@ const resolveDayAndMonth: Rule<DayMatch>['resolve'] = ([first, second, year], to
 export const numericDateRules: Rule<DayMatch>[] = [
   {
     pattern: /\b(20\d\d)[-/.](\d{1,2})[-/.](\d{1,2})(?:\b|t(?=\d))/,
-    resolve: ([year, month, day], today) => resolveMonthDay(today, Number(month), Number(day), year),
+    resolve: ([year, month, day], today) =>
+      resolveMonthDay(today, Number(month), Number(day), year),
   },
   {
     pattern: new RegExp(
