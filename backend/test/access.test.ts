@@ -63,6 +63,19 @@ describe.each(OPERATIONS)('$name', (operation) => {
   });
 });
 
+it('writes nothing for a read cursor in a group that the member is not in', async () => {
+  const { spaceId, ids, actors, snapshot } = getFixture();
+
+  const response = await actors.admin.sendRequest(
+    'PUT',
+    `/spaces/${spaceId}/chats/${ids.groupId}/read-cursor`,
+    { readSequence: 1 },
+  );
+
+  expect(response.statusCode).toBe(200);
+  expect(await snapshot.listChangedTables()).toEqual([]);
+});
+
 const spaceOperations = OPERATIONS.filter(
   ({ method, pathTemplate, isPublic }) =>
     pathTemplate.includes('{spaceId}') || (method === 'SOCKET' && !isPublic),

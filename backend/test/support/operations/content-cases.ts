@@ -98,7 +98,8 @@ export const createChatCases: CreateCaseTable = ({ spaceId, ids, actors }) => {
     },
     leaveGroup: group,
     setChatMuted: { ...group, body: { isMuted: true } },
-    markChatRead: { ...group, body: { readSequence: 1 } },
+    // For a chat that the user is not in, the request does nothing.
+    markChatRead: { path: group.path, ignoredIdFields: ['path.chatId'], body: { readSequence: 1 } },
     listMessages: { ...group, query: { beforeSequence: 5, limit: 10 } },
     sendMessage: [
       { ...group, ...ignoredMention, body: text },
