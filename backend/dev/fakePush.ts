@@ -1,15 +1,12 @@
-import type { NotificationData, PushSender } from '../src/adapters/push-sender.ts';
-
-export interface SentNotification {
-  userId: string;
-  title: string;
-  body: string;
-  data: NotificationData;
-}
+import {
+  PushSender,
+  type NotificationData,
+  type PushNotification,
+} from '../src/adapters/push-sender.ts';
 
 /** Keeps notifications in memory in place of delivering them. */
-export class FakePushSender implements PushSender {
-  readonly sentNotifications: SentNotification[] = [];
+export class FakePushSender extends PushSender {
+  readonly sentNotifications: PushNotification[] = [];
 
   async sendNotification(
     userId: string,
@@ -20,7 +17,7 @@ export class FakePushSender implements PushSender {
     this.sentNotifications.push({ userId, title, body, data });
   }
 
-  listNotificationsTo(userId: string): SentNotification[] {
+  listNotificationsTo(userId: string): PushNotification[] {
     return this.sentNotifications.filter((notification) => notification.userId === userId);
   }
 }

@@ -14,7 +14,7 @@ import {
 import { iterateOccurrenceDates } from '../../src/domain/recurrence.ts';
 import { convertLocalToInstant, getLocalDate } from '../../src/domain/time-zone.ts';
 import { publishEvent } from '../../src/memos/memo-history.ts';
-import { publishMemo } from '../../src/memos/memos.repository.ts';
+import { buildMemoRow, publishMemo } from '../../src/memos/memos.repository.ts';
 import { publishState } from '../../src/memos/occurrence-states.repository.ts';
 import { scheduleReminderJob } from '../../src/memos/reminders/reminder-queue.ts';
 import type { SpaceWrite } from '../../src/sync/space-write.ts';
@@ -86,22 +86,8 @@ function createMemo({ random, members, now }: Generation, createdAt: Date, isCur
 function addMemo(generation: Generation, write: SpaceWrite, rows: MemoRows, openMemo: Memo): void {
   const states = createPastStates(generation, openMemo);
   const memo = states.reduce(copyStatusToMemo, openMemo);
-  const version = write.nextVersion;
+  rows.memos.push(buildMemoRow(write, memo));
   publishMemo(write, memo);
-  rows.memos.push({
-    id: memo.id,
-    spaceId: write.space.id,
-    authorId: memo.authorId,
-    record: memo,
-    fieldStamps: {},
-    createdVersion: version,
-    scheduleVersion: version,
-    movedVersion: version,
-    movedAt: null,
-    remindersHandledUntil: write.now,
-    reminderJobAt: null,
-    deletedAt: null,
-  });
   for (const record of states) {
     const { memoId, occurrenceDate } = record;
     rows.states.push({ memoId, occurrenceDate, record, version: write.nextVersion });

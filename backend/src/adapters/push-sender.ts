@@ -9,6 +9,13 @@ export interface NotificationData {
   occurrenceDate?: string;
 }
 
+export interface PushNotification {
+  userId: string;
+  title: string;
+  body: string;
+  data: NotificationData;
+}
+
 export abstract class PushSender {
   abstract sendNotification(
     userId: string,
@@ -16,4 +23,11 @@ export abstract class PushSender {
     body: string,
     data: NotificationData,
   ): Promise<void>;
+
+  /** A sender that can deliver a batch at once overrides this. */
+  async sendNotifications(notifications: PushNotification[]): Promise<void> {
+    for (const { userId, title, body, data } of notifications) {
+      await this.sendNotification(userId, title, body, data);
+    }
+  }
 }

@@ -1,9 +1,11 @@
-import { and, arrayContains, eq, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, sql, type Placeholder } from 'drizzle-orm';
 
 import { getSingleRow, type Executor } from '../db/database.ts';
+import { prepareQuery } from '../db/prepared-query.ts';
 import { chats, chatStates, type ChatRow, type ChatStateRow } from '../db/schema/chat.ts';
 import { getChatStateId } from '../domain/chat.ts';
 import { requireFound } from '../errors/api-error.ts';
+import { isInAudience } from '../sync/changes.repository.ts';
 import type { SpaceWrite } from '../sync/space-write.ts';
 
 export interface ChatReader {
@@ -11,11 +13,11 @@ export interface ChatReader {
   userId: string;
 }
 
-function isChat(spaceId: string, chatId: string) {
+function isChat(spaceId: string | Placeholder, chatId: string | Placeholder) {
   return and(eq(chats.spaceId, spaceId), eq(chats.id, chatId));
 }
 
-function isChatState(spaceId: string, chatId: string, userId?: string) {
+function isChatState(spaceId: string | Placeholder, chatId: string | Placeholder, userId?: string) {
   return and(
     eq(chatStates.spaceId, spaceId),
     eq(chatStates.chatId, chatId),
@@ -23,16 +25,36 @@ function isChatState(spaceId: string, chatId: string, userId?: string) {
   );
 }
 
-function hasChatMember(userId: string) {
-  return or(isNull(chats.memberIds), arrayContains(chats.memberIds, [userId]));
-}
+const CHAT_KEY = [sql.placeholder('spaceId'), sql.placeholder('chatId')] as const;
+
+const selectChat = prepareQuery('find_chat', (db) =>
+  db
+    .select()
+    .from(chats)
+    .where(isChat(...CHAT_KEY)),
+);
+
+const selectChatStates = prepareQuery('list_chat_states', (db) =>
+  db
+    .select()
+    .from(chatStates)
+    .where(isChatState(...CHAT_KEY)),
+);
+
+const updateLastSequence = prepareQuery('increment_last_sequence', (db) =>
+  db
+    .update(chats)
+    .set({ lastSequence: sql`${chats.lastSequence} + 1` })
+    .where(isChat(...CHAT_KEY))
+    .returning({ lastSequence: chats.lastSequence }),
+);
 
 export async function findChat(
   db: Executor,
   spaceId: string,
   chatId: string,
 ): Promise<ChatRow | undefined> {
-  const [chat] = await db.select().from(chats).where(isChat(spaceId, chatId));
+  const [chat] = await selectChat(db, { spaceId, chatId });
   return chat;
 }
 
@@ -42,11 +64,9 @@ export async function getJoinedChat(
   { spaceId, userId }: ChatReader,
   chatId: string,
 ): Promise<ChatRow> {
-  const [chat] = await db
-    .select()
-    .from(chats)
-    .where(and(isChat(spaceId, chatId), hasChatMember(userId)));
-  return requireFound(chat, `chatId ${chatId}`);
+  const chat = await findChat(db, spaceId, chatId);
+  const isJoined = chat && isInAudience(chat.memberIds, userId);
+  return requireFound(isJoined ? chat : undefined, `chatId ${chatId}`);
 }
 
 /** Lists the chats that the user is in, each with the user's state. */
@@ -81,16 +101,12 @@ export async function deleteChat(write: SpaceWrite, chatId: string): Promise<voi
 
 /** Returns the `sequence` of the chat's next message. */
 export async function incrementLastSequence(write: SpaceWrite, chatId: string): Promise<number> {
-  const rows = await write.db
-    .update(chats)
-    .set({ lastSequence: sql`${chats.lastSequence} + 1` })
-    .where(isChat(write.space.id, chatId))
-    .returning({ lastSequence: chats.lastSequence });
+  const rows = await updateLastSequence(write.db, { spaceId: write.space.id, chatId });
   return getSingleRow(rows).lastSequence;
 }
 
 export function listChatStates(db: Executor, spaceId: string, chatId: string) {
-  return db.select().from(chatStates).where(isChatState(spaceId, chatId));
+  return selectChatStates(db, { spaceId, chatId });
 }
 
 /** Returns the user's state in a chat that they are in, or throws NOT_FOUND. */

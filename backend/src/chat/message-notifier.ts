@@ -71,12 +71,16 @@ export class MessageNotifier implements OnModuleInit {
       .filter((state) => shouldNotify(state, message) && !blockerIds.includes(state.userId))
       .map((state) => state.userId);
     const data = { spaceId, type: 'message', id: messageId, chatId: message.chatId };
-    for (const recipient of members.filter(({ userId }) => recipientIds.includes(userId))) {
-      const body = formatBody(message, sender.displayName, recipient);
-      await this.pushSender.sendNotification(recipient.userId, title, body, data);
-    }
+    await this.pushSender.sendNotifications(
+      members
+        .filter(({ userId }) => recipientIds.includes(userId))
+        .map((recipient) => {
+          const body = formatBody(message, sender.displayName, recipient);
+          return { userId: recipient.userId, title, body, data };
+        }),
+    );
 
-    // A recall that committed during the loop could not erase the notifications stored after it.
+    // A recall that committed meanwhile could not erase the notifications stored after it.
     if ((await findMessage(db, spaceId, messageId))?.state !== 'sent') {
       await eraseMessageNotifications(db, spaceId, [messageId]);
     }

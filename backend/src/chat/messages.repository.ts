@@ -1,7 +1,8 @@
-import { and, eq, gt, type SQL } from 'drizzle-orm';
+import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 
 import { isAnyOf } from '../db/conditions.ts';
-import { getSingleRow, type Executor } from '../db/database.ts';
+import type { Executor } from '../db/database.ts';
+import { createRowPlaceholders, prepareQuery } from '../db/prepared-query.ts';
 import { messages, type ChatRow, type MessageRow } from '../db/schema/chat.ts';
 import { recordChanges } from '../db/schema/sync.ts';
 import { ApiError } from '../errors/api-error.ts';
@@ -12,7 +13,7 @@ import { isMessageChange } from './message-history.repository.ts';
 
 export type MessageContent = Omit<
   typeof messages.$inferInsert,
-  'spaceId' | 'chatId' | 'sequence' | 'senderId' | 'sentAt'
+  'spaceId' | 'chatId' | 'sequence' | 'senderId' | 'state' | 'sentAt'
 >;
 
 export function publishMessage(write: SpaceWrite, message: MessageRow, audience: Audience): void {
@@ -20,15 +21,28 @@ export function publishMessage(write: SpaceWrite, message: MessageRow, audience:
   write.publishRecord('message', record, { audience, parentId: message.chatId });
 }
 
+const selectMessage = prepareQuery('find_message', (db) =>
+  db
+    .select()
+    .from(messages)
+    .where(
+      and(
+        eq(messages.spaceId, sql.placeholder('spaceId')),
+        eq(messages.id, sql.placeholder('messageId')),
+      ),
+    ),
+);
+
+const insertMessageRow = prepareQuery('insert_message', (db) =>
+  db.insert(messages).values(createRowPlaceholders(messages)).onConflictDoNothing(),
+);
+
 export async function findMessage(
   db: Executor,
   spaceId: string,
   messageId: string,
 ): Promise<MessageRow | undefined> {
-  const [message] = await db
-    .select()
-    .from(messages)
-    .where(and(eq(messages.spaceId, spaceId), eq(messages.id, messageId)));
+  const [message] = await selectMessage(db, { spaceId, messageId });
   return message;
 }
 
@@ -38,20 +52,25 @@ export async function insertMessage(
   chat: ChatRow,
   content: MessageContent,
 ): Promise<void> {
-  const rows = await write.db
-    .insert(messages)
-    .values({
-      ...content,
-      spaceId: write.space.id,
-      chatId: chat.id,
-      sequence: await incrementLastSequence(write, chat.id),
-      senderId: write.member.userId,
-      sentAt: write.now,
-    })
-    .onConflictDoNothing()
-    .returning();
-  if (rows.length === 0) throw new ApiError('ALREADY_EXISTS', `messageId ${content.id} is in use`);
-  publishMessage(write, getSingleRow(rows), chat.memberIds);
+  const message: MessageRow = {
+    spaceId: write.space.id,
+    id: content.id,
+    chatId: chat.id,
+    sequence: await incrementLastSequence(write, chat.id),
+    senderId: write.member.userId,
+    type: content.type,
+    state: 'sent',
+    body: content.body ?? null,
+    media: content.media ?? null,
+    waveform: content.waveform ?? null,
+    replyToId: content.replyToId ?? null,
+    mentionedUserIds: content.mentionedUserIds ?? [],
+    nudgedUserId: content.nudgedUserId ?? null,
+    sentAt: write.now,
+  };
+  const { rowCount } = await insertMessageRow(write.db, message);
+  if (rowCount === 0) throw new ApiError('ALREADY_EXISTS', `messageId ${content.id} is in use`);
+  publishMessage(write, message, chat.memberIds);
 }
 
 /** Updates the space's matching messages, publishes each to its audience and returns their IDs. */

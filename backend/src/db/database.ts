@@ -38,7 +38,8 @@ export class Database implements OnApplicationShutdown {
     try {
       const executor = this.executorsByClient.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
       this.executorsByClient.set(client, executor);
-      return await executor.transaction(runStatements);
+      // The connection's own executor is passed on, since prepared queries are cached by executor.
+      return await executor.transaction(() => runStatements(executor));
     } finally {
       client.release();
     }

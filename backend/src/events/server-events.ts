@@ -1,6 +1,7 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Executor } from '../db/database.ts';
+import { prepareQuery } from '../db/prepared-query.ts';
 
 export const EVENT_CHANNEL = 'kinyard_events';
 
@@ -22,15 +23,33 @@ export type ServerEvent =
   | { type: 'userSignalled'; userId: string; signal: UserSignal }
   | { type: 'sessionEnded'; userId: string; sessionId: string };
 
-export function createNotifyExpression(event: ServerEvent): SQL {
-  return sql`pg_notify(${EVENT_CHANNEL}, ${JSON.stringify(event)})`;
+/** `payload` is a `ServerEvent` as JSON text. */
+export function createNotifyExpression(payload: string | SQLWrapper): SQL {
+  return sql`pg_notify(${EVENT_CHANNEL}, ${payload})`;
 }
 
-/** Inside a transaction, the event is delivered on commit. */
-export async function publishEvent(db: Executor, event: ServerEvent): Promise<void> {
-  await db.execute(sql`select ${createNotifyExpression(event)}`);
+const notifyServers = prepareQuery('notify_servers', (db) =>
+  db
+    .select({ result: createNotifyExpression(sql`payload`) })
+    .from(sql`unnest(${sql.placeholder('payloads')}::text[]) as payload`),
+);
+
+/** Inside a transaction, the events are delivered on commit. */
+async function publishEvents(db: Executor, events: ServerEvent[]): Promise<void> {
+  await notifyServers(db, { payloads: events.map((event) => JSON.stringify(event)) });
+}
+
+export function publishEvent(db: Executor, event: ServerEvent): Promise<void> {
+  return publishEvents(db, [event]);
+}
+
+export function signalUsers(db: Executor, userIds: string[], signal: UserSignal): Promise<void> {
+  return publishEvents(
+    db,
+    userIds.map((userId) => ({ type: 'userSignalled', userId, signal })),
+  );
 }
 
 export function signalUser(db: Executor, userId: string, signal: UserSignal): Promise<void> {
-  return publishEvent(db, { type: 'userSignalled', userId, signal });
+  return signalUsers(db, [userId], signal);
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { eq, type SQL } from 'drizzle-orm';
 
+import { createRowPlaceholders, prepareQuery } from '../db/prepared-query.ts';
 import { memoEvents } from '../db/schema/memos.ts';
 import type { Memo, MemoEvent } from '../domain/memos/memo-records.ts';
 import type { MemberWrite, SpaceWrite } from '../sync/space-write.ts';
@@ -25,6 +26,10 @@ export function publishEvent(
   });
 }
 
+const insertEventRow = prepareQuery('insert_memo_event', (db) =>
+  db.insert(memoEvents).values(createRowPlaceholders(memoEvents)),
+);
+
 export async function appendEvent(
   write: MemberWrite,
   memo: Memo,
@@ -43,7 +48,7 @@ export async function appendEvent(
     ...event,
   };
   const row = { id: record.id, memoId: memo.id, record, isAuthorOnly };
-  await write.db.insert(memoEvents).values(row);
+  await insertEventRow(write.db, row);
   publishEvent(write, memo, row);
 }
 

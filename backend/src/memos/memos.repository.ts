@@ -1,6 +1,7 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { getSingleRow, type Executor } from '../db/database.ts';
+import { createRowPlaceholders, prepareQuery } from '../db/prepared-query.ts';
 import { memos, type MemoRow } from '../db/schema/memos.ts';
 import type { Memo } from '../domain/memos/memo-records.ts';
 import { ApiError, requireFound } from '../errors/api-error.ts';
@@ -19,15 +20,28 @@ export function capAtWriteTime(write: SpaceWrite, instant: string | undefined): 
   ).toISOString();
 }
 
+const isMemo = and(
+  eq(memos.spaceId, sql.placeholder('spaceId')),
+  eq(memos.id, sql.placeholder('memoId')),
+);
+
+const selectMemoRow = prepareQuery('find_memo', (db) => db.select().from(memos).where(isMemo));
+
+const insertMemoRow = prepareQuery('insert_memo', (db) =>
+  db.insert(memos).values(createRowPlaceholders(memos)).onConflictDoNothing(),
+);
+
+const updateReminderColumns = prepareQuery('update_memo_reminders', (db) => {
+  const { remindersHandledUntil, reminderJobAt } = createRowPlaceholders(memos);
+  return db.update(memos).set({ remindersHandledUntil, reminderJobAt }).where(isMemo);
+});
+
 export async function findMemoRow(
   db: Executor,
   spaceId: string,
   memoId: string,
 ): Promise<MemoRow | undefined> {
-  const [row] = await db
-    .select()
-    .from(memos)
-    .where(and(eq(memos.spaceId, spaceId), eq(memos.id, memoId)));
+  const [row] = await selectMemoRow(db, { spaceId, memoId });
   return row;
 }
 
@@ -48,25 +62,39 @@ export async function getLiveMemoRow(write: MemberWrite, memoId: string): Promis
   return row;
 }
 
-export async function insertMemo(write: SpaceWrite, memo: Memo): Promise<MemoRow> {
+/** The row of a memo that `write` is about to publish. */
+export function buildMemoRow(write: SpaceWrite, memo: Memo): MemoRow {
   const version = write.nextVersion;
-  const [row] = await write.db
-    .insert(memos)
-    .values({
-      id: memo.id,
-      spaceId: write.space.id,
-      authorId: memo.authorId,
-      record: memo,
-      createdVersion: version,
-      scheduleVersion: version,
-      movedVersion: version,
-      remindersHandledUntil: write.now,
-    })
-    .onConflictDoNothing()
-    .returning();
-  if (!row) throw new ApiError('ALREADY_EXISTS', `memoId ${memo.id} exists`);
+  return {
+    id: memo.id,
+    spaceId: write.space.id,
+    authorId: memo.authorId,
+    record: memo,
+    fieldStamps: {},
+    createdVersion: version,
+    scheduleVersion: version,
+    movedVersion: version,
+    movedAt: null,
+    remindersHandledUntil: write.now,
+    reminderJobAt: null,
+    deletedAt: null,
+  };
+}
+
+export async function insertMemo(write: SpaceWrite, memo: Memo): Promise<MemoRow> {
+  const row = buildMemoRow(write, memo);
+  const { rowCount } = await insertMemoRow(write.db, row);
+  if (rowCount === 0) throw new ApiError('ALREADY_EXISTS', `memoId ${memo.id} exists`);
   publishMemo(write, memo);
   return row;
+}
+
+export async function saveReminderProgress(
+  write: SpaceWrite,
+  memoId: string,
+  values: Pick<MemoRow, 'remindersHandledUntil' | 'reminderJobAt'>,
+): Promise<void> {
+  await updateReminderColumns(write.db, { ...values, spaceId: write.space.id, memoId });
 }
 
 /** Publishes the memo when `values` holds `record`. */

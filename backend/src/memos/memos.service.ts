@@ -29,7 +29,11 @@ import {
 import type { MemoEditRequest, NewMemo } from './memos.schemas.ts';
 import { mergeMemoEdit, pickFields, type MergedMemoEdit } from './merge-memo-edit.ts';
 import { findState } from './occurrence-states.repository.ts';
-import { enqueueMovedMemoCheck, scheduleReminderJob } from './reminders/reminder-queue.ts';
+import {
+  enqueueMovedMemoCheck,
+  scheduleFirstReminderJob,
+  scheduleReminderJob,
+} from './reminders/reminder-queue.ts';
 import { deleteSubscriptions } from './subscriptions.repository.ts';
 
 /** The fields that decide when and whom a memo reminds. */
@@ -53,8 +57,10 @@ export class MemosService {
       const row = await insertMemo(write, memo);
       if (memo.photoId) await attachMedia(write, { type: 'memo', id }, memo.photoId);
       await appendEvent(write, memo, { type: 'created', at: memo.createdAt });
-      await scheduleReminderJob(write, row);
-      if (memo.assigneePersonId) await this.notifier.notifyAssignment(write, memo, null);
+      await scheduleFirstReminderJob(write, row);
+      if (memo.assigneePersonId && memo.assigneePersonId !== write.member.personId) {
+        await this.notifier.notifyAssignment(write, memo, null);
+      }
       return id;
     });
   }

@@ -2,6 +2,7 @@ import {
   and,
   arrayContains,
   asc,
+  count,
   eq,
   gte,
   inArray,
@@ -12,34 +13,36 @@ import {
   type SQL,
 } from 'drizzle-orm';
 
-import type { NotificationData } from '../adapters/push-sender.ts';
+import type { PushNotification } from '../adapters/push-sender.ts';
 import type { Executor } from '../db/database.ts';
-import { sessions } from '../db/schema/accounts.ts';
+import { prepareQuery } from '../db/prepared-query.ts';
 import { notifications } from '../db/schema/notifications.ts';
-import { signalUser } from '../events/server-events.ts';
+import { signalUsers } from '../events/server-events.ts';
 import type { UserContext } from '../http/request-context.ts';
 
-interface NewNotification {
-  userId: string;
-  title: string;
-  body: string;
-  data: NotificationData;
-  erasedId?: string;
-}
+type NewNotification = PushNotification & { erasedId?: string };
 
-/** Stores a notification for each device that is signed in now, and signals the user's sockets. */
-export async function insertNotification(db: Executor, values: NewNotification): Promise<void> {
-  const sessionIds = db
-    .select({ id: sessions.id })
-    .from(sessions)
-    .where(eq(sessions.userId, values.userId));
-  await db.insert(notifications).values({
-    ...values,
-    spaceId: values.data.spaceId,
-    recordId: values.data.id,
-    pendingSessionIds: sql`array${sessionIds}`,
-  });
-  await signalUser(db, values.userId, 'notification.new');
+const insertNotificationRows = prepareQuery('insert_notifications', (db) => {
+  const inserted = db.$with('inserted', { id: notifications.id }).as(sql`
+    insert into notification
+      (user_id, space_id, record_id, title, body, data, erased_id, pending_session_ids, created_at)
+    select "userId", (data->>'spaceId')::uuid, data->>'id', title, body, data, "erasedId",
+      array(select id from session where user_id = "userId"), ${sql.placeholder('createdAt')}
+    from jsonb_to_recordset(${sql.placeholder('rows')})
+      as row("userId" uuid, title text, body text, data jsonb, "erasedId" uuid)
+    returning id`);
+  return db.with(inserted).select({ rowCount: count() }).from(inserted);
+});
+
+/** Stores each notification for the devices that are signed in now, and signals the users' sockets. */
+export async function insertNotifications(db: Executor, rows: NewNotification[]): Promise<void> {
+  if (rows.length === 0) return;
+  await insertNotificationRows(db, { rows: JSON.stringify(rows), createdAt: new Date() });
+  await signalUsers(
+    db,
+    rows.map(({ userId }) => userId),
+    'notification.new',
+  );
 }
 
 /** Oldest first. */
@@ -95,9 +98,10 @@ function matchesFilter(filter: NotificationFilter): SQL | undefined {
 /** Deletes the matching notifications, and has devices take down those that they already show. */
 export async function eraseNotifications(db: Executor, filter: NotificationFilter): Promise<void> {
   const erased = await db.delete(notifications).where(matchesFilter(filter)).returning();
-  for (const { id, userId, data } of erased) {
-    await insertNotification(db, { userId, title: '', body: '', data, erasedId: id });
-  }
+  await insertNotifications(
+    db,
+    erased.map(({ id, userId, data }) => ({ userId, title: '', body: '', data, erasedId: id })),
+  );
 }
 
 export async function hasAcknowledgedNotification(

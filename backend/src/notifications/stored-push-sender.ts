@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
 
-import type { NotificationData, PushSender } from '../adapters/push-sender.ts';
+import type { NotificationData, PushNotification, PushSender } from '../adapters/push-sender.ts';
 import { Database } from '../db/database.ts';
-import { insertNotification } from './notifications.repository.ts';
+import { insertNotifications } from './notifications.repository.ts';
 
 /** No lock screen shows more. */
 const MAX_BODY_LENGTH = 300;
@@ -18,7 +18,16 @@ export class StoredPushSender implements PushSender {
     body: string,
     data: NotificationData,
   ): Promise<void> {
-    const shortBody = Array.from(body).slice(0, MAX_BODY_LENGTH).join('');
-    return insertNotification(this.database.db, { userId, title, body: shortBody, data });
+    return this.sendNotifications([{ userId, title, body, data }]);
+  }
+
+  sendNotifications(notifications: PushNotification[]): Promise<void> {
+    return insertNotifications(
+      this.database.db,
+      notifications.map((notification) => ({
+        ...notification,
+        body: Array.from(notification.body).slice(0, MAX_BODY_LENGTH).join(''),
+      })),
+    );
   }
 }

@@ -1,6 +1,7 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Executor } from '../db/database.ts';
+import { prepareQuery } from '../db/prepared-query.ts';
 import { users } from '../db/schema/accounts.ts';
 import { blocks } from '../db/schema/safety.ts';
 
@@ -18,12 +19,16 @@ export async function hasBlocked(db: Executor, key: BlockKey): Promise<boolean> 
   return (await db.$count(blocks, isBlock(key))) > 0;
 }
 
-/** Lists the users who receive no notification, nudge or invitation from `blockedUserId`. */
-export async function listBlockerIds(db: Executor, blockedUserId: string): Promise<string[]> {
-  const rows = await db
+const selectBlockers = prepareQuery('list_blockers', (db) =>
+  db
     .select({ userId: blocks.userId })
     .from(blocks)
-    .where(eq(blocks.blockedUserId, blockedUserId));
+    .where(eq(blocks.blockedUserId, sql.placeholder('blockedUserId'))),
+);
+
+/** Lists the users who receive no notification, nudge or invitation from `blockedUserId`. */
+export async function listBlockerIds(db: Executor, blockedUserId: string): Promise<string[]> {
+  const rows = await selectBlockers(db, { blockedUserId });
   return rows.map(({ userId }) => userId);
 }
 

@@ -1,6 +1,7 @@
-import { and, eq, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Executor } from '../db/database.ts';
+import { prepareQuery } from '../db/prepared-query.ts';
 import { users } from '../db/schema/accounts.ts';
 import { memberships, type MembershipRow } from '../db/schema/spaces.ts';
 import { hasAdminPowers } from '../domain/spaces.ts';
@@ -29,9 +30,8 @@ export async function findActiveMembership(
   return membership;
 }
 
-/** Lists a space's active members, with what a notification or mail to each needs. */
-export function listActiveMembers(db: Executor, spaceId: string) {
-  return db
+const selectActiveMembers = prepareQuery('list_active_members', (db) =>
+  db
     .select({
       userId: memberships.userId,
       personId: memberships.personId,
@@ -43,7 +43,14 @@ export function listActiveMembers(db: Executor, spaceId: string) {
     })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
-    .where(and(eq(memberships.spaceId, spaceId), eq(memberships.status, 'active')));
+    .where(
+      and(eq(memberships.spaceId, sql.placeholder('spaceId')), eq(memberships.status, 'active')),
+    ),
+);
+
+/** Lists a space's active members, with what a notification or mail to each needs. */
+export function listActiveMembers(db: Executor, spaceId: string) {
+  return selectActiveMembers(db, { spaceId });
 }
 
 /** The creator counts as an admin. */

@@ -1,8 +1,9 @@
-import { and, asc, eq, type SQL } from 'drizzle-orm';
+import { and, asc, eq, sql, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
 
 import { generateCode, READABLE_ALPHABET } from '../auth/secrets.ts';
 import type { Executor } from '../db/database.ts';
+import { prepareQuery } from '../db/prepared-query.ts';
 import { memberships, spaces, type SpaceRow } from '../db/schema/spaces.ts';
 import { requireFound } from '../errors/api-error.ts';
 
@@ -12,8 +13,15 @@ export function generateInviteCode(): string {
   return generateCode(READABLE_ALPHABET, INVITE_CODE_LENGTH);
 }
 
+const selectSpace = prepareQuery('get_space', (db) =>
+  db
+    .select()
+    .from(spaces)
+    .where(eq(spaces.id, sql.placeholder('spaceId'))),
+);
+
 export async function getSpace(db: Executor, spaceId: string): Promise<SpaceRow> {
-  const [space] = await db.select().from(spaces).where(eq(spaces.id, spaceId));
+  const [space] = await selectSpace(db, { spaceId });
   return requireFound(space, `spaceId ${spaceId}`);
 }
 

@@ -1,7 +1,9 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { and, eq, lt, sql, type Placeholder, type SQL } from 'drizzle-orm';
 
 import type { Executor } from '../db/database.ts';
-import { createNotifyExpression } from '../events/server-events.ts';
+import { prepareQuery } from '../db/prepared-query.ts';
+import { spaces } from '../db/schema/spaces.ts';
+import { createNotifyExpression, type SpaceChangedEvent } from '../events/server-events.ts';
 import type { Audience } from './changes.repository.ts';
 import type { RecordType } from './record-types.ts';
 
@@ -14,10 +16,32 @@ export interface NewChange {
   record: object | null;
 }
 
+export interface AppliedMutation {
+  userId: string;
+  idempotencyKey: string;
+  recordId: string;
+}
+
 /** The union of two audience expressions, where null means every member. */
 function mergeAudiences(first: SQL, second: SQL): SQL {
   return sql`case when ${first} is null or ${second} is null then null
     else array(select distinct unnest(${first} || ${second})) end`;
+}
+
+/** `changes` is a list of `NewChange` as JSON text. */
+function buildChangesUpsert(spaceId: string | Placeholder, changes: string | Placeholder): SQL {
+  return sql`
+    insert into record_change as stored
+      (space_id, type, record_id, version, parent_id, audience, past_audience, record)
+    select ${spaceId}, type, "recordId", version, "parentId", audience, audience, record
+    from jsonb_to_recordset(${changes}) as change(
+      type text, "recordId" text, version bigint, "parentId" text, audience uuid[], record jsonb)
+    on conflict (space_id, type, record_id) do update set
+      version = excluded.version,
+      parent_id = excluded.parent_id,
+      audience = excluded.audience,
+      past_audience = ${mergeAudiences(sql`stored.past_audience`, sql`excluded.audience`)},
+      record = excluded.record`;
 }
 
 export async function upsertChanges(
@@ -25,18 +49,7 @@ export async function upsertChanges(
   spaceId: string,
   changes: NewChange[],
 ): Promise<void> {
-  await db.execute(sql`
-    insert into record_change as stored
-      (space_id, type, record_id, version, parent_id, audience, past_audience, record)
-    select ${spaceId}, type, "recordId", version, "parentId", audience, audience, record
-    from jsonb_to_recordset(${JSON.stringify(changes)}) as change(
-      type text, "recordId" text, version bigint, "parentId" text, audience uuid[], record jsonb)
-    on conflict (space_id, type, record_id) do update set
-      version = excluded.version,
-      parent_id = excluded.parent_id,
-      audience = excluded.audience,
-      past_audience = ${mergeAudiences(sql`stored.past_audience`, sql`excluded.audience`)},
-      record = excluded.record`);
+  await db.execute(buildChangesUpsert(spaceId, JSON.stringify(changes)));
 }
 
 /**
@@ -64,14 +77,39 @@ export async function updateDependentAudiences(
   return result.rowCount ?? 0;
 }
 
-/** Stores the space's new version, and tells every server on commit. */
-export async function advanceSpaceVersion(
+const runFinishWrite = prepareQuery('finish_write', (db) => {
+  const spaceId = sql.placeholder('spaceId');
+  const toVersion = sql.placeholder('toVersion');
+  const changes = db
+    .$with('changes', {})
+    .as(buildChangesUpsert(spaceId, sql.placeholder('changes')));
+  const mutations = db.$with('mutations', {}).as(sql`
+    insert into applied_mutation (space_id, user_id, idempotency_key, record_id, version)
+    select ${spaceId}, "userId", "idempotencyKey", "recordId", ${toVersion}
+    from jsonb_to_recordset(${sql.placeholder('mutations')})
+      as mutation("userId" uuid, "idempotencyKey" text, "recordId" text)`);
+  return db
+    .with(changes, mutations)
+    .update(spaces)
+    .set({ version: sql`${toVersion}` })
+    .where(and(eq(spaces.id, spaceId), lt(spaces.version, toVersion)))
+    .returning({ result: createNotifyExpression(sql.placeholder('event')) });
+});
+
+/**
+ * Stores a write's last changes and its idempotency key in one statement. If the version has risen,
+ * also stores that and tells every server on commit.
+ */
+export async function saveWriteOutcome(
   db: Executor,
-  spaceId: string,
-  fromVersion: number,
-  toVersion: number,
+  event: SpaceChangedEvent,
+  changes: NewChange[],
+  mutation?: AppliedMutation,
 ): Promise<void> {
-  await db.execute(sql`
-    update space set version = ${toVersion} where id = ${spaceId}
-    returning ${createNotifyExpression({ type: 'spaceChanged', spaceId, fromVersion, toVersion })}`);
+  await runFinishWrite(db, {
+    ...event,
+    event: JSON.stringify(event),
+    changes: JSON.stringify(changes),
+    mutations: JSON.stringify(mutation ? [mutation] : []),
+  });
 }

@@ -14,6 +14,7 @@ import {
 } from 'drizzle-orm';
 
 import type { Executor } from '../db/database.ts';
+import { prepareQuery } from '../db/prepared-query.ts';
 import { recordChanges } from '../db/schema/sync.ts';
 import type { Change, RecordOf, RecordType } from './record-types.ts';
 
@@ -26,7 +27,7 @@ export function isInAudience(audience: Audience, userId: string): boolean {
   return audience === null || audience.includes(userId);
 }
 
-function includesUser(audienceColumn: SQLWrapper, userId: string): SQL {
+function includesUser(audienceColumn: SQLWrapper, userId: string | SQLWrapper): SQL {
   return sql`(${audienceColumn} is null or ${userId}::uuid = any(${audienceColumn}))`;
 }
 
@@ -48,25 +49,30 @@ interface VersionRange {
   limit: number;
 }
 
-/** Lists changes oldest first. With `userId`, only those of records that this user could ever read. */
-export function listChangeRows(
-  db: Executor,
-  range: VersionRange,
-  userId?: string,
-): Promise<ChangeRow[]> {
+const selectChangeRows = prepareQuery('list_change_rows', (db) => {
+  const userId = sql.placeholder('userId');
   return db
     .select()
     .from(recordChanges)
     .where(
       and(
-        eq(recordChanges.spaceId, range.spaceId),
-        gt(recordChanges.version, range.afterVersion),
-        lte(recordChanges.version, range.throughVersion),
-        userId === undefined ? undefined : includesUser(recordChanges.pastAudience, userId),
+        eq(recordChanges.spaceId, sql.placeholder('spaceId')),
+        gt(recordChanges.version, sql.placeholder('afterVersion')),
+        lte(recordChanges.version, sql.placeholder('throughVersion')),
+        sql`(${userId}::uuid is null or ${includesUser(recordChanges.pastAudience, userId)})`,
       ),
     )
     .orderBy(asc(recordChanges.version))
-    .limit(range.limit);
+    .limit(sql.placeholder('limit'));
+});
+
+/** Lists changes oldest first. With `userId`, only those of records that this user could ever read. */
+export function listChangeRows(
+  db: Executor,
+  range: VersionRange,
+  userId: string | null = null,
+): Promise<ChangeRow[]> {
+  return selectChangeRows(db, { ...range, userId });
 }
 
 interface Reader {

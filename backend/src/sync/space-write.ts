@@ -5,9 +5,10 @@ import { spaces, type SpaceRow } from '../db/schema/spaces.ts';
 import type { MemberContext } from '../http/request-context.ts';
 import { toSpaceRecord } from '../spaces/spaces.records.ts';
 import {
-  advanceSpaceVersion,
+  saveWriteOutcome,
   updateDependentAudiences,
   upsertChanges,
+  type AppliedMutation,
   type NewChange,
 } from './change-log.repository.ts';
 import type { Audience } from './changes.repository.ts';
@@ -97,10 +98,15 @@ export class SpaceWrite {
   }
 
   /** Called by `SpaceWriter` at the end of the write. Returns the space's version. */
-  async finishWrite(): Promise<number> {
-    await this.flushChanges();
-    if (this.version > this.initialVersion) {
-      await advanceSpaceVersion(this.db, this.space.id, this.initialVersion, this.version);
+  async finishWrite(mutation?: AppliedMutation): Promise<number> {
+    if (this.version > this.initialVersion || mutation) {
+      const versions = { fromVersion: this.initialVersion, toVersion: this.version };
+      await saveWriteOutcome(
+        this.db,
+        { type: 'spaceChanged', spaceId: this.space.id, ...versions },
+        [...this.bufferedChanges.values()],
+        mutation,
+      );
     }
     return this.version;
   }

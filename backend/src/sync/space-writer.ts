@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { Database, type Executor } from '../db/database.ts';
+import { prepareQuery } from '../db/prepared-query.ts';
 import { memberships, spaces } from '../db/schema/spaces.ts';
 import { appliedMutations } from '../db/schema/sync.ts';
 import { requireFound } from '../errors/api-error.ts';
@@ -36,13 +37,8 @@ export class SpaceWriter {
       const id = await applyChanges(
         Object.assign(write, { member: { ...context, role, personId } }),
       );
-      const version = await write.finishWrite();
-      if (idempotencyKey !== undefined) {
-        await db
-          .insert(appliedMutations)
-          .values({ spaceId, userId, idempotencyKey, recordId: id, version });
-      }
-      return { id, version };
+      const mutation = idempotencyKey ? { userId, idempotencyKey, recordId: id } : undefined;
+      return { id, version: await write.finishWrite(mutation) };
     });
   }
 
@@ -79,18 +75,25 @@ export class SpaceWriter {
   }
 }
 
+const selectSpaceForUpdate = prepareQuery('lock_space', (db) =>
+  db
+    .select()
+    .from(spaces)
+    .where(eq(spaces.id, sql.placeholder('spaceId')))
+    .for('no key update'),
+);
+
 async function lockSpace(
   db: Executor,
   spaceId: string,
   callbacks: CommitCallback[],
 ): Promise<SpaceWrite> {
-  const [space] = await db.select().from(spaces).where(eq(spaces.id, spaceId)).for('no key update');
+  const [space] = await selectSpaceForUpdate(db, { spaceId });
   return new SpaceWrite(db, requireFound(space, `spaceId ${spaceId}`), callbacks);
 }
 
-/** A separate statement from the lock, so that it sees every write that held the lock before. */
-async function loadWriter(db: Executor, { spaceId, userId, idempotencyKey = '' }: WriteContext) {
-  const [writer] = await db
+const selectWriter = prepareQuery('load_writer', (db) =>
+  db
     .select({
       role: memberships.role,
       personId: memberships.personId,
@@ -100,11 +103,16 @@ async function loadWriter(db: Executor, { spaceId, userId, idempotencyKey = '' }
     .leftJoin(
       appliedMutations,
       and(
-        eq(appliedMutations.spaceId, spaceId),
-        eq(appliedMutations.userId, userId),
-        eq(appliedMutations.idempotencyKey, idempotencyKey),
+        eq(appliedMutations.spaceId, memberships.spaceId),
+        eq(appliedMutations.userId, memberships.userId),
+        eq(appliedMutations.idempotencyKey, sql.placeholder('idempotencyKey')),
       ),
     )
-    .where(isActiveMembership(spaceId, userId));
+    .where(isActiveMembership(sql.placeholder('spaceId'), sql.placeholder('userId'))),
+);
+
+/** A separate statement from the lock, so that it sees every write that held the lock before. */
+async function loadWriter(db: Executor, { spaceId, userId, idempotencyKey = '' }: WriteContext) {
+  const [writer] = await selectWriter(db, { spaceId, userId, idempotencyKey });
   return requireFound(writer, `spaceId ${spaceId}`);
 }

@@ -33,13 +33,18 @@ export async function loadReminderContext(db: Executor, row: MemoRow): Promise<R
     getLocalDate(Date.now() - STATE_LOOKBACK_MS, 'UTC'),
   );
   const subscriptionRows = await listSubscriptionRows(db, row.id);
+  return buildReminderContext({ row, members, stateRows, subscriptionRows });
+}
+
+export function buildReminderContext(rows: Omit<ReminderContext, 'source'>): ReminderContext {
+  const { row, members, stateRows, subscriptionRows } = rows;
   const source = {
     memos: row.deletedAt ? [] : [row.record],
     states: stateRows.map(({ record }) => record),
     subscriptions: subscriptionRows.map(({ record }) => record),
     userIdsByPersonId: new Map(members.map(({ personId, userId }) => [personId, userId])),
   };
-  return { row, members, stateRows, subscriptionRows, source };
+  return { ...rows, source };
 }
 
 export function toRecipient({ userId, timeZone }: Member): ReminderRecipient {

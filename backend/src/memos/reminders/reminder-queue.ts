@@ -7,10 +7,16 @@ import type { MemoTarget } from '../../domain/memos/memo-edits.ts';
 import type { Memo } from '../../domain/memos/memo-records.ts';
 import { findNextReminderBound } from '../../domain/memos/memo-reminders.ts';
 import { cancelJob, enqueueJob } from '../../jobs/job-queue.ts';
+import { listActiveMembers } from '../../spaces/memberships.repository.ts';
 import type { SpaceWrite } from '../../sync/space-write.ts';
 import { REMINDER_MAIL_KINDS } from '../memo.texts.ts';
-import { updateMemo } from '../memos.repository.ts';
-import { loadReminderContext, toRecipient, type ReminderContext } from './reminder-context.ts';
+import { saveReminderProgress } from '../memos.repository.ts';
+import {
+  buildReminderContext,
+  loadReminderContext,
+  toRecipient,
+  type ReminderContext,
+} from './reminder-context.ts';
 
 /** How long a connected phone has to report a change or a notification before mail is sent. */
 export const PHONE_RESPONSE_TIMEOUT_MS = 2 * MINUTE_MS;
@@ -53,7 +59,10 @@ export async function advanceReminderJob(
     .flatMap((member) => findNextReminderBound(source, toRecipient(member), handledUntil) ?? [])
     .sort();
   const runAt = nextAt ? new Date(nextAt) : null;
-  await updateMemo(write, row.id, { remindersHandledUntil: handledUntil, reminderJobAt: runAt });
+  await saveReminderProgress(write, row.id, {
+    remindersHandledUntil: handledUntil,
+    reminderJobAt: runAt,
+  });
   if (runAt) {
     const payload = { spaceId: row.spaceId, memoId: row.id };
     await enqueueJob(write.db, REMINDER_JOB, payload, { runAt, jobKey: getReminderJobKey(row.id) });
@@ -69,6 +78,13 @@ export async function advanceReminderJob(
 export async function scheduleReminderJob(write: SpaceWrite, row: MemoRow): Promise<void> {
   if (row.reminderJobAt && row.reminderJobAt <= write.now) return;
   await advanceReminderJob(write, await loadReminderContext(write.db, row), write.now);
+}
+
+/** `scheduleReminderJob` for a memo that this write created, and that has no state or subscription. */
+export async function scheduleFirstReminderJob(write: SpaceWrite, row: MemoRow): Promise<void> {
+  const members = await listActiveMembers(write.db, row.spaceId);
+  const context = buildReminderContext({ row, members, stateRows: [], subscriptionRows: [] });
+  await advanceReminderJob(write, context, write.now);
 }
 
 export function enqueueMovedMemoCheck(
