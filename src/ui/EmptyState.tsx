@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from './Button';
 import { Illustration, type IllustrationName } from './Illustration';
@@ -19,6 +19,9 @@ interface Props {
   className?: string;
 }
 
+/** In a shorter window the drawing and the margins shrink, so that the action stays in view. */
+const MIN_TALL_WINDOW_HEIGHT = 700;
+
 /** A drawing, one sentence and one action. It centres itself in the space that it is given. */
 export function EmptyState({
   illustration,
@@ -30,12 +33,13 @@ export function EmptyState({
   isCompact = false,
   className = '',
 }: Props) {
+  const isDense = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT || isCompact;
   return (
     <View
-      className={`grow items-center justify-center gap-4 px-4 ${isCompact ? 'py-5' : 'pb-16 pt-8'} ${className}`}
+      className={`grow items-center justify-center gap-4 px-4 ${isDense ? 'py-5' : 'pb-16 pt-8'} ${className}`}
     >
-      <Illustration name={illustration} size={isCompact ? 104 : 164} />
-      <View className="max-w-full gap-1.5">
+      <Illustration name={illustration} size={isDense ? 104 : 164} />
+      <View className="w-full max-w-80 gap-1.5">
         <Text role="heading" variant={isCompact ? 'barTitle' : 'heroTitle'} className="text-center">
           {title}
         </Text>

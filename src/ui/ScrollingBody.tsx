@@ -17,11 +17,15 @@ interface Props {
 /** The body of a scrolling `Screen`. It keeps the focused field above the keyboard and footer. */
 export function ScrollingBody({ children, footer, bottomInset, bottomPadding, className }: Props) {
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
   return (
     <>
       <KeyboardAwareScrollView
         bottomOffset={(footer ? footerHeight : 0) + spacing.xxl}
         keyboardShouldPersistTaps="handled"
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         style={{ flex: 1 }}
         contentContainerStyle={{ flexGrow: 1 }}
       >
@@ -36,6 +40,7 @@ export function ScrollingBody({ children, footer, bottomInset, bottomPadding, cl
         <KeyboardStickyView offset={{ opened: bottomInset }}>
           <ScreenFooter
             bottomInset={bottomInset}
+            hasDivider={contentHeight - bottomPadding > viewportHeight}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottomInset)}
           >
             {footer}

@@ -104,7 +104,7 @@ export function SheetPanel({
               />
             </View>
             {Boolean(message) && (
-              <Text variant="callout" tone="muted" className="pb-2 pr-3">
+              <Text variant="callout" tone="muted" className="-mt-1 pb-2 pr-3">
                 {message}
               </Text>
             )}

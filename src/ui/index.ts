@@ -23,6 +23,7 @@ export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
 export { FeatureTile } from './FeatureTile';
 export { FieldError } from './FieldError';
+export { Footnote } from './Footnote';
 export { getGroupPosition, type GroupPosition } from './groupPosition';
 export { GrowingInput } from './GrowingInput';
 export { HeroCard } from './HeroCard';

@@ -14,12 +14,12 @@ test('acceptance check 12: the address term follows the language and relative ag
   const user = await createSoleMember(devApi, 'Mei');
   const page = await openTab(await openApp({ user, language: 'zh-Hans' }), '家谱');
 
-  await page.getByRole('button', { name: '添加亲人' }).click();
+  await page.getByRole('button', { name: '添加家人' }).click();
   await page.getByRole('textbox', { name: '名字' }).fill('Ping');
   await page.getByRole('radio', { name: '爸爸' }).click();
   await page.getByRole('button', { name: '保存' }).click();
   await getCard(page, 'Ping · 爸爸').click();
-  await page.getByRole('button', { name: '添加Ping的亲人' }).click();
+  await page.getByRole('button', { name: '添加Ping的家人' }).click();
   await page.getByRole('textbox', { name: '名字' }).fill('Guo');
   await page.getByRole('radio', { name: '兄弟' }).click();
   await page.getByRole('button', { name: '保存' }).click();

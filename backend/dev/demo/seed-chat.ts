@@ -130,7 +130,7 @@ export async function seedChat(family: DemoFamily): Promise<void> {
   await giftGroup.sendText('anna', 48, [
     'A photo book! I can pick the pictures.',
     '做本相册吧！照片我来挑。',
-    '做本相簿吧！相片我來挑。',
+    '做本相簿吧！照片我來挑。',
   ]);
   await giftGroup.sendText('anna', 47, [
     'Leo wants to draw the cover.',

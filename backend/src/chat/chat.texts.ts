@@ -27,7 +27,7 @@ export const CHAT_TEXTS: Record<Language, ChatTexts> = {
     formatNudge: (senderName) => `${senderName}拍了拍你`,
   },
   'zh-Hant': {
-    photo: '[相片]',
+    photo: '[照片]',
     video: '[影片]',
     voice: '[語音]',
     formatMessage: (senderName, preview) => `${senderName}：${preview}`,

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_NAME_LENGTH } from '@domain/accounts';
 import { groupInputSchema, userIdsSchema, type GroupInput } from '@domain/chat';
 import type { ChatMember } from '@src/hooks/chat/useChat';
-import { EditorShell, FieldError, SectionHeader, Text, TextField } from '@src/ui';
+import { EditorShell, FieldError, Footnote, SectionHeader, TextField } from '@src/ui';
 
 import { MemberChecklist } from './MemberChecklist';
 
@@ -74,9 +74,7 @@ export function GroupForm({ currentName, candidates, onSave }: Props) {
         )}
       />
       {candidates.length > 0 && (
-        <Text variant="secondary" tone="muted" className="px-1">
-          {t(isNew ? 'group.privacyHint' : 'details.addPeopleHint')}
-        </Text>
+        <Footnote>{t(isNew ? 'group.privacyHint' : 'details.addPeopleHint')}</Footnote>
       )}
     </EditorShell>
   );

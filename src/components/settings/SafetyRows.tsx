@@ -19,7 +19,7 @@ export function SafetyRows() {
     <>
       <CardGroup>
         <ListRow
-          icon="hand-left-outline"
+          icon="ban-outline"
           title={t('blocked.title')}
           onPress={() => navigation.navigate('BlockedPeople')}
         />

@@ -10,7 +10,7 @@ import {
   type SpaceCoverValues,
   type SpaceValues,
 } from '@src/lib/spaces/spaceMutations';
-import { Banner, CardGroup, EditorShell, ListRow, Text, TextField } from '@src/ui';
+import { Banner, CardGroup, EditorShell, Footnote, ListRow, Text, TextField } from '@src/ui';
 
 import { CoverPicker } from './CoverPicker';
 import { SpaceCover } from './SpaceCover';
@@ -69,11 +69,7 @@ export function SpaceEditor({ initialValues, note, error, onSave, ...shellProps 
           />
         </CardGroup>
       </View>
-      {Boolean(note) && (
-        <Text variant="secondary" tone="muted" className="px-4 pt-1 text-center">
-          {note}
-        </Text>
-      )}
+      {Boolean(note) && <Footnote>{note}</Footnote>}
       <PhotoSourceSheet
         isVisible={isPickingPhoto}
         title={t('create.cover')}

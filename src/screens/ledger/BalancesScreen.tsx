@@ -5,7 +5,7 @@ import { QueryFallback } from '@src/components/ledger/QueryFallback';
 import { RepaymentRow } from '@src/components/ledger/RepaymentRow';
 import { useBalances } from '@src/hooks/ledger/useBalances';
 import type { ScreenProps } from '@src/navigation/routes';
-import { BarHeader, CardGroup, EmptyState, Screen, SectionHeader, Text } from '@src/ui';
+import { BarHeader, CardGroup, EmptyState, Footnote, Screen, SectionHeader } from '@src/ui';
 
 /** Who owes whom, and the few repayments that would clear it. */
 export function BalancesScreen({ navigation }: ScreenProps<'LedgerBalances'>) {
@@ -37,9 +37,7 @@ export function BalancesScreen({ navigation }: ScreenProps<'LedgerBalances'>) {
               />
             ))}
           </CardGroup>
-          <Text variant="secondary" tone="muted" className="px-1">
-            {t('balances.hint')}
-          </Text>
+          <Footnote>{t('balances.hint')}</Footnote>
           <SectionHeader title={t('balances.everyone')} className="-mb-1 mt-1" />
           <CardGroup>
             {data.balances.map(({ personId, currency, amountMinor }) => (

@@ -18,13 +18,13 @@ import {
   BarHeader,
   Button,
   CardGroup,
+  Footnote,
   IconTile,
   ListRow,
   ListSkeleton,
   Screen,
   Sheet,
   showSnackbar,
-  Text,
 } from '@src/ui';
 
 /** The ways to invite one relative: a link, the space's code and QR code, and an account ID. */
@@ -120,11 +120,7 @@ export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>) {
           />
         )}
       </CardGroup>
-      {!isAdmin && (
-        <Text variant="secondary" tone="muted" className="px-4 text-center">
-          {t('invite.approvalNote')}
-        </Text>
-      )}
+      {!isAdmin && <Footnote>{t('invite.approvalNote')}</Footnote>}
       <Sheet
         isVisible={isAccountSheetVisible}
         title={t('account.title')}

@@ -14,10 +14,10 @@ import {
   Button,
   CardGroup,
   ErrorState,
+  Footnote,
   ListSkeleton,
   Screen,
   SectionHeader,
-  Text,
 } from '@src/ui';
 
 const SECTION_CLASS_NAME = '-mb-1 mt-1';
@@ -59,9 +59,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
             <UnusedInvitationRow key={invitation.id} invitation={invitation} />
           ))}
         </CardGroup>
-        <Text variant="secondary" tone="muted" className="px-4 pt-1 text-center">
-          {t('list.note')}
-        </Text>
+        <Footnote>{t('list.note')}</Footnote>
       </>
     );
   }

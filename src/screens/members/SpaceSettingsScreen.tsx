@@ -12,7 +12,7 @@ import { useSpace } from '@src/hooks/spaces/useSpace';
 import { useEnqueueMutation } from '@src/hooks/sync/useOutbox';
 import { buildSpaceMutation } from '@src/lib/spaces/spaceMutations';
 import type { ScreenProps } from '@src/navigation/routes';
-import { BarHeader, Button, Card, CardGroup, ListRow, Screen, Sheet, Text } from '@src/ui';
+import { BarHeader, Button, Card, CardGroup, Footnote, ListRow, Screen, Sheet } from '@src/ui';
 
 /** The open space's name, cover, currency and code, which admins change, and the way out of it. */
 export function SpaceSettingsScreen({ navigation }: ScreenProps<'SpaceSettings'>) {
@@ -93,11 +93,7 @@ export function SpaceSettingsScreen({ navigation }: ScreenProps<'SpaceSettings'>
           />
         )}
       </CardGroup>
-      {!isAdmin && (
-        <Text variant="secondary" tone="muted" className="px-4 text-center">
-          {t('settings.memberNote')}
-        </Text>
-      )}
+      {!isAdmin && <Footnote>{t('settings.memberNote')}</Footnote>}
       <CardGroup className="mt-3">
         <LeaveSpaceRow />
       </CardGroup>

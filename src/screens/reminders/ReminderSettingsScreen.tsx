@@ -8,12 +8,12 @@ import {
   Banner,
   BarHeader,
   CardGroup,
+  Footnote,
   ListRow,
   Screen,
   SectionHeader,
   showSnackbar,
   SwitchRow,
-  Text,
 } from '@src/ui';
 
 function showError(error: unknown): void {
@@ -88,9 +88,7 @@ export function ReminderSettingsScreen() {
         )}
       </CardGroup>
 
-      <Text variant="secondary" tone="muted" className="px-1">
-        {t('settings.footnote')}
-      </Text>
+      <Footnote>{t('settings.footnote')}</Footnote>
     </Screen>
   );
 }

@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { formatAccountId } from '@domain/invitations';
 import { DataRows } from '@src/components/settings/DataRows';
-import { Footnote } from '@src/components/settings/Footnote';
 import { PreferenceRows } from '@src/components/settings/PreferenceRows';
 import { ProfilePhoto } from '@src/components/settings/ProfilePhoto';
 import { useUser } from '@src/hooks/auth/useUser';
 import { useCopyText } from '@src/hooks/members/useCopyText';
 import type { ScreenProps } from '@src/navigation/routes';
-import { BarHeader, Button, CardGroup, ListRow, ListSkeleton, Screen } from '@src/ui';
+import { BarHeader, Button, CardGroup, Footnote, ListRow, ListSkeleton, Screen } from '@src/ui';
 
 /** The profile, and every setting that needs no open space. */
 export function AccountScreen({ navigation }: ScreenProps<'Account'>) {

@@ -2,13 +2,21 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryFallback } from '@src/components/ledger/QueryFallback';
-import { Footnote } from '@src/components/settings/Footnote';
 import { SyncBanner } from '@src/components/sync/SyncBanner';
 import { PersonAvatar } from '@src/components/tree/PersonAvatar';
 import { useBlocks } from '@src/hooks/safety/useBlocks';
 import { usePeople } from '@src/hooks/tree/usePeople';
 import { useFormat } from '@src/i18n';
-import { BarHeader, Button, CardGroup, EmptyState, ListRow, OptionSheet, Screen } from '@src/ui';
+import {
+  BarHeader,
+  Button,
+  CardGroup,
+  EmptyState,
+  Footnote,
+  ListRow,
+  OptionSheet,
+  Screen,
+} from '@src/ui';
 
 /** The people whom the user has blocked, in any space. */
 export function BlockedPeopleScreen() {
@@ -78,7 +86,7 @@ export function BlockedPeopleScreen() {
         options.length > 0 && (
           <Button
             variant="secondary"
-            icon="hand-left-outline"
+            icon="ban-outline"
             label={t('blocked.add')}
             onPress={() => setIsPickerVisible(true)}
           />

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Footnote } from '@src/components/settings/Footnote';
 import { usePreference } from '@src/hooks/usePreference';
 import { getDeviceLanguage, LANGUAGE_NAMES, LANGUAGES } from '@src/i18n';
 import { updatePreferences } from '@src/store/preferences';
-import { BarHeader, CardGroup, ListRow, Screen } from '@src/ui';
+import { BarHeader, CardGroup, Footnote, ListRow, Screen } from '@src/ui';
 
 /** Chooses the app's language, or lets it follow the device's. */
 export function LanguageScreen() {

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { Footnote } from '@src/components/settings/Footnote';
 import { useNameField } from '@src/hooks/auth/useNameField';
 import { useRenameAccount } from '@src/hooks/settings/useRenameAccount';
 import { getErrorMessage } from '@src/lib/api/errorMessage';
 import type { ScreenProps } from '@src/navigation/routes';
-import { Banner, EditorShell, TextField } from '@src/ui';
+import { Banner, EditorShell, Footnote, TextField } from '@src/ui';
 
 /** Changes the user's display name. */
 export function NameEditorScreen({ navigation, route }: ScreenProps<'NameEditor'>) {

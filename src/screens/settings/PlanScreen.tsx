@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { PLAN_LIMITS, PLAN_NAMES, type PlanName } from '@domain/plans';
 import { useAdapters } from '@src/adapters/AdaptersContext';
 import { CurrentPlan } from '@src/components/settings/CurrentPlan';
-import { Footnote } from '@src/components/settings/Footnote';
 import { PlanRow } from '@src/components/settings/PlanRow';
 import { useBilling } from '@src/hooks/settings/useBilling';
 import { usePlanUsage } from '@src/hooks/settings/usePlanUsage';
@@ -13,6 +12,7 @@ import {
   Banner,
   BarHeader,
   CardGroup,
+  Footnote,
   ListRow,
   Screen,
   SectionHeader,

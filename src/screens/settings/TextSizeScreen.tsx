@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { Footnote } from '@src/components/settings/Footnote';
 import { SampleMemoRow } from '@src/components/settings/SampleMemoRow';
 import { usePreference } from '@src/hooks/usePreference';
 import { updatePreferences } from '@src/store/preferences';
 import { TEXT_SIZES } from '@src/theme';
-import { BarHeader, CardGroup, ListRow, Screen, SectionHeader } from '@src/ui';
+import { BarHeader, CardGroup, Footnote, ListRow, Screen, SectionHeader } from '@src/ui';
 
 /** Enlarges text on top of the system's own scale. */
 export function TextSizeScreen() {

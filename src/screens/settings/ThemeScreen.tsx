@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { Footnote } from '@src/components/settings/Footnote';
 import { ThemeOption } from '@src/components/settings/ThemeOption';
 import { usePreference } from '@src/hooks/usePreference';
 import { useLanguage } from '@src/i18n';
 import { updatePreferences } from '@src/store/preferences';
 import { THEME_NAMES, ThemeProvider } from '@src/theme';
-import { BarHeader, Screen } from '@src/ui';
+import { BarHeader, Footnote, Screen } from '@src/ui';
 
 /** Each theme as a live preview. A choice applies to the whole app at once. */
 export function ThemeScreen() {

@@ -34,7 +34,7 @@ export const LANDING_TEXTS: Record<Language, typeof ENGLISH_TEXTS> = {
   },
   'zh-Hant': {
     title: '家人邀請你來合院',
-    message: '家裡的行程、聊天和相片，都放在這個私密的地方。開啟 App 就能加入。',
+    message: '家裡的行程、聊天和照片，都放在這個私密的地方。開啟 App 就能加入。',
     open: '開啟合院',
     copy: '複製連結',
     copied: '已複製',

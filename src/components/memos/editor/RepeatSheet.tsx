@@ -21,11 +21,11 @@ import {
   ChipRow,
   DateChip,
   FieldError,
+  Footnote,
   IconButton,
   ListRow,
   Sheet,
   SwitchRow,
-  Text,
 } from '@src/ui';
 
 import type { MemoFieldProps } from './fieldProps';
@@ -150,11 +150,11 @@ export function RepeatSheet({ isVisible, input, onChange, getError, onClose }: P
       )}
       <FieldError message={getError('repeatEndDate')} />
       {previewDates.length > 0 && (
-        <Text variant="secondary" tone="muted" className="px-1">
+        <Footnote>
           {t('repeat.preview', {
             dates: previewDates.map((date) => format.formatShortDay(date)).join(' · '),
           })}
-        </Text>
+        </Footnote>
       )}
     </Sheet>
   );

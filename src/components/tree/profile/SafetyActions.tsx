@@ -22,7 +22,7 @@ export function SafetyActions({ userId, name }: Props) {
     <>
       <CardGroup>
         <ListRow
-          icon="hand-left-outline"
+          icon="ban-outline"
           title={t(isUserBlocked ? 'safety.unblock' : 'safety.block')}
           isDestructive={!isUserBlocked}
           hasChevron={false}
