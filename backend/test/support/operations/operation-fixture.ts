@@ -2,6 +2,7 @@ import { beforeAll, beforeEach, vi } from 'vitest';
 
 import { SessionsService } from '../../../src/auth/sessions.service.ts';
 import { Database } from '../../../src/db/database.ts';
+import { ReceiptsService } from '../../../src/receipts/receipts.service.ts';
 import { readAccount } from '../invitation-requests.ts';
 import { createJpeg } from '../media-files.ts';
 import { encodeForm } from '../media-uploads.ts';
@@ -64,6 +65,8 @@ export function setUpOperationFixture(server: TestServer): () => OperationFixtur
   let fixture: OperationFixture;
   beforeAll(async () => {
     vi.setSystemTime(FIXTURE_TIME);
+    // Recognition takes seconds, and receipts.test.ts covers it.
+    vi.spyOn(server.app.get(ReceiptsService), 'readAmount').mockResolvedValue(null);
     fixture = await createFixture(server);
   });
   beforeEach(async () => {
