@@ -81,12 +81,10 @@ export function buildMemoRow(write: SpaceWrite, memo: Memo): MemoRow {
   };
 }
 
-export async function insertMemo(write: SpaceWrite, memo: Memo): Promise<MemoRow> {
-  const row = buildMemoRow(write, memo);
+export async function insertMemo(write: SpaceWrite, row: MemoRow): Promise<void> {
   const { rowCount } = await insertMemoRow(write.db, row);
-  if (rowCount === 0) throw new ApiError('ALREADY_EXISTS', `memoId ${memo.id} exists`);
-  publishMemo(write, memo);
-  return row;
+  if (rowCount === 0) throw new ApiError('ALREADY_EXISTS', `memoId ${row.id} exists`);
+  publishMemo(write, row.record);
 }
 
 export async function saveReminderProgress(

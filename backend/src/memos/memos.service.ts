@@ -20,6 +20,7 @@ import {
 import { appendEvent, restrictHistoryToAuthor } from './memo-history.ts';
 import { MemoNotifier } from './memo-notifier.ts';
 import {
+  buildMemoRow,
   capAtWriteTime,
   getLiveMemoRow,
   getMemoAudience,
@@ -54,10 +55,11 @@ export class MemosService {
         authorId: member.userId,
         createdAt: capAtWriteTime(write, createdAt),
       });
-      const row = await insertMemo(write, memo);
+      const row = buildMemoRow(write, memo);
+      const reminderJobAt = await scheduleFirstReminderJob(write, row);
+      await insertMemo(write, { ...row, reminderJobAt });
       if (memo.photoId) await attachMedia(write, { type: 'memo', id }, memo.photoId);
       await appendEvent(write, memo, { type: 'created', at: memo.createdAt });
-      await scheduleFirstReminderJob(write, row);
       if (memo.assigneePersonId && memo.assigneePersonId !== write.member.personId) {
         await this.notifier.notifyAssignment(write, memo, null);
       }

@@ -1,13 +1,21 @@
-import { eq, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Executor } from '../db/database.ts';
+import { prepareQuery } from '../db/prepared-query.ts';
 import { memoSubscriptions, type MemoSubscriptionRow } from '../db/schema/memos.ts';
 import type { Memo, MemoSubscription } from '../domain/memos/memo-records.ts';
 import type { SpaceWrite } from '../sync/space-write.ts';
 import { getMemoAudience } from './memos.repository.ts';
 
+const selectSubscriptionRows = prepareQuery('list_memo_subscriptions', (db) =>
+  db
+    .select()
+    .from(memoSubscriptions)
+    .where(eq(memoSubscriptions.memoId, sql.placeholder('memoId'))),
+);
+
 export function listSubscriptionRows(db: Executor, memoId: string): Promise<MemoSubscriptionRow[]> {
-  return db.select().from(memoSubscriptions).where(eq(memoSubscriptions.memoId, memoId));
+  return selectSubscriptionRows(db, { memoId });
 }
 
 export async function saveSubscription(

@@ -49,26 +49,36 @@ export function cancelReminderJob(db: Executor, memoId: string): Promise<void> {
   return cancelJob(db, getReminderJobKey(memoId));
 }
 
+function findNextJobTime({ members, source }: ReminderContext, from: Date): Date | null {
+  const [nextAt] = members
+    .flatMap((member) => findNextReminderBound(source, toRecipient(member), from) ?? [])
+    .sort();
+  return nextAt ? new Date(nextAt) : null;
+}
+
+function enqueueReminderJob(db: Executor, { spaceId, id }: MemoRow, runAt: Date): Promise<void> {
+  return enqueueJob(
+    db,
+    REMINDER_JOB,
+    { spaceId, memoId: id },
+    { runAt, jobKey: getReminderJobKey(id) },
+  );
+}
+
 /** Marks every reminder before `handledUntil` as handled, and sets the job for the next one. */
 export async function advanceReminderJob(
   write: SpaceWrite,
-  { row, members, source }: ReminderContext,
+  context: ReminderContext,
   handledUntil: Date,
 ): Promise<void> {
-  const [nextAt] = members
-    .flatMap((member) => findNextReminderBound(source, toRecipient(member), handledUntil) ?? [])
-    .sort();
-  const runAt = nextAt ? new Date(nextAt) : null;
+  const { row } = context;
+  const runAt = findNextJobTime(context, handledUntil);
   await saveReminderProgress(write, row.id, {
     remindersHandledUntil: handledUntil,
     reminderJobAt: runAt,
   });
-  if (runAt) {
-    const payload = { spaceId: row.spaceId, memoId: row.id };
-    await enqueueJob(write.db, REMINDER_JOB, payload, { runAt, jobKey: getReminderJobKey(row.id) });
-  } else if (row.reminderJobAt) {
-    await cancelReminderJob(write.db, row.id);
-  }
+  if (runAt) await enqueueReminderJob(write.db, row, runAt);
+  else if (row.reminderJobAt) await cancelReminderJob(write.db, row.id);
 }
 
 /**
@@ -80,11 +90,16 @@ export async function scheduleReminderJob(write: SpaceWrite, row: MemoRow): Prom
   await advanceReminderJob(write, await loadReminderContext(write.db, row), write.now);
 }
 
-/** `scheduleReminderJob` for a memo that this write created, and that has no state or subscription. */
-export async function scheduleFirstReminderJob(write: SpaceWrite, row: MemoRow): Promise<void> {
+/** Queues the job of a memo that is about to be inserted, and returns its `reminderJobAt`. */
+export async function scheduleFirstReminderJob(
+  write: SpaceWrite,
+  row: MemoRow,
+): Promise<Date | null> {
   const members = await listActiveMembers(write.db, row.spaceId);
   const context = buildReminderContext({ row, members, stateRows: [], subscriptionRows: [] });
-  await advanceReminderJob(write, context, write.now);
+  const runAt = findNextJobTime(context, write.now);
+  if (runAt) await enqueueReminderJob(write.db, row, runAt);
+  return runAt;
 }
 
 export function enqueueMovedMemoCheck(
