@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { getDatePart, MINUTE_MS } from '@domain/local-date';
@@ -22,19 +22,49 @@ function readClock(): Clock {
   return { now, zone, nowLocal, today: getDatePart(nowLocal) };
 }
 
+let cachedClock: Clock | null = null;
+
+function getEpochMinute(epochMs: number): number {
+  return Math.floor(epochMs / MINUTE_MS);
+}
+
+/** Cached for the current minute, since `useSyncExternalStore` needs a stable snapshot. */
+function getClock(): Clock {
+  if (!cachedClock || getEpochMinute(cachedClock.now.getTime()) !== getEpochMinute(Date.now())) {
+    cachedClock = readClock();
+  }
+  return cachedClock;
+}
+
+function subscribeToClock(onChange: () => void): () => void {
+  let timeout: ReturnType<typeof setTimeout>;
+  function scheduleTick(): void {
+    timeout = setTimeout(
+      () => {
+        scheduleTick();
+        onChange();
+      },
+      MINUTE_MS - (Date.now() % MINUTE_MS),
+    );
+  }
+  scheduleTick();
+  const subscription = AppState.addEventListener('change', () => {
+    // The zone may have changed while the app was inactive.
+    cachedClock = null;
+    onChange();
+  });
+  return () => {
+    clearTimeout(timeout);
+    subscription.remove();
+  };
+}
+
 /** Returns the device's time and zone, again each minute and on each return to the app. */
 export function useClock(): Clock {
-  const [clock, setClock] = useState(readClock);
+  return useSyncExternalStore(subscribeToClock, getClock);
+}
 
-  useEffect(() => {
-    const updateClock = () => setClock(readClock());
-    const timeout = setTimeout(updateClock, MINUTE_MS - (clock.now.getTime() % MINUTE_MS));
-    const subscription = AppState.addEventListener('change', updateClock);
-    return () => {
-      clearTimeout(timeout);
-      subscription.remove();
-    };
-  }, [clock]);
-
-  return clock;
+/** Returns the device's date as `YYYY-MM-DD`, and renders again only when it changes. */
+export function useToday(): string {
+  return useSyncExternalStore(subscribeToClock, () => getClock().today);
 }

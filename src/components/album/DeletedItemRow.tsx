@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 
 import { RECENTLY_DELETED_DAYS } from '@domain/album';
-import { useToday } from '@src/hooks/useToday';
+import { useToday } from '@src/hooks/useClock';
 import { useFormat } from '@src/i18n';
 import type { AlbumItem } from '@src/lib/api/generated';
 import { Button, ListRow } from '@src/ui';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useSavedDraft } from '@src/hooks/chat/useDraft';
 import { useMessageText } from '@src/hooks/chat/useMessageText';
-import { useToday } from '@src/hooks/useToday';
+import { useToday } from '@src/hooks/useClock';
 import { useFormat } from '@src/i18n';
 import type { ChatSummary } from '@src/store/chat/chatQueries';
 import { CountBadge, Icon, Text, Touchable } from '@src/ui';

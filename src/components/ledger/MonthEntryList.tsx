@@ -4,7 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import type { LedgerMonthData } from '@src/hooks/ledger/useLedgerMonth';
 import { useLedgerText } from '@src/hooks/ledger/useLedgerText';
 import { useRefreshProps } from '@src/hooks/sync/useSyncStatus';
-import { useToday } from '@src/hooks/useToday';
+import { useToday } from '@src/hooks/useClock';
 import { useFormat } from '@src/i18n';
 import { groupEntriesByDay } from '@src/models/ledger/entryList';
 import { CardGroupItem, getGroupPosition, LIST_CONTENT_STYLE, SectionHeader } from '@src/ui';

@@ -5,7 +5,7 @@ import { getDaysInMonth, getMonthOfDate, parseDateParts } from '@domain/local-da
 import type { LedgerMonthData } from '@src/hooks/ledger/useLedgerMonth';
 import { useLedgerText } from '@src/hooks/ledger/useLedgerText';
 import { useSpace } from '@src/hooks/spaces/useSpace';
-import { useToday } from '@src/hooks/useToday';
+import { useToday } from '@src/hooks/useClock';
 import { useFormat } from '@src/i18n';
 import { findTotal, listActiveCurrencies, sumSpendingBy } from '@src/models/ledger/spending';
 import { Button, HeroCard, Icon, Text } from '@src/ui';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { addDays } from '@domain/local-date';
 import { useBills } from '@src/hooks/ledger/useBills';
-import { useToday } from '@src/hooks/useToday';
+import { useToday } from '@src/hooks/useClock';
 import { useAppNavigation } from '@src/navigation/routes';
 import { CardGroup, SectionHeader } from '@src/ui';
 

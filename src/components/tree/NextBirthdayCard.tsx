@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { addDays, parseDateParts, toEpochDay } from '@domain/local-date';
 import { useBirthdays } from '@src/hooks/tree/useBirthdays';
 import { useBirthdayText } from '@src/hooks/tree/useBirthdayText';
-import { useToday } from '@src/hooks/useToday';
+import { useToday } from '@src/hooks/useClock';
 import { useFormat, useLanguage } from '@src/i18n';
 import { getBirthday, MAX_DAYS_BETWEEN_BIRTHDAYS } from '@src/models/tree/birthdays';
 import { ADD_BUTTON_CLEARANCE, Card, IconTile, ListRow } from '@src/ui';

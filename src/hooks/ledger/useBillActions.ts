@@ -5,7 +5,7 @@ import { pickChangedFields } from '@domain/values';
 import { getDeviceTimeZone } from '@src/lib/deviceTimeZone';
 import { useSpace } from '@src/hooks/spaces/useSpace';
 import { useEnqueueMutation, useFailedMutations } from '@src/hooks/sync/useOutbox';
-import { useToday } from '@src/hooks/useToday';
+import { useToday } from '@src/hooks/useClock';
 import { toBillForm, toPaymentFields, type BillForm } from '@src/models/ledger/ledgerForms';
 import type { StoredRecord } from '@src/store/records';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@src/adapters/AdaptersContext';
 import { useSession } from '@src/hooks/auth/useSession';
-import { useToday } from '@src/hooks/useToday';
+import { useToday } from '@src/hooks/useClock';
 import type { ExportScope } from '@src/lib/api/generated';
 import { showSnackbar } from '@src/ui';
 

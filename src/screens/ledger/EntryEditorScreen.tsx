@@ -4,7 +4,7 @@ import { EntryEditor } from '@src/components/ledger/editor/EntryEditor';
 import { MissingRecordScreen } from '@src/components/ledger/MissingRecordScreen';
 import { useOpenedRecord } from '@src/hooks/ledger/useOpenedRecord';
 import { useSpace } from '@src/hooks/spaces/useSpace';
-import { useToday } from '@src/hooks/useToday';
+import { useToday } from '@src/hooks/useClock';
 import {
   createExpenseForm,
   createRefundForm,

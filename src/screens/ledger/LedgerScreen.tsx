@@ -15,7 +15,7 @@ import { UpcomingBills } from '@src/components/ledger/UpcomingBills';
 import { SpaceHeader } from '@src/components/spaces/SpaceHeader';
 import { useLedgerMonth } from '@src/hooks/ledger/useLedgerMonth';
 import { useIsSpaceLoaded } from '@src/hooks/sync/useSyncStatus';
-import { useToday } from '@src/hooks/useToday';
+import { useToday } from '@src/hooks/useClock';
 import { useFormat } from '@src/i18n';
 import { useAppNavigation } from '@src/navigation/routes';
 import { AddButton, EmptyState, IconButton, Screen, Sheet } from '@src/ui';

@@ -6,7 +6,7 @@ import { useLedgerText } from '@src/hooks/ledger/useLedgerText';
 import { useMonthClosing } from '@src/hooks/ledger/useMonthClosing';
 import { useSpace } from '@src/hooks/spaces/useSpace';
 import { usePeople } from '@src/hooks/tree/usePeople';
-import { useToday } from '@src/hooks/useToday';
+import { useToday } from '@src/hooks/useClock';
 import { useFormat } from '@src/i18n';
 import { getErrorMessage } from '@src/lib/api/errorMessage';
 import { sumSpendingBy } from '@src/models/ledger/spending';

@@ -5,7 +5,7 @@ import { addDays } from '@domain/local-date';
 import { useSpace } from '@src/hooks/spaces/useSpace';
 import { useBirthdayText } from '@src/hooks/tree/useBirthdayText';
 import { usePeople } from '@src/hooks/tree/usePeople';
-import { useToday } from '@src/hooks/useToday';
+import { useToday } from '@src/hooks/useClock';
 import { useFormat, useLanguage } from '@src/i18n';
 import { describePath } from '@src/models/tree/addressTerm';
 import { getBirthday, listBirthdays, MAX_DAYS_BETWEEN_BIRTHDAYS } from '@src/models/tree/birthdays';
