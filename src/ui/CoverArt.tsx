@@ -12,8 +12,6 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export const COVER_PRESET_COUNT = COVER_PALETTES.length;
-
 interface Landscape {
   sun: readonly [x: number, y: number];
   /** The outlines of the far, middle and near ground, from x = 0 to x = 360. */

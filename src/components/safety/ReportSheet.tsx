@@ -16,7 +16,7 @@ import {
   ChipRow,
   FieldError,
   Sheet,
-  showConfirmDialog,
+  showDiscardDialog,
   showSnackbar,
   TextField,
 } from '@src/ui';
@@ -55,15 +55,7 @@ export function ReportSheet({ target, onClose }: Props) {
   }
 
   async function confirmClose() {
-    const isConfirmed =
-      getValues('details').trim() === '' ||
-      (await showConfirmDialog({
-        title: t('common:discardDialog.title'),
-        message: t('common:discardDialog.message'),
-        confirmLabel: t('common:actions.discard'),
-        cancelLabel: t('common:discardDialog.keepEditing'),
-        isDestructive: true,
-      }));
+    const isConfirmed = getValues('details').trim() === '' || (await showDiscardDialog());
     if (isConfirmed) closeSheet();
   }
 
