@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { useAdapters } from '@src/adapters/AdaptersContext';
 import { useSignIn } from '@src/hooks/auth/useSignIn';
-import { getErrorMessage } from '@src/lib/api/errorMessage';
+import { showErrorSnackbar } from '@src/hooks/showErrorSnackbar';
 import type { Tokens } from '@src/lib/api/generated';
-import { Chip, showSnackbar, Text } from '@src/ui';
+import { Chip, Text } from '@src/ui';
 
 const DEMO_MEMBERS = ['Mei', 'Wei', 'Xiulan', 'Anna'];
 
@@ -21,7 +21,7 @@ export function TestLogins() {
       });
       await signIn(response.data);
     } catch (error) {
-      showSnackbar({ message: getErrorMessage(error) });
+      showErrorSnackbar(error);
     }
   }
 

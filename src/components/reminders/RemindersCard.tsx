@@ -6,9 +6,9 @@ import type { MemoOccurrence } from '@domain/memos/memo-occurrences';
 import { ReminderOffsetSheet } from '@src/components/memos/ReminderOffsetSheet';
 import { useTextContext } from '@src/hooks/memos/useTextContext';
 import { useOccurrenceReminders } from '@src/hooks/reminders/useOccurrenceReminders';
-import { getErrorMessage } from '@src/lib/api/errorMessage';
+import { showErrorSnackbar } from '@src/hooks/showErrorSnackbar';
 import { describeOffsets } from '@src/models/memos/scheduleText';
-import { CardGroup, ListRow, OptionSheet, SectionHeader, showSnackbar, SwitchRow } from '@src/ui';
+import { CardGroup, ListRow, OptionSheet, SectionHeader, SwitchRow } from '@src/ui';
 
 import { NotificationsDeniedBanner } from './NotificationsDeniedBanner';
 import { RecipientRow } from './RecipientRow';
@@ -39,9 +39,7 @@ export function RemindersCard({ occurrence }: Props) {
       : t('card.after', { duration: format.formatDuration(minutes) });
 
   function saveChoices(changes: Partial<SubscriptionInput>) {
-    updateChoices(changes).catch((error: unknown) =>
-      showSnackbar({ message: getErrorMessage(error) }),
-    );
+    updateChoices(changes).catch(showErrorSnackbar);
   }
 
   /** The default recipient goes back to following the memo's own offsets. */

@@ -4,10 +4,9 @@ import { useEffect } from 'react';
 
 import { NUDGE_INTERVAL_MS } from '@domain/chat';
 import { useSession } from '@src/hooks/auth/useSession';
+import { showErrorSnackbar } from '@src/hooks/showErrorSnackbar';
 import { useSpaceId } from '@src/hooks/spaces/useSpaceId';
-import { getErrorMessage } from '@src/lib/api/errorMessage';
 import type { WriteCommand } from '@src/lib/sync/socketClient';
-import { showSnackbar } from '@src/ui';
 
 /** Recall and nudge, which need a connection. A refusal shows in a snackbar. */
 export function useChatCommands() {
@@ -16,9 +15,7 @@ export function useChatCommands() {
   const createEnvelope = () => ({ spaceId, idempotencyKey: randomUUID() });
 
   function sendCommand(command: WriteCommand): void {
-    socket
-      .sendCommand(command)
-      .catch((error: unknown) => showSnackbar({ message: getErrorMessage(error) }));
+    socket.sendCommand(command).catch(showErrorSnackbar);
   }
 
   return {

@@ -2,9 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 
 import { useAdapters } from '@src/adapters/AdaptersContext';
 import { useSession } from '@src/hooks/auth/useSession';
+import { showErrorSnackbar } from '@src/hooks/showErrorSnackbar';
 import { ApiError, createResponseError } from '@src/lib/api/apiError';
-import { getErrorMessage } from '@src/lib/api/errorMessage';
-import { showSnackbar } from '@src/ui';
 
 /** Replaces the profile photo with a picked attachment, given by its ID. Null removes the photo. */
 export function useProfilePhoto() {
@@ -30,6 +29,6 @@ export function useProfilePhoto() {
       else await api.sendRequest('deleteProfilePhoto');
       await sync.pullAccount();
     },
-    onError: (error) => showSnackbar({ message: getErrorMessage(error) }),
+    onError: showErrorSnackbar,
   });
 }

@@ -1,6 +1,5 @@
 import type { TreeEdit } from '@domain/tree/tree-edits';
-import { getErrorMessage } from '@src/lib/api/errorMessage';
-import { showSnackbar } from '@src/ui';
+import { showErrorSnackbar } from '@src/hooks/showErrorSnackbar';
 
 import { useTreeActions } from './useTreeActions';
 
@@ -8,6 +7,6 @@ import { useTreeActions } from './useTreeActions';
 export function useTreeEdit(): (edit: TreeEdit) => void {
   const { editTree } = useTreeActions();
   return (edit) => {
-    editTree(edit).catch((error: unknown) => showSnackbar({ message: getErrorMessage(error) }));
+    editTree(edit).catch(showErrorSnackbar);
   };
 }

@@ -7,8 +7,8 @@ import { z } from 'zod';
 import { captionSchema, MAX_CAPTION_LENGTH, takenLocalSchema } from '@domain/album';
 import { getDatePart, getTimePart } from '@domain/local-date';
 import { MediaImage } from '@src/components/media/MediaImage';
+import { showErrorSnackbar } from '@src/hooks/showErrorSnackbar';
 import { useEnqueueMutation } from '@src/hooks/sync/useOutbox';
-import { getErrorMessage } from '@src/lib/api/errorMessage';
 import { createEditMutation } from '@src/lib/media/albumMutations';
 import type { ScreenProps } from '@src/navigation/routes';
 import {
@@ -19,7 +19,6 @@ import {
   FieldError,
   Icon,
   InputRow,
-  showSnackbar,
   Text,
   TimeChip,
 } from '@src/ui';
@@ -46,7 +45,7 @@ export function AlbumItemEditorScreen({ navigation, route }: ScreenProps<'AlbumI
       if (isDirty) await enqueueMutation(createEditMutation(item, changes));
       navigation.goBack();
     } catch (error) {
-      showSnackbar({ message: getErrorMessage(error) });
+      showErrorSnackbar(error);
     }
   });
 

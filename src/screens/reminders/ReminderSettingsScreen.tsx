@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { PermissionCard } from '@src/components/reminders/PermissionCard';
 import { useNotificationPermission } from '@src/hooks/reminders/useNotificationPermission';
 import { useReminderSettings } from '@src/hooks/reminders/useReminderSettings';
+import { showErrorSnackbar } from '@src/hooks/showErrorSnackbar';
 import { getErrorMessage } from '@src/lib/api/errorMessage';
 import {
   Banner,
@@ -15,10 +16,6 @@ import {
   showSnackbar,
   SwitchRow,
 } from '@src/ui';
-
-function showError(error: unknown): void {
-  showSnackbar({ message: getErrorMessage(error) });
-}
 
 /** Whether this phone can remind, and what happens when it cannot. */
 export function ReminderSettingsScreen() {
@@ -35,7 +32,7 @@ export function ReminderSettingsScreen() {
   function sendTestReminder() {
     settings
       .sendTestReminder()
-      .then(() => showSnackbar({ message: t('settings.testScheduled') }), showError);
+      .then(() => showSnackbar({ message: t('settings.testScheduled') }), showErrorSnackbar);
   }
 
   return (
@@ -43,7 +40,7 @@ export function ReminderSettingsScreen() {
       {permission && (
         <PermissionCard
           permission={permission}
-          onEnable={() => void enableNotifications().catch(showError)}
+          onEnable={() => void enableNotifications().catch(showErrorSnackbar)}
         />
       )}
 
@@ -62,7 +59,9 @@ export function ReminderSettingsScreen() {
           title={t('settings.previews')}
           subtitle={t('settings.previewsHint')}
           value={settings.showsPreviews}
-          onValueChange={(isShown) => void settings.setShowsPreviews(isShown).catch(showError)}
+          onValueChange={(isShown) =>
+            void settings.setShowsPreviews(isShown).catch(showErrorSnackbar)
+          }
         />
       </CardGroup>
 
@@ -83,7 +82,9 @@ export function ReminderSettingsScreen() {
             {...emailRow}
             value={isEmailEnabled}
             isDisabled={isOffline}
-            onValueChange={(isEnabled) => void settings.setEmailEnabled(isEnabled).catch(showError)}
+            onValueChange={(isEnabled) =>
+              void settings.setEmailEnabled(isEnabled).catch(showErrorSnackbar)
+            }
           />
         )}
       </CardGroup>

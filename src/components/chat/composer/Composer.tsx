@@ -9,16 +9,16 @@ import { useDraft } from '@src/hooks/chat/useDraft';
 import { useSendMessage, type MessageDraft } from '@src/hooks/chat/useSendMessage';
 import { useVoiceRecording } from '@src/hooks/chat/useVoiceRecording';
 import { usePickMedia } from '@src/hooks/media/usePickMedia';
+import { showErrorSnackbar } from '@src/hooks/showErrorSnackbar';
 import { useRecord } from '@src/hooks/sync/useRecords';
 import { useFormat } from '@src/i18n';
-import { getErrorMessage } from '@src/lib/api/errorMessage';
 import {
   findMentionQuery,
   insertMention,
   listMentionedUserIds,
 } from '@src/models/chat/messageText';
 import { useAppNavigation } from '@src/navigation/routes';
-import { FieldError, IconButton, showSnackbar, useDiscardGuard } from '@src/ui';
+import { FieldError, IconButton, useDiscardGuard } from '@src/ui';
 
 import { MentionPicker } from './MentionPicker';
 import { MessageInput } from './MessageInput';
@@ -92,7 +92,7 @@ export function Composer({ ref, joinedChat: { chat, members } }: Props) {
     const mentionedUserIds = listMentionedUserIds(body.data, members);
     sendDrafts([{ body: body.data, mentionedUserIds }]).catch((error: unknown) => {
       setText(text);
-      showSnackbar({ message: getErrorMessage(error) });
+      showErrorSnackbar(error);
     });
   }
 

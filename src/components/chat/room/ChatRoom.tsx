@@ -11,8 +11,8 @@ import { useMarkRead } from '@src/hooks/chat/useMarkRead';
 import { useMessageText } from '@src/hooks/chat/useMessageText';
 import { useRoomMessages } from '@src/hooks/chat/useRoomMessages';
 import { useOpenChatNotifications } from '@src/hooks/reminders/useOpenChatNotifications';
+import { showErrorSnackbar } from '@src/hooks/showErrorSnackbar';
 import { useIsOffline, useIsServerDiskFull } from '@src/hooks/sync/useSyncStatus';
-import { getErrorMessage } from '@src/lib/api/errorMessage';
 import type { Message } from '@src/lib/api/generated';
 import { useAppNavigation } from '@src/navigation/routes';
 import {
@@ -23,7 +23,6 @@ import {
   IconButton,
   Screen,
   showConfirmDialog,
-  showSnackbar,
 } from '@src/ui';
 
 import { HistoryHeader } from './HistoryHeader';
@@ -68,10 +67,7 @@ export function ChatRoom({ joinedChat }: Props) {
     nudgeMember: (userId) => sendNudge(chat.id, userId),
     showOriginal(original) {
       if ((room?.oldestSequence ?? 0) - original.sequence <= MAX_JUMP_DISTANCE) {
-        loadBackTo(original.sequence).then(
-          () => setHighlightedId(original.id),
-          (error: unknown) => showSnackbar({ message: getErrorMessage(error) }),
-        );
+        loadBackTo(original.sequence).then(() => setHighlightedId(original.id), showErrorSnackbar);
         return;
       }
       void showConfirmDialog({
