@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { formatInviteCode } from '@domain/invitations';
-import { useCopyText } from '@src/hooks/members/useCopyText';
+import { useCopyText } from '@src/hooks/useCopyText';
 import { useTheme } from '@src/theme';
 import { Button, Card, Text } from '@src/ui';
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { formatAccountId, parseInviteText } from '@domain/invitations';
 import { useUser } from '@src/hooks/auth/useUser';
-import { useCopyText } from '@src/hooks/members/useCopyText';
+import { useCopyText } from '@src/hooks/useCopyText';
 import type { ScreenProps } from '@src/navigation/routes';
 import {
   Banner,

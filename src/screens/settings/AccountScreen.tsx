@@ -5,7 +5,7 @@ import { DataRows } from '@src/components/settings/DataRows';
 import { PreferenceRows } from '@src/components/settings/PreferenceRows';
 import { ProfilePhoto } from '@src/components/settings/ProfilePhoto';
 import { useUser } from '@src/hooks/auth/useUser';
-import { useCopyText } from '@src/hooks/members/useCopyText';
+import { useCopyText } from '@src/hooks/useCopyText';
 import type { ScreenProps } from '@src/navigation/routes';
 import { BarHeader, Button, CardGroup, Footnote, ListRow, ListSkeleton, Screen } from '@src/ui';
 

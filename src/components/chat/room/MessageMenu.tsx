@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,10 +10,11 @@ import { useMessageText } from '@src/hooks/chat/useMessageText';
 import type { ReportTarget } from '@src/hooks/safety/useReportActions';
 import { useSpace } from '@src/hooks/spaces/useSpace';
 import { useRecord } from '@src/hooks/sync/useRecords';
+import { useCopyText } from '@src/hooks/useCopyText';
 import { useFormat } from '@src/i18n';
 import type { Message } from '@src/lib/api/generated';
 import { listMessageActions, type MessageAction } from '@src/models/chat/messageRules';
-import { ActionSheet, showSnackbar, type SheetAction } from '@src/ui';
+import { ActionSheet, type SheetAction } from '@src/ui';
 
 interface Props {
   /** The message as it was when the menu opened. */
@@ -36,12 +36,8 @@ export function MessageMenu({ message: openedMessage, openedAt, onReply, onClose
   const { startLocal, makeMemo } = useMakeMemo(message);
   const { isSaved, saveToAlbum } = useSaveMessageToAlbum(message);
   const { deleteAttachment, removeMessage } = useMessageDeletion(message);
+  const copyText = useCopyText();
   const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
-
-  async function copyText() {
-    await setStringAsync(message.body ?? '');
-    showSnackbar({ message: t('common:states.copied') });
-  }
 
   const actions: Record<MessageAction, SheetAction> = {
     reply: {
@@ -49,7 +45,11 @@ export function MessageMenu({ message: openedMessage, openedAt, onReply, onClose
       icon: 'arrow-undo-outline',
       onPress: () => onReply(message.id),
     },
-    copy: { label: t('common:actions.copy'), icon: 'copy-outline', onPress: copyText },
+    copy: {
+      label: t('common:actions.copy'),
+      icon: 'copy-outline',
+      onPress: () => copyText(message.body ?? ''),
+    },
     makeMemo: {
       label: t('actions.makeMemo'),
       description: startLocal && formatDayAndTime(startLocal),
