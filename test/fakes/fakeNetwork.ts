@@ -69,7 +69,7 @@ export class FakeNetwork implements Network {
   /** By default `message.send` reaches the handler of its REST twin, `sendMessage`. */
   handleCommand: CommandHandler = async (event, data) => {
     if (event !== 'message.send') throw new Refusal('UNAVAILABLE', 503);
-    return this.server.handleRequest('sendMessage' as Operation, { path: data, body: data });
+    return this.server.handleRequest('sendMessage', { path: data, body: data });
   };
 
   constructor(private readonly server: FakeServer) {}

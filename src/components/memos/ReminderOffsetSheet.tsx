@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { MAX_REMINDER_COUNT } from '@domain/memos/memo-input';
+import { MAX_REMINDER_COUNT, sortUnique } from '@domain/memos/memo-input';
 import { ALL_DAY_REMINDER_TIME } from '@domain/memos/memo-reminders';
 import { useTextContext } from '@src/hooks/memos/useTextContext';
 import { describeOffset } from '@src/models/memos/scheduleText';
@@ -18,16 +18,12 @@ interface Props {
 const TIMED_OFFSETS = [0, 5, 10, 30, 60, 120, 1440, 2880, 10_080];
 const ALL_DAY_OFFSETS = [0, 1440, 2880, 4320, 10_080, 20_160, 40_320];
 
-function sortOffsets(offsets: number[]): number[] {
-  return [...new Set(offsets)].sort((left, right) => left - right);
-}
-
 /** A checklist of the moments at which to be reminded. */
 export function ReminderOffsetSheet({ isVisible, offsets, isAllDay, onChange, onClose }: Props) {
   const { t: translateCommon } = useTranslation();
   const context = useTextContext();
   const { t, format } = context;
-  const options = sortOffsets([...(isAllDay ? ALL_DAY_OFFSETS : TIMED_OFFSETS), ...offsets]);
+  const options = sortUnique([...(isAllDay ? ALL_DAY_OFFSETS : TIMED_OFFSETS), ...offsets]);
 
   return (
     <Sheet
@@ -55,7 +51,7 @@ export function ReminderOffsetSheet({ isVisible, offsets, isAllDay, onChange, on
                 onChange(
                   isChecked
                     ? offsets.filter((offset) => offset !== option)
-                    : sortOffsets([...offsets, option]),
+                    : sortUnique([...offsets, option]),
                 )
               }
             />

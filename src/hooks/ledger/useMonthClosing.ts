@@ -9,7 +9,6 @@ export function useMonthClosing(view: LedgerView) {
   const { api, sync } = useSession();
   const spaceId = useSpaceId();
   return useMutation({
-    networkMode: 'always',
     mutationFn: async (operation: 'closeLedgerMonth' | 'reopenLedgerMonth') => {
       await api.sendRequest(operation, { path: { spaceId }, body: view });
       await sync.pullSpace(spaceId);

@@ -14,16 +14,18 @@ import {
   copyStatusToMemo,
   createOpenState,
 } from '@domain/memos/occurrence-actions';
-import { isSameValue } from '@domain/values';
+import { pickChangedFields } from '@domain/values';
 import type { NewMutation } from '@src/lib/sync/outbox';
 import type { Effect, StoredRecord } from '@src/store/records';
 
 /** Patches only the fields that differ, so that another device's changes to the rest still show. */
 function createPatchEffect(memo: Memo, updatedMemo: Memo): Effect {
-  const changedEntries = Object.entries(updatedMemo).filter(
-    ([field, value]) => !isSameValue(value, memo[field as keyof Memo]),
-  );
-  return { action: 'patch', type: 'memo', id: memo.id, fields: Object.fromEntries(changedEntries) };
+  return {
+    action: 'patch',
+    type: 'memo',
+    id: memo.id,
+    fields: pickChangedFields(memo, updatedMemo),
+  };
 }
 
 export function buildCreateMutation(id: string, input: MemoInput, userId: string): NewMutation {

@@ -1,4 +1,5 @@
 import { padNumber } from '@domain/local-date';
+import { parseChineseNumeral } from '@src/models/chineseNumerals';
 
 import { normalizeSearchText } from '../searchText';
 
@@ -61,9 +62,7 @@ const DATE_FORMATS = [
 function parseNumber(text: string): number {
   if (/^\d/.test(text)) return Number(text);
   if (/^[a-z]/.test(text)) return MONTH_NAMES.findIndex((name) => name.startsWith(text)) + 1;
-  const parseDigit = (digit = '') => (digit ? CHINESE_DIGITS.indexOf(digit) + 1 : 0);
-  const [head, tail] = text.split('十');
-  return tail === undefined ? parseDigit(head) : (parseDigit(head) || 1) * 10 + parseDigit(tail);
+  return parseChineseNumeral(text);
 }
 
 function createDatePattern({ year = '____', month, day }: DateParts): string {

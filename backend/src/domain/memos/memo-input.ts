@@ -44,7 +44,7 @@ function createNullableTextSchema(maxLength: number, tooLong: string) {
     .overwrite((text) => text || null);
 }
 
-function sortUnique(values: number[]): number[] {
+export function sortUnique(values: number[]): number[] {
   return [...new Set(values)].sort((left, right) => left - right);
 }
 

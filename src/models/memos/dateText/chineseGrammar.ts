@@ -1,3 +1,5 @@
+import { parseChineseNumeral } from '@src/models/chineseNumerals';
+
 import {
   createRelativeDayRule,
   resolveDayOfMonth,
@@ -6,7 +8,6 @@ import {
   type DateGrammar,
 } from './grammar';
 
-const DIGITS = '零一二三四五六七八九';
 const NUMBER = '\\d{1,3}|[二三四五]?十[一二三四五六七八九]?|零?[一二两兩三四五六七八九]|零';
 const WEEK = '(?:周|週|星期|礼拜|禮拜)';
 const CLASSIFIER = '[个個]?';
@@ -22,11 +23,7 @@ const MINUTES_BY_FRACTION: Record<string, number> = { 半: 30, 一刻: 15, 三�
 
 /** Parses Arabic digits, or Chinese numerals below 100. */
 function parseNumber(text = ''): number {
-  if (/^\d/.test(text)) return parseInt(text, 10);
-  const parseDigit = (digit: string) => DIGITS.indexOf(digit.replace(/[两兩]/, '二').slice(-1));
-  const [tens = '', units] = text.split('十');
-  if (units === undefined) return parseDigit(tens);
-  return (tens ? parseDigit(tens) : 1) * 10 + (units ? parseDigit(units) : 0);
+  return /^\d/.test(text) ? parseInt(text, 10) : parseChineseNumeral(text);
 }
 
 function parseMinutes(text: string | undefined): number {
@@ -80,7 +77,7 @@ export const chineseGrammar: DateGrammar = {
       pattern: new RegExp(`(下*)${CLASSIFIER}${WEEK}([一二三四五六日天末])(?![次气氣])`),
       resolve: ([prefix = '', weekday = ''], today) => {
         const weekendIndex = weekday === '末' ? SATURDAY_INDEX : SUNDAY_INDEX;
-        const weekdayIndex = DIGITS.includes(weekday) ? parseNumber(weekday) - 1 : weekendIndex;
+        const weekdayIndex = /[日天末]/.test(weekday) ? weekendIndex : parseNumber(weekday) - 1;
         return resolveWeekday(today, weekdayIndex, prefix.length);
       },
     },
