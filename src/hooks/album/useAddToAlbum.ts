@@ -6,7 +6,7 @@ import { useSession } from '@src/hooks/auth/useSession';
 import { usePickMedia } from '@src/hooks/media/usePickMedia';
 import { useSpaceId } from '@src/hooks/spaces/useSpaceId';
 import { useEnqueueMutation } from '@src/hooks/sync/useOutbox';
-import { createAddMutation } from '@src/lib/media/albumMutations';
+import { buildAddItemMutation } from '@src/lib/media/albumMutations';
 import type { Attachment } from '@src/lib/media/attachments';
 import { toTakenLocal } from '@src/models/album/takenLocal';
 import { listKnownChecksums } from '@src/store/album/albumQueries';
@@ -45,7 +45,7 @@ export function useAddToAlbum() {
 
     const item = { adderId: userId, takenLocal: toTakenLocal(new Date()), sourceMessageId: null };
     await enqueueMutation(
-      ...newAttachments.map((media) => createAddMutation({ ...item, id: randomUUID(), media })),
+      ...newAttachments.map((media) => buildAddItemMutation({ ...item, id: randomUUID(), media })),
     );
     const duplicateCount = attachments.length - newAttachments.length;
     if (duplicateCount > 0)

@@ -6,9 +6,9 @@ import { useSpace } from '@src/hooks/spaces/useSpace';
 import { useEnqueueMutation } from '@src/hooks/sync/useOutbox';
 import type { AlbumItem } from '@src/lib/api/generated';
 import {
-  createAttachmentDeleteMutation,
-  createDeleteMutation,
-  createRestoreMutation,
+  buildDeleteAttachmentMutation,
+  buildDeleteItemMutation,
+  buildRestoreItemMutation,
 } from '@src/lib/media/albumMutations';
 import type { NewMutation } from '@src/lib/sync/outbox';
 import { listMutations } from '@src/store/outboxTable';
@@ -41,7 +41,7 @@ export function useDeleteItems() {
     for (const { sourceMessageId, media } of items) {
       const message = sourceMessageId ? await reader.findRecord('message', sourceMessageId) : null;
       if (message?.media && (isAdmin || message.senderId === userId)) {
-        mutations.push(createAttachmentDeleteMutation(message.id, media));
+        mutations.push(buildDeleteAttachmentMutation(message.id, media));
       }
     }
     const isConfirmed =
@@ -72,12 +72,12 @@ export function useDeleteItems() {
     const sentItems = await cancelUnsentItems(items);
     if (sentItems.length === 0) return true;
     const attachmentMutations = await confirmAttachmentDeletion(sentItems);
-    await enqueueMutation(...sentItems.map(createDeleteMutation), ...attachmentMutations);
+    await enqueueMutation(...sentItems.map(buildDeleteItemMutation), ...attachmentMutations);
     showSnackbar({
       message: t('delete.done', { count: sentItems.length }),
       action: {
         label: t('common:actions.undo'),
-        onPress: () => void enqueueMutation(...sentItems.map(createRestoreMutation)),
+        onPress: () => void enqueueMutation(...sentItems.map(buildRestoreItemMutation)),
       },
     });
     return true;

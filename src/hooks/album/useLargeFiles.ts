@@ -8,8 +8,8 @@ import { useEnqueueMutation } from '@src/hooks/sync/useOutbox';
 import { useFormat } from '@src/i18n';
 import type { LargeFile } from '@src/lib/api/generated';
 import {
-  createAttachmentDeleteMutation,
-  createDeleteMutation,
+  buildDeleteAttachmentMutation,
+  buildDeleteItemMutation,
 } from '@src/lib/media/albumMutations';
 import { showConfirmDialog } from '@src/ui';
 
@@ -40,8 +40,8 @@ export function useLargeFiles() {
     if (!isConfirmed) return;
 
     await enqueueMutation(
-      ...(albumItemId ? [createDeleteMutation({ id: albumItemId, media })] : []),
-      ...(messageId ? [createAttachmentDeleteMutation(messageId, media)] : []),
+      ...(albumItemId ? [buildDeleteItemMutation({ id: albumItemId, media })] : []),
+      ...(messageId ? [buildDeleteAttachmentMutation(messageId, media)] : []),
     );
     queryClient.setQueryData<LargeFile[]>(queryKey, (files) =>
       files?.filter((file) => file.media.id !== media.id),

@@ -2,7 +2,7 @@ import { useSession } from '@src/hooks/auth/useSession';
 import { useEnqueueMutation } from '@src/hooks/sync/useOutbox';
 import { useRecord } from '@src/hooks/sync/useRecords';
 import type { MediaSummary } from '@src/lib/api/generated';
-import { createAddMutation } from '@src/lib/media/albumMutations';
+import { buildAddItemMutation } from '@src/lib/media/albumMutations';
 import { toTakenLocal } from '@src/models/album/takenLocal';
 
 interface SavableMessage {
@@ -21,7 +21,7 @@ export function useSaveToAlbum({ id, media, sentAt }: SavableMessage) {
     if (!media) return;
     const takenLocal = toTakenLocal(sentAt);
     await enqueueMutation(
-      createAddMutation({ id, adderId: userId, media, takenLocal, sourceMessageId: id }),
+      buildAddItemMutation({ id, adderId: userId, media, takenLocal, sourceMessageId: id }),
     );
   }
 

@@ -21,7 +21,7 @@ function createPatch(item: ItemName, fields: Partial<AlbumItem>) {
 }
 
 /** `takenLocal` stands until the server has read the file's own capture time. */
-export function createAddMutation(item: NewItem): NewMutation {
+export function buildAddItemMutation(item: NewItem): NewMutation {
   const { id, media, takenLocal } = item;
   const checksum = isAttachment(media) ? media.checksum : undefined;
   const record = {
@@ -41,7 +41,7 @@ export function createAddMutation(item: NewItem): NewMutation {
   };
 }
 
-export function createEditMutation(
+export function buildEditItemMutation(
   item: StoredRecord<'albumItem'>,
   changes: AlbumItemEdit['changes'],
 ): NewMutation {
@@ -49,21 +49,18 @@ export function createEditMutation(
   return { operation: 'editAlbumItem', body, ...createPatch(item, changes) };
 }
 
-export function createDeleteMutation(item: ItemName): NewMutation {
+export function buildDeleteItemMutation(item: ItemName): NewMutation {
   return {
     operation: 'deleteAlbumItem',
     ...createPatch(item, { deletedAt: new Date().toISOString() }),
   };
 }
 
-export function createRestoreMutation(item: ItemName): NewMutation {
+export function buildRestoreItemMutation(item: ItemName): NewMutation {
   return { operation: 'restoreAlbumItem', ...createPatch(item, { deletedAt: null }) };
 }
 
-export function createAttachmentDeleteMutation(
-  messageId: string,
-  media: MediaSummary,
-): NewMutation {
+export function buildDeleteAttachmentMutation(messageId: string, media: MediaSummary): NewMutation {
   return {
     operation: 'deleteMessageAttachment',
     path: { messageId },
@@ -72,7 +69,7 @@ export function createAttachmentDeleteMutation(
   };
 }
 
-export function createEraseMutation(item: ItemName): NewMutation {
+export function buildEraseItemMutation(item: ItemName): NewMutation {
   return {
     operation: 'eraseAlbumItem',
     path: { itemId: item.id },

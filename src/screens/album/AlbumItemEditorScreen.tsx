@@ -9,7 +9,7 @@ import { getDatePart, getTimePart } from '@domain/local-date';
 import { MediaImage } from '@src/components/media/MediaImage';
 import { showErrorSnackbar } from '@src/hooks/showErrorSnackbar';
 import { useEnqueueMutation } from '@src/hooks/sync/useOutbox';
-import { createEditMutation } from '@src/lib/media/albumMutations';
+import { buildEditItemMutation } from '@src/lib/media/albumMutations';
 import type { ScreenProps } from '@src/navigation/routes';
 import {
   CardGroup,
@@ -42,7 +42,7 @@ export function AlbumItemEditorScreen({ navigation, route }: ScreenProps<'AlbumI
       ...(dirtyFields.takenLocal && { takenLocal }),
     };
     try {
-      if (isDirty) await enqueueMutation(createEditMutation(item, changes));
+      if (isDirty) await enqueueMutation(buildEditItemMutation(item, changes));
       navigation.goBack();
     } catch (error) {
       showErrorSnackbar(error);

@@ -13,7 +13,7 @@ import { useRecords } from '@src/hooks/sync/useRecords';
 import { useFormat } from '@src/i18n';
 import { getErrorCodeMessage } from '@src/lib/api/errorMessage';
 import type { AlbumItem } from '@src/lib/api/generated';
-import { createEraseMutation, createRestoreMutation } from '@src/lib/media/albumMutations';
+import { buildEraseItemMutation, buildRestoreItemMutation } from '@src/lib/media/albumMutations';
 import type { ScreenProps } from '@src/navigation/routes';
 import { DELETED_GROUP_KEY } from '@src/store/album/indexers';
 import {
@@ -53,7 +53,7 @@ export function RecentlyDeletedScreen({ navigation }: ScreenProps<'RecentlyDelet
       const action = { label: t('storage.manage'), onPress: () => navigation.navigate('Storage') };
       return showSnackbar({ message: getErrorCodeMessage('STORAGE_FULL'), action });
     }
-    await enqueueMutation(createRestoreMutation(item));
+    await enqueueMutation(buildRestoreItemMutation(item));
     showSnackbar({ message: t('deleted.restored') });
   }
 
@@ -65,7 +65,7 @@ export function RecentlyDeletedScreen({ navigation }: ScreenProps<'RecentlyDelet
       confirmLabel: t('common:actions.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) await enqueueMutation(...erasedItems.map(createEraseMutation));
+    if (isConfirmed) await enqueueMutation(...erasedItems.map(buildEraseItemMutation));
   }
 
   function renderContent() {
