@@ -212,7 +212,7 @@ describe('account deletion', () => {
 describe('profile photo', () => {
   it('reaches relatives as a square without metadata, and nobody else', async () => {
     const { spaceId, creator, member } = await server.createFamily();
-    const stranger = (await server.createSpace()).creator;
+    const outsider = (await server.createSpace()).creator;
 
     const photoId = await setPhoto(member);
 
@@ -220,7 +220,7 @@ describe('profile photo', () => {
     const { width, height, exif } = await sharp(response.rawPayload).metadata();
     expect([width, height, exif]).toEqual([384, 384, undefined]);
     expect((await readPerson(creator, spaceId, member))?.photoId).toBe(photoId);
-    expect((await stranger.sendRequest('GET', `/profile-photos/${photoId}`)).statusCode).toBe(404);
+    expect((await outsider.sendRequest('GET', `/profile-photos/${photoId}`)).statusCode).toBe(404);
   });
 
   it('follows the user into a space and out of it', async () => {

@@ -119,9 +119,9 @@ describe('blocks', () => {
 
   it('refuses a user who is not in the space', async () => {
     const { spaceId, creator } = await server.createSpace();
-    const stranger = await server.createUser();
+    const outsider = await server.createUser();
 
-    const response = await creator.sendRequest('PUT', `/spaces/${spaceId}/blocks/${stranger.id}`);
+    const response = await creator.sendRequest('PUT', `/spaces/${spaceId}/blocks/${outsider.id}`);
 
     expect(response.statusCode).toBe(404);
   });

@@ -61,9 +61,9 @@ describe('entries', () => {
 
   it('rejects a payer from another space', async () => {
     const { creator } = await createLedgerFamily(server);
-    const stranger = (await server.createSpace()).creator;
+    const outsider = (await server.createSpace()).creator;
 
-    expect((await creator.createEntry({ payerPersonId: stranger.personId })).statusCode).toBe(404);
+    expect((await creator.createEntry({ payerPersonId: outsider.personId })).statusCode).toBe(404);
   });
 
   it('lets a member edit only the entries that they wrote or paid', async () => {

@@ -71,8 +71,8 @@ it('counts exactly the files of live records after each step of a seeded random 
     expect(await readStorageUsed(user, spaceId), `after ${action}`).toBe(expectedBytes);
   }
 
-  const keptFiles = listDistinctFiles([...(await readItems()), ...(await readMessages())]);
-  expect(keptFiles.length).toBeGreaterThan(0);
+  const retainedFiles = listDistinctFiles([...(await readItems()), ...(await readMessages())]);
+  expect(retainedFiles.length).toBeGreaterThan(0);
   // Each photo is stored with its thumbnail.
-  expect(await listStoredFiles(server, spaceId)).toHaveLength(2 * keptFiles.length);
+  expect(await listStoredFiles(server, spaceId)).toHaveLength(2 * retainedFiles.length);
 });

@@ -89,15 +89,15 @@ async function publishBlocks(write: SpaceWrite, userId: string): Promise<void> {
     id: getBlockId(userId, block.blockedUserId),
     createdAt: block.createdAt.toISOString(),
   }));
-  const keptIds = records.map(({ id }) => id);
-  await deleteBlockRecords(write, userId, keptIds);
+  const retainedIds = records.map(({ id }) => id);
+  await deleteBlockRecords(write, userId, retainedIds);
   for (const record of records) write.publishRecord('block', record, { audience: [userId] });
 }
 
 async function deleteBlockRecords(
   write: SpaceWrite,
   userId: string,
-  keptIds: string[],
+  retainedIds: string[],
 ): Promise<void> {
   const rows = await write.db
     .select({ id: recordChanges.recordId })
@@ -110,6 +110,6 @@ async function deleteBlockRecords(
       ),
     );
   for (const { id } of rows) {
-    if (!keptIds.includes(id)) write.deleteRecord('block', id);
+    if (!retainedIds.includes(id)) write.deleteRecord('block', id);
   }
 }

@@ -123,21 +123,25 @@ function clearOverrides(
   { schedule, ...content }: SegmentChanges,
 ): MemoException[] {
   const start = schedule && pickStart(schedule);
-  const getKeptOverrides = (key: string) =>
+  const getRetainedOverrides = (key: string) =>
     Object.fromEntries(
       Object.entries(findOverrides(memo, key)).filter(
         ([field]) => !(field in { ...content, ...start }),
       ),
     );
   if (!schedule || schedule.repeat === 'none')
-    return replaceOverrides(memo, date, getKeptOverrides(date));
+    return replaceOverrides(memo, date, getRetainedOverrides(date));
 
   const requestedDate = getDatePart(schedule.startLocal);
   if (requestedDate !== date && isSeries(memo) && !isDateChanged(memo, date, schedule)) {
-    return replaceOverrides(memo, date, { ...getKeptOverrides(date), ...start });
+    return replaceOverrides(memo, date, { ...getRetainedOverrides(date), ...start });
   }
-  const exceptions = replaceOverrides(memo, date, getKeptOverrides(date));
-  return replaceOverrides({ ...memo, exceptions }, requestedDate, getKeptOverrides(requestedDate));
+  const exceptions = replaceOverrides(memo, date, getRetainedOverrides(date));
+  return replaceOverrides(
+    { ...memo, exceptions },
+    requestedDate,
+    getRetainedOverrides(requestedDate),
+  );
 }
 
 /** Adds a revision at `fromDate` that continues the segment in force there. */

@@ -37,7 +37,7 @@ export function isReminderCovered(
 }
 
 /** Whether the user's devices have the memo from before it last moved, and none has it since. */
-export function holdsOldTime(
+export function hasOutdatedSchedule(
   context: ReminderContext,
   devices: DeviceReportRow[],
   userId: string,

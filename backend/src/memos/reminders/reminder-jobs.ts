@@ -22,7 +22,7 @@ import { SpaceWriter } from '../../sync/space-writer.ts';
 import { MemoNotifier } from '../memo-notifier.ts';
 import { buildReminderMail, type ReminderMailKind } from '../memo.texts.ts';
 import { findMemoRow, getMemoAudience } from '../memos.repository.ts';
-import { holdsOldTime, isReminderCovered } from './coverage.ts';
+import { hasOutdatedSchedule, isReminderCovered } from './coverage.ts';
 import {
   findOpenOccurrence,
   loadReminderContext,
@@ -163,7 +163,7 @@ async function enqueueMovedMails(
   for (const member of members) {
     const reminders = listOccurrenceReminders(occurrence, source, toRecipient(member));
     const isReminded = reminders.some((reminder) => !isFollowUp(reminder));
-    if (isReminded && holdsOldTime(context, devices, member.userId)) {
+    if (isReminded && hasOutdatedSchedule(context, devices, member.userId)) {
       await enqueueMail(write, 'moved', occurrence, member.userId);
     }
   }

@@ -14,7 +14,7 @@ import type { WriteResult } from '../../sync/write-schemas.ts';
 import { getLiveMemoRow, getVisibleMemoRow } from '../memos.repository.ts';
 import type { OccurrenceKey } from '../occurrence-states.repository.ts';
 import { saveSubscription } from '../subscriptions.repository.ts';
-import { holdsOldTime, isReminderCovered, type DeliveryStatus } from './coverage.ts';
+import { hasOutdatedSchedule, isReminderCovered, type DeliveryStatus } from './coverage.ts';
 import { findOpenOccurrence, loadReminderContext, toRecipient } from './reminder-context.ts';
 import { scheduleReminderJob } from './reminder-queue.ts';
 
@@ -62,7 +62,7 @@ export class RemindersService {
       if (!nextReminder) continue;
       if (isReminderCovered(context, devices, userId, nextReminder)) {
         deliveries.push({ userId, status: 'phone' });
-      } else if (holdsOldTime(context, devices, userId)) {
+      } else if (hasOutdatedSchedule(context, devices, userId)) {
         deliveries.push({ userId, status: 'outdated' });
       } else {
         const { isEmailFallbackEnabled } = await getNotificationSettings(db, userId);
