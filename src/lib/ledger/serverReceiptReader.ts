@@ -1,8 +1,8 @@
 import type { Adapters } from '@src/adapters/adapters';
 import type { ReceiptReader } from '@src/adapters/receiptReader';
 import type { ApiClient } from '@src/lib/api/apiClient';
-import { createResponseError } from '@src/lib/api/apiError';
 import type { ReceiptReading } from '@src/lib/api/generated';
+import { readUploadResponse } from '@src/lib/api/uploadResponse';
 
 /** The part of the progress bar that the upload fills; recognition reports no progress. */
 const UPLOAD_FRACTION = 0.6;
@@ -16,15 +16,14 @@ export function createServerReceiptReader(
     async readReceipt({ uri, currency, signal, onProgress }) {
       const reducedUri = await receiptReader.shrinkPhoto(uri);
       return api.runAuthorized(async (headers) => {
-        const { status, body } = await files.uploadFile(reducedUri, {
+        const upload = files.uploadFile(reducedUri, {
           url: `${api.apiUrl}/receipts/read`,
           headers,
           fields: { currency },
           signal,
           onProgress: (fraction) => onProgress(fraction * UPLOAD_FRACTION),
         });
-        if (status !== 200) throw createResponseError(status, JSON.parse(body));
-        return (JSON.parse(body) as ReceiptReading).amountText;
+        return ((await readUploadResponse(upload)) as ReceiptReading).amountText;
       });
     },
   };
