@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useAdapters } from '@src/adapters/AdaptersContext';
 import { useSession } from '@src/hooks/auth/useSession';
 import { showErrorSnackbar } from '@src/hooks/showErrorSnackbar';
-import { ApiError, createResponseError } from '@src/lib/api/apiError';
+import { readUploadResponse } from '@src/lib/api/uploadResponse';
 
 /** Replaces the profile photo with a picked attachment, given by its ID. Null removes the photo. */
 export function useProfilePhoto() {
@@ -15,10 +15,9 @@ export function useProfilePhoto() {
     if (!uri) throw new Error(`attachmentId ${attachmentId} has no local file`);
     await api.runAuthorized(async (headers) => {
       const url = `${api.apiUrl}/profile-photos`;
-      const { status, body } = await files
-        .uploadFile(uri, { url, headers, fields: {}, onProgress: () => undefined })
-        .catch((error: unknown) => Promise.reject(new ApiError('NETWORK', 0, String(error))));
-      if (status >= 300) throw createResponseError(status, JSON.parse(body));
+      await readUploadResponse(
+        files.uploadFile(uri, { url, headers, fields: {}, onProgress: () => undefined }),
+      );
     });
   }
 
