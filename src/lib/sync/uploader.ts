@@ -1,16 +1,9 @@
 import { createStore } from 'zustand';
 
-import { AttachmentMissingError, type Files } from '@src/adapters/files';
+import type { Files } from '@src/adapters/files';
 import type { ApiClient } from '@src/lib/api/apiClient';
-import { ApiError, createResponseError } from '@src/lib/api/apiError';
-
-function parseJsonBody(body: string): unknown {
-  try {
-    return JSON.parse(body);
-  } catch {
-    return undefined;
-  }
-}
+import { hasErrorCode } from '@src/lib/api/apiError';
+import { readUploadResponse } from '@src/lib/api/uploadResponse';
 
 /** Sends local attachments to `POST /media`. */
 export class Uploader {
@@ -30,17 +23,12 @@ export class Uploader {
     await this.api.runAuthorized(async (headers) => {
       onProgress(0);
       const url = `${this.api.apiUrl}/media`;
-      const { status, body } = await this.files
-        .uploadAttachment(mediaId, { url, headers, spaceId, onProgress, signal })
-        .catch((error: unknown) => {
-          throw error instanceof AttachmentMissingError
-            ? new ApiError('NOT_FOUND', 404, error.message)
-            : new ApiError('NETWORK', 0, String(error));
-        });
-      if (status < 300) return;
-      const error = createResponseError(status, parseJsonBody(body));
-      if (error.code === 'DISK_FULL') this.diskFullStore.setState({ mediaId });
-      throw error;
+      await readUploadResponse(
+        this.files.uploadAttachment(mediaId, { url, headers, spaceId, onProgress, signal }),
+      ).catch((error: unknown) => {
+        if (hasErrorCode(error, 'DISK_FULL')) this.diskFullStore.setState({ mediaId });
+        throw error;
+      });
     });
     this.clearDiskFull(mediaId);
     onProgress(1);
