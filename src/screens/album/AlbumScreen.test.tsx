@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { useVideoPlayer } from 'expo-video';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -13,6 +13,12 @@ import {
   WEI,
 } from '@test/fakes/fakeFamily';
 import { createPickedMedia } from '@test/fakes/fakeMediaPicker';
+import {
+  confirmDialog,
+  dispatchEvent,
+  pressButton,
+  pressControl,
+} from '@test/support/interactions';
 import { renderApp } from '@test/support/renderApp';
 
 const picnic = createAlbumItem({ caption: 'Picnic', checksum: 'file:///picnic.jpg' });
@@ -27,17 +33,6 @@ async function renderAlbum(items: AlbumItem[] = [picnic, walk], role?: Member['r
   const server = createFamilyServer(role);
   for (const item of items) server.publishRecord(SPACE_ID, 'albumItem', item);
   return renderApp({ server, destination: { name: 'Home', params: { screen: 'Album' } } });
-}
-
-async function pressButton(name: string | RegExp) {
-  const buttons = await screen.findAllByRole('button', { name });
-  // A dialog's button comes after the one that opened it.
-  await act(async () => void fireEvent.press(buttons[buttons.length - 1]!));
-}
-
-async function confirmDialog(title: string | RegExp, label: string) {
-  await screen.findByRole('heading', { name: title });
-  await pressButton(label);
 }
 
 describe('browsing', () => {
@@ -73,7 +68,7 @@ describe('browsing', () => {
     await screen.findByRole('button', { name: /^Picnic/ });
     act(() => adapters.network.setOnline(false));
 
-    fireEvent.changeText(screen.getByRole('searchbox'), 'husband');
+    await dispatchEvent(screen.getByRole('searchbox'), 'changeText', 'husband');
 
     await waitFor(() => expect(screen.queryByRole('button', { name: /^Picnic/ })).toBeNull());
     expect(await screen.findByRole('button', { name: /^Walk/ })).toBeOnTheScreen();
@@ -169,6 +164,18 @@ describe('the viewer', () => {
     );
   });
 
+  it('plays a voice message', async () => {
+    const media = createMediaSummary({ kind: 'voice', mimeType: 'audio/mp4', thumbhash: null });
+
+    await renderApp({ destination: { name: 'MediaViewer', params: { media } } });
+
+    await waitFor(() =>
+      expect(useVideoPlayer).toHaveBeenCalledWith(
+        expect.objectContaining({ uri: `https://kinyard.test/media/${media.id}` }),
+      ),
+    );
+  });
+
   it('offers Settings when saving to the phone is denied', async () => {
     const { adapters } = await renderAlbum();
     adapters.sharing.isLibraryDenied = true;
@@ -185,7 +192,7 @@ describe('the viewer', () => {
     await pressButton('Edit');
 
     await pressButton(/^Date,/);
-    confirmPickerValue('1998-07-04');
+    await act(async () => confirmPickerValue('1998-07-04'));
     await pressButton('Save');
 
     await waitFor(() =>
@@ -199,8 +206,8 @@ describe('the viewer', () => {
 describe('deleting', () => {
   it('deletes a selection, and brings it back with Undo', async () => {
     await renderAlbum();
-    fireEvent(await screen.findByRole('button', { name: /^Picnic/ }), 'longPress');
-    fireEvent.press(await screen.findByRole('checkbox', { name: /^Walk/ }));
+    await dispatchEvent(await screen.findByRole('button', { name: /^Picnic/ }), 'longPress');
+    await pressControl('checkbox', /^Walk/);
 
     await pressButton('Delete');
     await confirmDialog('Delete 2 items from the album?', 'Delete');
@@ -212,6 +219,9 @@ describe('deleting', () => {
 
   it('restores an item from Recently deleted', async () => {
     const { server } = await renderAlbum([{ ...picnic, deletedAt: new Date().toISOString() }]);
+    server.handleOperation('restoreAlbumItem', () =>
+      server.publishRecord(SPACE_ID, 'albumItem', picnic),
+    );
     await pressButton('More options');
     await pressButton('Recently deleted');
     await screen.findByText('30 days left');

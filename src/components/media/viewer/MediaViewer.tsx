@@ -34,6 +34,11 @@ interface Props {
   actions?: ReactNode;
 }
 
+/** The video player also plays a voice message, which an admin opens from a report. */
+function isRecording({ kind }: MediaReference): boolean {
+  return kind === 'video' || kind === 'voice';
+}
+
 /** A photo or video on the whole screen. A tap on a photo hides the controls. */
 export function MediaViewer({
   media,
@@ -54,7 +59,7 @@ export function MediaViewer({
   const [areControlsHidden, setAreControlsHidden] = useState(false);
   const [barHeights, setBarHeights] = useState({ paddingTop: 0, paddingBottom: 0 });
   const [index, setIndex] = useState(0);
-  const isVideo = media.kind === 'video';
+  const hasPlayer = isRecording(media);
 
   function changeIndex(nextIndex: number) {
     setIndex(nextIndex);
@@ -67,7 +72,7 @@ export function MediaViewer({
     maxIndex: next ? index + 1 : index,
     width,
     height,
-    isZoomable: !isVideo,
+    isZoomable: !hasPlayer,
     onChangeIndex: changeIndex,
     onTap: () => setAreControlsHidden(!areControlsHidden),
     onClose,
@@ -95,7 +100,7 @@ export function MediaViewer({
                 isCurrent={isCurrent}
                 transform={transform}
               >
-                {pageMedia.kind === 'video' ? (
+                {isRecording(pageMedia) ? (
                   // The bars would cover the player's own controls.
                   <View className="flex-1" style={barHeights}>
                     <ViewerVideo media={pageMedia} isCurrent={isCurrent} />
@@ -109,7 +114,7 @@ export function MediaViewer({
         </View>
       </GestureDetector>
 
-      {(isVideo || !areControlsHidden) && (
+      {(hasPlayer || !areControlsHidden) && (
         <View pointerEvents="box-none" className="flex-1 justify-between">
           <View
             className="flex-row items-center gap-2 bg-scrim px-4 pb-2"
