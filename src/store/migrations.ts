@@ -1,4 +1,4 @@
-import { SPLIT_SUM_MIGRATION } from './ledger/splitSumMigration';
+import { SPLIT_SUM_SCHEMA } from './ledger/splitSumSchema';
 
 /**
  * Applied in order; SQLite's `user_version` counts those applied. Add a migration for every change
@@ -60,6 +60,7 @@ export const MIGRATIONS = [
   );
   create index outbox_effect_by_record on outbox_effect (space_id, type, id, sequence);
   create index outbox_effect_by_sequence on outbox_effect (sequence);
+
+  ${SPLIT_SUM_SCHEMA};
   `,
-  SPLIT_SUM_MIGRATION,
 ];

@@ -67,7 +67,7 @@ export async function listCountedEntries(
   );
 }
 
-/** Reads the sums that `SPLIT_SUM_MIGRATION` maintains. Only shared entries have splits. */
+/** Reads the sums that `SPLIT_SUM_SCHEMA` maintains. Only shared entries have splits. */
 export async function listBalances(reader: RecordReader): Promise<Balance[]> {
   const rows = await reader.database.runStatement<Omit<Payment, 'splits'> & { personId: string }>(
     `select kind, currency, payer_person_id as payerPersonId, person_id as personId,

@@ -14,7 +14,7 @@ function addSplits(row: 'old' | 'new', sign: 1 | -1): string {
  * Keeps the sum of all splits for each payer and participant in step with `record`, so that
  * reading balances does not depend on the number of entries.
  */
-export const SPLIT_SUM_MIGRATION = `
+export const SPLIT_SUM_SCHEMA = `
   create table ledger_split_sum (
     space_id text not null,
     kind text not null,
