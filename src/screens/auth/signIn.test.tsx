@@ -1,19 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakeAdapters } from '@test/fakes/fakeAdapters';
 import { createAccountServer, createTokens } from '@test/fakes/fakeFamily';
 import { Refusal } from '@test/fakes/fakeServer';
+import { pressButton, pressControl, typeText } from '@test/support/interactions';
 import { renderApp } from '@test/support/renderApp';
 
 const CURRENT_YEAR = new Date().getFullYear();
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function typeInto(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 async function renderSignedOut({ preferences, signInMethods = [], signUpRefusal } = {}) {
   const server = createAccountServer();
@@ -29,24 +22,24 @@ async function renderSignedOut({ preferences, signInMethods = [], signUpRefusal 
 
 async function enterEmail(email = 'mei@example.com') {
   await pressButton('Continue with email');
-  await typeInto('Email address', email);
+  await typeText('Email address', email);
   await pressButton('Send code');
 }
 
 async function enterCode() {
   await enterEmail();
-  await typeInto('Six-digit code', '123456');
+  await typeText('Six-digit code', '123456');
 }
 
 async function enterName() {
   await enterCode();
-  await typeInto('Your name', 'Mei');
+  await typeText('Your name', 'Mei');
   await pressButton('Continue');
 }
 
 async function confirmBirthYear(birthYear) {
   await enterName();
-  await typeInto('Birth year', String(birthYear));
+  await typeText('Birth year', String(birthYear));
   await pressButton('Continue');
   await pressButton('That’s right');
 }
@@ -56,7 +49,7 @@ describe('welcome', () => {
     await renderSignedOut();
 
     await pressButton(/^Language/);
-    fireEvent.press(await screen.findByRole('radio', { name: '繁體中文' }));
+    await pressControl('radio', '繁體中文');
 
     expect(await screen.findByRole('button', { name: '使用電子郵件繼續' })).toBeOnTheScreen();
   });
@@ -121,7 +114,7 @@ describe('age check', () => {
     await renderSignedOut();
     await enterName();
 
-    await typeInto('Birth year', String(CURRENT_YEAR + 1));
+    await typeText('Birth year', String(CURRENT_YEAR + 1));
 
     expect(screen.getByText(/doesn’t look like a birth year/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
@@ -171,7 +164,7 @@ describe('age check', () => {
     await confirmBirthYear(1985);
 
     await pressButton('Send a new code');
-    await typeInto('Six-digit code', '654321');
+    await typeText('Six-digit code', '654321');
 
     expect(await screen.findByLabelText('Your name')).toHaveDisplayValue('Mei');
   });
