@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { openAccountScreen } from '@src/store/navigationRequest';
 import {
@@ -10,6 +10,7 @@ import {
   MEI,
   SPACE_ID,
 } from '@test/fakes/fakeFamily';
+import { pressButton, typeText } from '@test/support/interactions';
 import { renderApp } from '@test/support/renderApp';
 
 async function renderRefusedChange() {
@@ -23,7 +24,7 @@ async function renderRefusedChange() {
     effects: [],
   };
   await act(() => app.session.sync.outbox.enqueueMutations(SPACE_ID, [mutation]));
-  fireEvent.press(await screen.findByRole('button', { name: 'Review' }));
+  await pressButton('Review');
   return app;
 }
 
@@ -34,9 +35,9 @@ function publishSpace(server, values) {
 }
 
 async function submitNewSpace(name) {
-  fireEvent.press(await screen.findByRole('button', { name: 'Create a space' }));
-  fireEvent.changeText(await screen.findByLabelText('Name'), name);
-  fireEvent.press(screen.getByRole('button', { name: 'Create space' }));
+  await pressButton('Create a space');
+  await typeText('Name', name);
+  await pressButton('Create space');
 }
 
 describe('space list', () => {
@@ -45,8 +46,8 @@ describe('space list', () => {
     publishSpace(server, { id: 'other-space', name: 'Chen cousins' });
     await renderApp({ server });
 
-    fireEvent.press(await screen.findByRole('button', { name: /The Lin family/ }));
-    fireEvent.press(await screen.findByRole('button', { name: /^Chen cousins, / }));
+    await pressButton(/The Lin family/);
+    await pressButton(/^Chen cousins, /);
 
     expect(await screen.findByRole('tab', { name: 'Memos' })).toBeOnTheScreen();
     expect(screen.getByText('Chen cousins')).toBeOnTheScreen();
@@ -73,7 +74,7 @@ describe('space list', () => {
       server: createFamilyServer('member'),
       destination: { name: 'SpaceSettings' },
     });
-    fireEvent.press(await screen.findByRole('button', { name: 'Leave this space' }));
+    await pressButton('Leave this space');
     await screen.findByText('Leave “The Lin family”?');
 
     act(() => server.removeSpace(SPACE_ID));
@@ -84,9 +85,9 @@ describe('space list', () => {
 
   it('goes back to the tab that opened it', async () => {
     await renderApp();
-    fireEvent.press(await screen.findByRole('button', { name: /The Lin family/ }));
+    await pressButton(/The Lin family/);
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Back' }));
+    await pressButton('Back');
 
     expect(await screen.findByRole('tab', { name: 'Memos' })).toBeOnTheScreen();
   });
@@ -155,7 +156,7 @@ describe('sync state', () => {
     const { server } = await renderRefusedChange();
     server.handleOperation('editPerson', () => ({ id: LEO.personId, version: 1 }));
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
 
     expect(await screen.findByText('Nothing left to fix')).toBeOnTheScreen();
     expect(server.listRequests('editPerson')).toHaveLength(2);
