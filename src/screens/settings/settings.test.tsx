@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { preferencesStore } from '@src/store/preferences';
@@ -11,14 +11,10 @@ import {
   SPACE_ID,
   WEI,
 } from '@test/fakes/fakeFamily';
+import { confirmDialog, pressButton, pressControl, typeText } from '@test/support/interactions';
 import { renderApp } from '@test/support/renderApp';
 
 const MORE_TAB = { name: 'Home', params: { screen: 'More' } };
-
-async function pressControl(name, role = 'button') {
-  const controls = await screen.findAllByRole(role, { name });
-  fireEvent.press(controls.at(-1));
-}
 
 async function expectText(text) {
   expect(await screen.findByText(text)).toBeOnTheScreen();
@@ -41,8 +37,8 @@ describe('More', () => {
     server.handleOperation('leaveSpace', () => void server.removeSpace(SPACE_ID));
     await renderApp({ server, destination: MORE_TAB });
 
-    await pressControl('Leave this space');
-    await pressControl('Leave');
+    await pressButton('Leave this space');
+    await pressButton('Leave');
 
     await expectText('Create or join a family space.');
   });
@@ -50,9 +46,9 @@ describe('More', () => {
   it('sends a problem report', async () => {
     const { server } = await renderApp({ destination: MORE_TAB });
 
-    await pressControl('Report a problem');
-    fireEvent.changeText(await screen.findByLabelText('What went wrong?'), 'No sound');
-    await pressControl('Send report');
+    await pressButton('Report a problem');
+    await typeText('What went wrong?', 'No sound');
+    await pressButton('Send report');
 
     await waitFor(() =>
       expect(server.listRequests('createReport')[0].body).toMatchObject({
@@ -68,7 +64,7 @@ describe('account', () => {
     const setString = jest.spyOn(Clipboard, 'setStringAsync').mockResolvedValue(true);
     await renderScreen('Account', { server: createAccountServer() });
 
-    await pressControl('Copy account ID');
+    await pressButton('Copy account ID');
 
     await expectText('Copied');
     expect(setString).toHaveBeenCalledWith('M4K 8PQ 2WX');
@@ -79,8 +75,8 @@ describe('account', () => {
       destination: { name: 'NameEditor', params: { name: 'Mei' } },
     });
 
-    fireEvent.changeText(await screen.findByLabelText('Name'), ' 林美 ');
-    await pressControl('Save');
+    await typeText('Name', ' 林美 ');
+    await pressButton('Save');
 
     await waitFor(() => expect(screen.queryByText('Your name')).not.toBeOnTheScreen());
     expect(server.user.displayName).toBe('林美');
@@ -90,8 +86,8 @@ describe('account', () => {
     const { adapters } = await renderScreen('Account');
     adapters.files.uploadFile = () => Promise.reject(new Error('offline'));
 
-    await pressControl('Add a photo');
-    await pressControl('Choose from library');
+    await pressButton('Add a photo');
+    await pressButton('Choose from library');
 
     await expectText(/This needs a connection/);
   });
@@ -110,7 +106,7 @@ describe('preferences', () => {
   ])('%s applies %s', async (routeName, optionName, expected) => {
     await renderScreen(routeName);
 
-    await pressControl(optionName, 'radio');
+    await pressControl('radio', optionName);
 
     expect(await screen.findByRole('radio', { name: optionName, checked: true })).toBeOnTheScreen();
     expect(preferencesStore.getState()).toMatchObject(expected);
@@ -119,7 +115,7 @@ describe('preferences', () => {
   it('changes the language at once', async () => {
     await renderScreen('Language');
 
-    await pressControl('繁體中文', 'radio');
+    await pressControl('radio', '繁體中文');
 
     await expectText('跟隨手機');
   });
@@ -136,7 +132,7 @@ describe('sign-out', () => {
     };
     await act(() => app.session.sync.outbox.enqueueMutations(SPACE_ID, [mutation]));
     await waitFor(() => expect(app.server.listRequests('blockUser')).not.toEqual([]));
-    await pressControl('Sign out');
+    await pressButton('Sign out');
     await expectText('1 change hasn’t been sent');
     return app;
   }
@@ -145,7 +141,7 @@ describe('sign-out', () => {
     const { server } = await requestSignOutWithUnsentChange();
     server.handleOperation('blockUser', () => ({ id: 'block', version: 1 }));
 
-    await pressControl('Send now');
+    await pressButton('Send now');
 
     await expectText('Continue with email');
   });
@@ -153,7 +149,7 @@ describe('sign-out', () => {
   it('stays signed in when Send now fails', async () => {
     const { adapters } = await requestSignOutWithUnsentChange();
 
-    await pressControl('Send now');
+    await pressButton('Send now');
 
     await expectText(/That didn’t go through/);
     expect(adapters.tokenStorage.tokens).not.toBeNull();
@@ -162,7 +158,7 @@ describe('sign-out', () => {
   it('discards the change on request', async () => {
     await requestSignOutWithUnsentChange();
 
-    await pressControl('Discard and sign out');
+    await pressButton('Discard and sign out');
 
     await expectText('Continue with email');
   });
@@ -188,7 +184,7 @@ describe('plan', () => {
       return 'purchased';
     });
 
-    await pressControl(/Get Extended 10/);
+    await pressButton(/Get Extended 10/);
 
     await expectText('3 of 10');
   });
@@ -196,7 +192,7 @@ describe('plan', () => {
   it('says that a purchase failed', async () => {
     await renderStore(createFamilyServer(), () => Promise.reject(new Error('declined')));
 
-    await pressControl(/Get Extended 10/);
+    await pressButton(/Get Extended 10/);
 
     await expectText(/The purchase didn’t go through/);
   });
@@ -223,10 +219,10 @@ describe('safety', () => {
   it('blocks and unblocks a relative', async () => {
     await renderScreen('BlockedPeople');
 
-    await pressControl('Block someone');
-    await pressControl(/Anna/, 'radio');
-    await pressControl('Block');
-    await pressControl('Unblock Anna');
+    await pressButton('Block someone');
+    await pressControl('radio', /Anna/);
+    await pressButton('Block');
+    await pressButton('Unblock Anna');
 
     await expectText('You haven’t blocked anyone');
   });
@@ -248,9 +244,8 @@ describe('safety', () => {
     await renderScreen('Reports', { server });
     await expectText('Win a phone');
 
-    await pressControl('Remove');
-    await expectText('Remove this for everyone?');
-    await pressControl('Remove');
+    await pressButton('Remove');
+    await confirmDialog('Remove this for everyone?', 'Remove');
 
     await expectText('Nothing to review');
     await waitFor(() =>
@@ -268,7 +263,7 @@ describe('export', () => {
     }));
     const { adapters } = await renderScreen('Export', { server });
     if (downloadFile) adapters.files.downloadFile = downloadFile;
-    await pressControl('Export (about 4 MB)');
+    await pressButton('Export (about 4 MB)');
     return adapters;
   }
 
@@ -292,7 +287,7 @@ describe('export', () => {
     });
     expect(await screen.findByRole('progressbar', { value: { now: 25 } })).toBeOnTheScreen();
 
-    await pressControl('Cancel');
+    await pressButton('Cancel');
 
     await expectText('Export (about 4 MB)');
     expect(downloadSignal.aborted).toBe(true);
@@ -323,7 +318,7 @@ describe('account deletion', () => {
   it('asks for a successor first', async () => {
     await renderDeletion();
 
-    await pressControl('Delete my account');
+    await pressButton('Delete my account');
 
     await expectText('Choose who takes over each space you created.');
   });
@@ -331,12 +326,12 @@ describe('account deletion', () => {
   it('names the space that goes, sends the choices and signs out', async () => {
     const { server } = await renderDeletion();
 
-    await pressControl(/Choose who takes over/);
-    await pressControl(/Wei/, 'radio');
-    await pressControl(/Delete them too/, 'radio');
-    await pressControl('Delete my account');
+    await pressButton(/Choose who takes over/);
+    await pressControl('radio', /Wei/);
+    await pressControl('radio', /Delete them too/);
+    await pressButton('Delete my account');
     await expectText(/Chen cousins will be deleted too/);
-    await pressControl('Delete');
+    await pressButton('Delete');
 
     await expectText('Your account has been deleted.');
     expect(screen.getByText('Continue with email')).toBeOnTheScreen();
