@@ -3,7 +3,7 @@ import { ApiOkResponse, ApiProduces } from '@nestjs/swagger';
 import type { FastifyReply } from 'fastify';
 
 import { CurrentUser, type UserContext } from '../http/request-context.ts';
-import { Returns, ReturnsNoContent } from '../http/route-decorators.ts';
+import { BINARY_SCHEMA, Returns, ReturnsNoContent } from '../http/route-decorators.ts';
 import { AccountDeletionService } from './account-deletion.service.ts';
 import { ExportService } from './export/export.service.ts';
 import {
@@ -33,7 +33,7 @@ export class AccountDataController {
 
   @Get('export')
   @ApiProduces('application/zip')
-  @ApiOkResponse({ schema: { type: 'string', format: 'binary' } })
+  @ApiOkResponse({ schema: BINARY_SCHEMA })
   async downloadExport(
     @CurrentUser() user: UserContext,
     @Query({ schema: exportQuerySchema }) query: ExportQuery,

@@ -9,17 +9,14 @@ import { persons } from '../db/schema/tree.ts';
 import { getBlockId } from '../domain/safety.ts';
 import { toBirthdayFields } from '../domain/tree/person.ts';
 import { reconcileMedia } from '../media/storage-accounting.ts';
+import { listSpaceIds } from '../spaces/spaces.repository.ts';
 import type { SpaceWrite } from '../sync/space-write.ts';
 import { updatePerson } from '../tree/persons.repository.ts';
 import type { SpaceDeparture } from './settings.schemas.ts';
 
 /** Lists the spaces that the user is in or has left. */
-export async function listJoinedSpaceIds(db: Executor, userId: string): Promise<string[]> {
-  const rows = await db
-    .select({ spaceId: memberships.spaceId })
-    .from(memberships)
-    .where(eq(memberships.userId, userId));
-  return rows.map(({ spaceId }) => spaceId);
+export function listJoinedSpaceIds(db: Executor, userId: string): Promise<string[]> {
+  return listSpaceIds(db, memberships, eq(memberships.userId, userId));
 }
 
 /** Lists the `block` records that name the user: one in each space of each person who blocked them. */

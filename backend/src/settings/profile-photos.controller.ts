@@ -4,12 +4,10 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import { MAX_PHOTO_BYTES } from '../domain/media-limits.ts';
 import { CurrentUser, type UserContext } from '../http/request-context.ts';
-import { IdParam, ReturnsNoContent } from '../http/route-decorators.ts';
+import { BINARY_SCHEMA, IdParam, ReturnsNoContent } from '../http/route-decorators.ts';
 import { receiveUpload } from '../media/receive-upload.ts';
 import { TemporaryDirectories } from '../media/temporary-directories.ts';
 import { ProfilePhotosService } from './profile-photos.service.ts';
-
-const BINARY_SCHEMA = { type: 'string', format: 'binary' };
 
 @Controller('profile-photos')
 export class ProfilePhotosController {

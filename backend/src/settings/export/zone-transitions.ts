@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '../../domain/local-date.ts';
+import { DAY_MS, getDatePart, MINUTE_MS } from '../../domain/local-date.ts';
 import { getOffsetMs } from '../../domain/time-zone.ts';
 
 /** No zone changes its offset twice within this time. */
@@ -62,6 +62,6 @@ export function listAffectedDates(
     new Date(epochMs + offsetMs).toISOString().slice(0, 16);
   const start = formatWallClock(Math.min(offsetBeforeMs, offsetAfterMs));
   const end = formatWallClock(Math.max(offsetBeforeMs, offsetAfterMs));
-  const dates = new Set([start.slice(0, 10), end.slice(0, 10)]);
+  const dates = new Set([getDatePart(start), getDatePart(end)]);
   return [...dates].filter((date) => `${date}T${time}` >= start && `${date}T${time}` < end);
 }
