@@ -20,7 +20,7 @@ import { findChat, listChatStates } from './chats.repository.ts';
 import { findMessage } from './messages.repository.ts';
 
 const NOTIFY_MESSAGE_JOB = {
-  name: 'notifyMessage',
+  name: 'notify_message',
   payloadSchema: z.object({ spaceId: idSchema, messageId: idSchema }),
 };
 
