@@ -11,7 +11,7 @@ const sharedOptions = {
     '^@domain/(.*)$': '<rootDir>/backend/src/domain/$1',
     '^@test/(.*)$': '<rootDir>/test/$1',
   },
-  modulePathIgnorePatterns: ['<rootDir>/dev/dist'],
+  modulePathIgnorePatterns: ['<rootDir>/dev/dist', '<rootDir>/dev/minified'],
   // These packages are published as ES modules, Flow or TypeScript.
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation))',

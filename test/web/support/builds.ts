@@ -30,6 +30,13 @@ export const PREVIEW_BUILD: Build = {
   outputDirectory: 'dev/dist',
 };
 
+/** For benchmarks. Tests use the unminified build, whose stack traces are readable. */
+export const MINIFIED_PREVIEW_BUILD: Build = {
+  ...PREVIEW_BUILD,
+  npmArguments: ['run', 'export:minified', '--workspace', 'dev'],
+  outputDirectory: 'dev/minified/dist',
+};
+
 export const SERVER_BUILD: Build = {
   npmArguments: ['run', 'build:dev', '--prefix', 'backend'],
   inputPaths: [

@@ -80,6 +80,20 @@ export class DevApi {
     return { spaceId, relativeIds, ...Object.fromEntries(entries) };
   }
 
+  /** Fills a space with ten years of data. `relative` is its second member. */
+  async generateSpace(size: string) {
+    const { spaceId } = await this.sendRequest<{ spaceId: string }>(
+      'POST',
+      '/dev/generated-spaces',
+      { size },
+    );
+    const relative = await this.connectUser({
+      email: `member2@${size}.example`,
+      displayName: 'Relative',
+    });
+    return { spaceId, creatorEmail: `member1@${size}.example`, relative };
+  }
+
   listSentMail(to: string): Promise<SentMail[]> {
     return this.sendRequest('GET', `/dev/mail?to=${encodeURIComponent(to)}`);
   }

@@ -63,8 +63,8 @@ async function waitUntilHealthy(url: string, isRunning: () => boolean): Promise<
 }
 
 /** Serves the exported preview. Paths without a file get index.html, so deep links load. */
-export function startPreviewServer(): Promise<RunningServer> {
-  const directory = resolveRepositoryPath(PREVIEW_BUILD.outputDirectory);
+export function startPreviewServer(build = PREVIEW_BUILD): Promise<RunningServer> {
+  const directory = resolveRepositoryPath(build.outputDirectory);
   return listenOnFreePort(sirv(directory, { single: true, etag: true }));
 }
 
