@@ -1,7 +1,8 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
 import { vars } from 'nativewind';
 import { useMemo } from 'react';
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin has no mapping for `MD3LightTheme`, so that name would bundle all of Paper.
+import { configureFonts, DefaultTheme as PaperTheme, type MD3Theme } from 'react-native-paper';
 
 import type { Theme } from './createTheme';
 import { useTheme } from './ThemeContext';
@@ -18,13 +19,13 @@ export function createVariableStyle({ colors, radii }: Theme) {
 
 export function createPaperTheme({ colors, radii, typography }: Theme): MD3Theme {
   return {
-    ...MD3LightTheme,
+    ...PaperTheme,
     roundness: radii.tile,
     fonts: configureFonts({
       config: { fontFamily: typography.body.fontFamily, fontWeight: '400' },
     }),
     colors: {
-      ...MD3LightTheme.colors,
+      ...PaperTheme.colors,
       primary: colors.primary,
       onPrimary: colors.inverse,
       primaryContainer: colors.primaryTint,
