@@ -1,11 +1,15 @@
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 
 import type { Language } from '@domain/fields';
 
 import { getLanguage, i18n } from './i18n';
 
+function subscribeToLanguage(listener: () => void): () => void {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}
+
 /** Returns the interface language, and renders again when it changes. */
 export function useLanguage(): Language {
-  useTranslation(undefined, { i18n });
-  return getLanguage();
+  return useSyncExternalStore(subscribeToLanguage, getLanguage);
 }

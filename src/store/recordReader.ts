@@ -44,6 +44,7 @@ export class RecordReader {
     type: Type,
     query: RecordQuery = {},
   ): Promise<StoredRecord<Type>[]> {
+    if (query.ids?.length === 0) return [];
     const { order = 'asc', limit = -1 } = query;
     // Unary plus keeps SQLite from scanning the sort index when a filter has a better one.
     const sortKey =

@@ -20,6 +20,7 @@ import {
 } from './notificationState';
 import { reconcileReminders } from './reconcileReminders';
 import { showStoredNotifications } from './storedNotifications';
+import { yieldToScreens } from './yieldToScreens';
 
 const REMINDER_TOPICS: Topic[] = ['memo', 'occurrenceState', 'memoSubscription', 'member'];
 
@@ -30,7 +31,10 @@ export function runInBackground(task: Promise<unknown>): void {
 
 /** Keeps the phone's notifications in step with one sign-in, in the app and the background task. */
 export class NotificationScheduler {
-  private readonly reconcile = this.createTask(() => this.runReconcile());
+  private readonly reconcile = this.createTask(async () => {
+    await yieldToScreens();
+    if (!this.isStopped) await this.runReconcile();
+  });
   private readonly showStored = this.createTask(() =>
     showStoredNotifications(this.adapters.notifications, this.session),
   );

@@ -34,9 +34,9 @@ export async function readLastSequence(reader: RecordReader, chatId: string): Pr
 async function readChatSummary(
   reader: RecordReader,
   chat: StoredRecord<'chat'>,
+  state: StoredRecord<'chatState'> | undefined,
   viewer: ChatViewer,
 ): Promise<ChatSummary> {
-  const state = await reader.findRecord('chatState', getChatStateId(chat.id, viewer.userId));
   const newestFirst = { groupKeys: [chat.id], order: 'desc' } as const;
   const [lastMessage = null] = await reader.listRecords('message', {
     ...newestFirst,
@@ -46,7 +46,9 @@ async function readChatSummary(
     ],
     limit: 1,
   });
-  const messagesPastCursor = state
+  // An unsent message has `sequence` 0, and can follow unread ones.
+  const lastSequence = lastMessage?.sequence || Infinity;
+  const messagesPastCursor = state && lastSequence > state.readSequence
     ? await reader.listRecords('message', {
         ...newestFirst,
         sortFrom: formatSequenceKey(state.readSequence + 1),
@@ -72,7 +74,13 @@ export async function listChatSummaries(
 ): Promise<ChatSummary[]> {
   const viewer = await readChatViewer(reader, userId);
   const chats = await reader.listRecords('chat');
-  const summaries = await Promise.all(chats.map((chat) => readChatSummary(reader, chat, viewer)));
+  const states = await reader.listRecords('chatState', {
+    ids: chats.map(({ id }) => getChatStateId(id, userId)),
+  });
+  const statesByChatId = new Map(states.map((state) => [state.chatId, state]));
+  const summaries = await Promise.all(
+    chats.map((chat) => readChatSummary(reader, chat, statesByChatId.get(chat.id), viewer)),
+  );
   const getActivityMs = ({ chat, lastMessage }: ChatSummary) =>
     Date.parse(lastMessage?.sentAt ?? chat.createdAt);
   return summaries.sort((a, b) => getActivityMs(b) - getActivityMs(a));

@@ -156,7 +156,8 @@ export async function searchMemos(
   { today, zone, pageCount }: Pick<AgendaQuery, 'today' | 'zone' | 'pageCount'>,
 ) {
   const limit = pageCount * PAGE_SIZE;
-  const oneOffQuery = { search, limit, groupKeys: [MEMO_GROUPS.open, MEMO_GROUPS.closed] };
+  // Unlike `groupKeys`, a condition lets SQLite read in date order and stop at the limit.
+  const oneOffQuery = { search, limit, condition: ['group_key != ?', MEMO_GROUPS.series] } as const;
   const [series, laterMemos, earlierMemos] = await Promise.all([
     reader.listRecords('memo', { search, limit, groupKeys: [MEMO_GROUPS.series], order: 'desc' }),
     reader.listRecords('memo', { ...oneOffQuery, sortFrom: today }),

@@ -1,3 +1,5 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { memo as memoize } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MemoOccurrence } from '@domain/memos/memo-occurrences';
@@ -19,8 +21,13 @@ interface Props {
   showsDate: boolean;
 }
 
+/** Each read builds new objects, and an inserted row defeats the query's sharing by index. */
+function arePropsEqual(previous: Props, next: Props): boolean {
+  return replaceEqualDeep(previous, next) === previous;
+}
+
 /** One occurrence in a list, which one tap marks done. */
-export function OccurrenceRow({ occurrence, clock, showsDate }: Props) {
+export const OccurrenceRow = memoize(function OccurrenceRow({ occurrence, clock, showsDate }: Props) {
   const { t } = useTranslation('memos');
   const navigation = useAppNavigation();
   const { userId } = useSession();
@@ -70,4 +77,4 @@ export function OccurrenceRow({ occurrence, clock, showsDate }: Props) {
       onPress={openDetail}
     />
   );
-}
+}, arePropsEqual);
