@@ -39,8 +39,10 @@ export class LocalDatabase implements SqlReader {
   ): Promise<LocalDatabase> {
     // secure_delete overwrites freed pages, so that recalled text does not remain in the file.
     // recursive_triggers makes `insert or replace` fire delete triggers.
+    // A first-load page changes index pages all over the file, more than the default 2 MB cache holds.
     await connection.execAsync(
-      'pragma journal_mode = wal; pragma secure_delete = on; pragma recursive_triggers = on',
+      `pragma journal_mode = wal; pragma secure_delete = on; pragma recursive_triggers = on;
+       pragma cache_size = -16000; pragma temp_store = memory`,
     );
     const database = new LocalDatabase(connection);
     const [row] = await database.runStatement<{ user_version: number }>('pragma user_version');

@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { listLatestMessageChanges } from '../chat/message-history.repository.ts';
 import { Database } from '../db/database.ts';
 import { formatCursor, parseCursor } from '../domain/cursor.ts';
+import { FIRST_LOAD_ORDER } from '../domain/first-load.ts';
 import { ApiError } from '../errors/api-error.ts';
 import type { MemberContext } from '../http/request-context.ts';
 import { getSpace } from '../spaces/spaces.repository.ts';
@@ -13,10 +14,9 @@ import {
   toChange,
 } from './changes.repository.ts';
 import type { RecordKeys, SnapshotQuery } from './feed.schemas.ts';
-import { ON_DEMAND_TYPES, RECORD_TYPES, type Change } from './record-types.ts';
+import type { Change } from './record-types.ts';
 
 const PAGE_SIZE = 1000;
-const FIRST_LOAD_TYPES = RECORD_TYPES.filter((type) => !ON_DEMAND_TYPES.includes(type));
 
 @Injectable()
 export class FeedService {
@@ -52,23 +52,30 @@ export class FeedService {
     };
   }
 
-  /** Pages the live records by type, each type newest first, then each chat's latest messages. */
+  /** Pages the live records by type, each newest first. Of messages it holds only each chat's latest. */
   async listSnapshot(member: MemberContext, query: SnapshotQuery) {
     const { db } = this.database;
     const cursor = formatCursor(await getSpace(db, member.spaceId));
-    const firstTypeIndex = query.type ? Math.max(FIRST_LOAD_TYPES.indexOf(query.type), 0) : 0;
+    const firstTypeIndex = query.type ? FIRST_LOAD_ORDER.indexOf(query.type) : 0;
     const changes: Change[] = [];
+    let latestMessages: Change[] = [];
     let beforeVersion = query.beforeVersion ?? Number.MAX_SAFE_INTEGER;
 
-    for (const type of FIRST_LOAD_TYPES.slice(firstTypeIndex)) {
+    for (const type of FIRST_LOAD_ORDER.slice(firstTypeIndex)) {
+      if (type === 'message') {
+        latestMessages = await listLatestMessageChanges(db, member);
+        continue;
+      }
       const limit = PAGE_SIZE - changes.length;
       changes.push(...(await listVisibleChanges(db, member, { type, beforeVersion, limit })));
       const lastChange = changes[PAGE_SIZE - 1];
-      if (lastChange) return { changes, cursor, next: { type, beforeVersion: lastChange.version } };
+      if (lastChange) {
+        const next = { type, beforeVersion: lastChange.version };
+        return { changes: [...changes, ...latestMessages], cursor, next };
+      }
       beforeVersion = Number.MAX_SAFE_INTEGER;
     }
-    changes.push(...(await listLatestMessageChanges(db, member)));
-    return { changes, cursor, next: null };
+    return { changes: [...changes, ...latestMessages], cursor, next: null };
   }
 
   /** After a restore, tells a device which of its records the server lost, as opposed to deleted. */

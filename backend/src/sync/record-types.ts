@@ -9,7 +9,7 @@ import { SPACES_RECORDS } from '../spaces/spaces.records.ts';
 import { TREE_RECORDS } from '../tree/tree.records.ts';
 import { versionSchema } from './write-schemas.ts';
 
-/** Every record type of the change feed, in first-load order. */
+/** Every record type of the change feed. `FIRST_LOAD_ORDER` lists them too. */
 export const RECORD_SCHEMAS = {
   ...SPACES_RECORDS,
   ...TREE_RECORDS,
@@ -24,9 +24,6 @@ export type RecordType = keyof typeof RECORD_SCHEMAS;
 export type RecordOf<Type extends RecordType> = z.infer<(typeof RECORD_SCHEMAS)[Type]>;
 
 export const RECORD_TYPES = Object.keys(RECORD_SCHEMAS) as RecordType[];
-
-/** Types that a first load leaves out, because their feature pages them on demand. */
-export const ON_DEMAND_TYPES: readonly string[] = ['message'];
 
 export const changeSchema = z
   .union(

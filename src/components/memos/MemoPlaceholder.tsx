@@ -14,7 +14,7 @@ interface Props {
 export function MemoPlaceholder({ query }: Props) {
   const { t } = useTranslation(['memos', 'common']);
   const navigation = useAppNavigation();
-  const isSpaceLoaded = useIsSpaceLoaded();
+  const isSpaceLoaded = useIsSpaceLoaded('memoEvent');
 
   function renderContent() {
     if (query.isError) return <ErrorState onRetry={() => void query.refetch()} />;

@@ -36,7 +36,7 @@ export function useSpaceMembers(): ChatMember[] {
 export function useChat(chatId: string) {
   const { t } = useTranslation('chat');
   const { userId } = useSession();
-  const isSpaceLoaded = useIsSpaceLoaded();
+  const isSpaceLoaded = useIsSpaceLoaded('message');
   const spaceMembers = useSpaceMembers();
   const chatQuery = useRecord('chat', chatId);
   const stateQuery = useRecord('chatState', getChatStateId(chatId, userId));

@@ -8,7 +8,7 @@ export function useBalances() {
   return useSpaceQuery({
     key: ['balances'],
     topics: ['ledgerEntry'],
-    isEnabled: useIsSpaceLoaded(),
+    isEnabled: useIsSpaceLoaded('ledgerEntry'),
     readData: async (reader) => {
       const balances = await listBalances(reader);
       return { balances, repayments: planRepayments(balances) };

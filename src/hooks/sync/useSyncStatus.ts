@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import { isTypeLoaded, type FirstLoadType } from '@domain/first-load';
 import { useSession } from '@src/hooks/auth/useSession';
 import { useSpaceId } from '@src/hooks/spaces/useSpaceId';
 import { findSpaceState } from '@src/store/spaceStateTable';
@@ -16,14 +17,17 @@ export function useIsServerDiskFull(): boolean {
   return useStore(useSession().sync.uploader.diskFullStore, ({ mediaId }) => mediaId !== null);
 }
 
-/** False while the open space's first load is running, when an empty list may not be empty. */
-export function useIsSpaceLoaded(): boolean {
+/** False until the open space's first load has passed `lastType`: an empty list may not be empty. */
+export function useIsSpaceLoaded(lastType: FirstLoadType): boolean {
   const spaceId = useSpaceId();
   const query = useDatabaseQuery({
-    key: ['isSpaceLoaded'],
+    key: ['isSpaceLoaded', lastType],
     spaceId,
     topics: ['spaceState'],
-    readData: async (database) => (await findSpaceState(database, spaceId))?.nextPage === null,
+    readData: async (database) => {
+      const state = await findSpaceState(database, spaceId);
+      return state !== undefined && isTypeLoaded(lastType, state.nextPage);
+    },
   });
   return query.data ?? false;
 }

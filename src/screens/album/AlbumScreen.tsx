@@ -34,7 +34,7 @@ export function AlbumScreen() {
   const { t } = useTranslation(['album', 'common']);
   const navigation = useAppNavigation();
   const { space, isAdmin } = useSpace();
-  const isSpaceLoaded = useIsSpaceLoaded();
+  const isSpaceLoaded = useIsSpaceLoaded('albumItem');
   const listRef = useRef<AlbumListHandle>(null);
   const [query, setQuery] = useState('');
   const [openSheet, setOpenSheet] = useState<'menu' | 'months' | null>(null);

@@ -30,7 +30,7 @@ export function ChatListScreen() {
   const { t } = useTranslation(['chat', 'common']);
   const navigation = useAppNavigation();
   const { data: summaries, isError, refetch } = useChatSummaries(useSpaceId());
-  const isSpaceLoaded = useIsSpaceLoaded();
+  const isSpaceLoaded = useIsSpaceLoaded('message');
   const refreshProps = useRefreshProps();
   const openNewGroup = () => navigation.navigate('NewGroup');
 

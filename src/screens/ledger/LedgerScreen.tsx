@@ -33,7 +33,7 @@ export function LedgerScreen() {
 
   const view = { shared, month: chosenMonth ?? currentMonth };
   const query = useLedgerMonth(view);
-  const data = useIsSpaceLoaded() ? query.data : undefined;
+  const data = useIsSpaceLoaded('ledgerEntry') ? query.data : undefined;
   const monthName = formatMonthYear(view.month);
   const closeSheet = () => setOpenSheet(null);
   const openBudget = () => setOpenSheet('budget');

@@ -17,7 +17,7 @@ export function LedgerSummaryScreen({ route: { params } }: ScreenProps<'LedgerSu
   const { t } = useTranslation('ledger');
   const [month, setMonth] = useState(params.month);
   const query = useLedgerMonth({ shared: params.shared, month }, TREND_MONTH_COUNT);
-  const data = useIsSpaceLoaded() ? query.data : undefined;
+  const data = useIsSpaceLoaded('ledgerEntry') ? query.data : undefined;
   return (
     <Screen
       header={

@@ -16,7 +16,7 @@ export function TreeScreen() {
   const { t } = useTranslation('tree');
   const navigation = useAppNavigation();
   const { people, viewer, directory, isError, refetch } = usePeople();
-  const isSpaceLoaded = useIsSpaceLoaded();
+  const isSpaceLoaded = useIsSpaceLoaded('customTerm');
   const [isListShown, setIsListShown] = useState(false);
   const openProfile = useCallback(
     (personId: string) => navigation.navigate('Profile', { personId }),

@@ -48,13 +48,14 @@ async function readChatSummary(
   });
   // An unsent message has `sequence` 0, and can follow unread ones.
   const lastSequence = lastMessage?.sequence || Infinity;
-  const messagesPastCursor = state && lastSequence > state.readSequence
-    ? await reader.listRecords('message', {
-        ...newestFirst,
-        sortFrom: formatSequenceKey(state.readSequence + 1),
-        limit: UNREAD_SCAN_LIMIT,
-      })
-    : [];
+  const messagesPastCursor =
+    state && lastSequence > state.readSequence
+      ? await reader.listRecords('message', {
+          ...newestFirst,
+          sortFrom: formatSequenceKey(state.readSequence + 1),
+          limit: UNREAD_SCAN_LIMIT,
+        })
+      : [];
   const unreadMessages = messagesPastCursor.filter((message) => countsAsUnread(message, viewer));
   return {
     chat,

@@ -22,7 +22,7 @@ export function AgendaView({ header }: Props) {
   const navigation = useAppNavigation();
   const clock = useClock();
   const { query, ...agendaProps } = useAgenda(clock);
-  const isSpaceLoaded = useIsSpaceLoaded();
+  const isSpaceLoaded = useIsSpaceLoaded('memo');
   const { data: hasMemos } = useSpaceQuery({
     key: ['hasMemos'],
     topics: ['memo'],

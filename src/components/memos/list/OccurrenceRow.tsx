@@ -27,7 +27,11 @@ function arePropsEqual(previous: Props, next: Props): boolean {
 }
 
 /** One occurrence in a list, which one tap marks done. */
-export const OccurrenceRow = memoize(function OccurrenceRow({ occurrence, clock, showsDate }: Props) {
+export const OccurrenceRow = memoize(function OccurrenceRow({
+  occurrence,
+  clock,
+  showsDate,
+}: Props) {
   const { t } = useTranslation('memos');
   const navigation = useAppNavigation();
   const { userId } = useSession();
