@@ -200,6 +200,16 @@ describe('capacity', () => {
     expect((await confirmJoin(invitee, { token })).status).toBe('joined');
   });
 
+  it('refuses on a lapsed plan that stores more than the free plan allows', async () => {
+    const { spaceId, creator } = await server.createSpace('household');
+    const { token } = await createLink(creator, spaceId);
+    await server.applyWrite(spaceId, (write) =>
+      write.updateSpace({ storageUsedBytes: 2e9, planExpiresAt: new Date(0) }),
+    );
+
+    expect((await confirmJoin(await server.createUser(), { token })).code).toBe('PLAN_FULL');
+  });
+
   it('is checked again at approval, and the request keeps waiting', async () => {
     const { spaceId, admin, invitee, token, path } = await createRequestFamily();
     await server.app.get(SpacePlansService).setPlan(spaceId, 'free', null);

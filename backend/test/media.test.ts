@@ -69,6 +69,24 @@ describe('POST /media', () => {
     expect(await listStoredFiles(server, spaceId)).toHaveLength(2);
   });
 
+  it('refuses an upload to a lapsed space with more members than the free plan allows', async () => {
+    const { spaceId, creator } = await server.createFamily();
+    await server.applyWrite(spaceId, (write) => write.updateSpace({ planExpiresAt: new Date(0) }));
+
+    const response = await sendUpload(creator, spaceId, createVideo());
+
+    expect(response.json().code).toBe('PLAN_LAPSED');
+  });
+
+  it('accepts an upload to a lapsed space within the free limits', async () => {
+    const { spaceId, creator } = await server.createSpace('household');
+    await server.applyWrite(spaceId, (write) => write.updateSpace({ planExpiresAt: new Date(0) }));
+
+    const response = await sendUpload(creator, spaceId, createVideo());
+
+    expect(response.json().kind).toBe('video');
+  });
+
   it('applies the free limit once the plan has lapsed', async () => {
     const { spaceId, creator } = await server.createSpace('household');
     await server.applyWrite(spaceId, (write) =>

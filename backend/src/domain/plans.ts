@@ -29,3 +29,16 @@ export function getActivePlan({ plan, planExpiresAt }: Subscription, now: Date):
 export function getPlanLimits(subscription: Subscription, now: Date): PlanLimits {
   return PLAN_LIMITS[getActivePlan(subscription, now)];
 }
+
+/** In this state both joins and uploads are refused, whichever of the two limits is exceeded. */
+export function isLapsedOverLimit(
+  space: Subscription & { storageUsedBytes: number },
+  memberCount: number,
+  now: Date,
+): boolean {
+  const { memberLimit, storageLimitBytes } = PLAN_LIMITS.free;
+  return (
+    getActivePlan(space, now) !== space.plan &&
+    (memberCount > memberLimit || space.storageUsedBytes > storageLimitBytes)
+  );
+}

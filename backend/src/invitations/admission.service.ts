@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 
 import { getUser } from '../accounts/users.repository.ts';
 import type { InvitationRow } from '../db/schema/invitations.ts';
-import { getPlanLimits } from '../domain/plans.ts';
+import { getPlanLimits, isLapsedOverLimit } from '../domain/plans.ts';
 import { ApiError, requireFound } from '../errors/api-error.ts';
 import { listActiveMembers } from '../spaces/memberships.repository.ts';
 import { SpacesService } from '../spaces/spaces.service.ts';
@@ -21,6 +21,8 @@ export async function assertCapacity({ db, space, now }: SpaceWrite): Promise<vo
       `memberCount ${memberCount} reaches memberLimit ${memberLimit}`,
     );
   }
+  if (isLapsedOverLimit(space, memberCount, now))
+    throw new ApiError('PLAN_FULL', `spaceId ${space.id} has lapsed over its limits`);
 }
 
 /** The last step of every way into a space. */

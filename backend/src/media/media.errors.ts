@@ -1,6 +1,7 @@
 /** HTTP status by error code. */
 export const MEDIA_ERROR_STATUSES = {
   MEDIA_MISSING: 409,
+  PLAN_LAPSED: 409,
   STORAGE_FULL: 409,
   MEDIA_TOO_LARGE: 413,
   MEDIA_UNSUPPORTED: 415,

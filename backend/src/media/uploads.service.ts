@@ -8,9 +8,10 @@ import { getUser } from '../accounts/users.repository.ts';
 import { Database, getSingleRow, type Executor } from '../db/database.ts';
 import { mediaFiles, type MediaRow } from '../db/schema/media.ts';
 import { DAY_MS } from '../domain/local-date.ts';
+import { isLapsedOverLimit } from '../domain/plans.ts';
 import { ApiError, requireFound } from '../errors/api-error.ts';
 import { cancelJob, enqueueJob } from '../jobs/job-queue.ts';
-import { findActiveMembership } from '../spaces/memberships.repository.ts';
+import { findActiveMembership, listActiveMembers } from '../spaces/memberships.repository.ts';
 import { getSpace } from '../spaces/spaces.repository.ts';
 import type { SpaceWrite } from '../sync/space-write.ts';
 import { SpaceWriter } from '../sync/space-writer.ts';
@@ -55,7 +56,10 @@ export class UploadsService {
     const { timeZone } = await getUser(db, identity.uploaderId);
     const media = await processUpload(files, timeZone);
     // Checked again under the lock; checking here avoids storing a file that cannot fit.
-    assertStorageAvailable(await getSpace(db, identity.spaceId), media.byteCount, new Date());
+    const space = await getSpace(db, identity.spaceId);
+    assertStorageAvailable(space, media.byteCount, new Date());
+    if (isLapsedOverLimit(space, (await listActiveMembers(db, space.id)).length, new Date()))
+      throw new ApiError('PLAN_LAPSED', `spaceId ${space.id} has lapsed over its limits`);
 
     // The objects are scheduled for deletion before they exist, and the write that records them
     // cancels the job, so neither a failure nor a crash leaves a file behind.

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { isLapsedOverLimit } from '@domain/plans';
 import { usePlanUsage } from '@src/hooks/settings/usePlanUsage';
 import { useSpace } from '@src/hooks/spaces/useSpace';
 import { useFormat } from '@src/i18n';
@@ -34,10 +35,9 @@ export function CurrentPlan() {
     );
 
   const date = space.planExpiresAt && formatDate(space.planExpiresAt);
-  const pausedActivity = getPausedActivity(
-    members.length >= memberLimit,
-    storageUsedBytes >= storageLimitBytes,
-  );
+  const pausedActivity = isLapsedOverLimit(space, members.length, new Date())
+    ? 'both'
+    : getPausedActivity(members.length >= memberLimit, storageUsedBytes >= storageLimitBytes);
   const notice = [
     hasLapsed && t('plan.lapsed', { plan: t(`plan.names.${space.plan}`), date }),
     pausedActivity && t(`plan.paused.${pausedActivity}`),

@@ -281,6 +281,7 @@ describe('memo detail', () => {
 
     expect(await screen.findByText('Confirmed by you')).toBeOnTheScreen();
     expect(screen.getByText('Done by Wei')).toBeOnTheScreen();
+    expect(screen.getByText(/^Husband · /)).toBeOnTheScreen();
   });
 
   it('lets the viewer take an unassigned memo', async () => {

@@ -138,7 +138,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
             {CONTENT_CHOICES.map((choice) => (
               <ListRow
                 key={choice}
-                icon={choice === contentChoice ? 'radio-button-on' : 'radio-button-off'}
+                icon={choice === 'keep' ? 'people-outline' : 'trash-outline'}
                 title={t(`deletion.${choice}`)}
                 subtitle={t(`deletion.${choice}Hint`)}
                 isChecked={choice === contentChoice}
