@@ -57,6 +57,8 @@ export function createDateFormatter(locale: string, uses24HourClock: boolean, t:
   // Intl calls cross into native code on Hermes, so both formatters and their results are cached.
   const intlFormats = new Map<DateStyle, Intl.DateTimeFormat>();
   const results = new Map<string, string>();
+  // The Chinese long style differs only by a second word for the weekday (星期二 for 周二).
+  const longDayWidth = locale.startsWith('zh') ? 'short' : 'long';
 
   function formatTimestamp(timestamp: number, style: DateStyle): string {
     const cacheKey = `${style}:${timestamp}`;
@@ -111,7 +113,8 @@ export function createDateFormatter(locale: string, uses24HourClock: boolean, t:
     formatShortDay: (value: DateInput, now: DateInput = new Date()) =>
       formatDay(value, 'short', now),
     /** "Tuesday 12 January", with the year when it differs from that of `now`. */
-    formatLongDay: (value: DateInput, now: DateInput = new Date()) => formatDay(value, 'long', now),
+    formatLongDay: (value: DateInput, now: DateInput = new Date()) =>
+      formatDay(value, longDayWidth, now),
     /** "12 Jan 2027". */
     formatDate: (value: DateInput) => formatTimestamp(getDayTimestamp(value), 'date'),
     /** "Today, 17:00". */

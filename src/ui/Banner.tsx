@@ -11,7 +11,8 @@ const VARIANTS = {
   offline: { tone: 'warning', icon: 'cloud-offline-outline' },
   warning: { tone: 'warning', icon: 'warning-outline' },
   danger: { tone: 'danger', icon: 'alert-circle-outline' },
-  info: { tone: 'primary', icon: 'information-circle-outline' },
+  // The heritage theme's primary colour is red, which would read as an error.
+  info: { tone: 'teal', icon: 'information-circle-outline' },
   success: { tone: 'success', icon: 'checkmark-circle-outline' },
 } as const;
 

@@ -49,7 +49,7 @@ export function Button({
       <View
         className={`flex-row items-center justify-center border ${
           isLarge
-            ? 'min-h-[52px] gap-2 rounded-button px-5 py-2'
+            ? 'min-h-[52px] gap-2 rounded-button px-4 py-2'
             : 'min-h-9 min-w-11 gap-1.5 rounded-chip px-3.5 py-1'
         }`}
         style={surfaceStyle}

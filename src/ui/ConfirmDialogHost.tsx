@@ -33,7 +33,7 @@ export function ConfirmDialogHost() {
           <Animated.View style={[{ width: '100%', maxWidth: 340, flexShrink: 1 }, transitionStyle]}>
             <View role="alertdialog" className="shrink gap-2 rounded-sheet bg-surface p-5">
               <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 pb-3 pt-1">
-                <Text role="heading" variant="heroTitle" className="text-center">
+                <Text role="heading" variant="barTitle" className="text-center">
                   {request.title}
                 </Text>
                 {Boolean(request.message) && (

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Button } from './Button';
 import { Illustration, type IllustrationName } from './Illustration';
 import type { LabelledAction } from './labelledAction';
+import { MIN_TALL_WINDOW_HEIGHT } from './layout';
 import { Text } from './Text';
 
 interface Props {
@@ -18,9 +19,6 @@ interface Props {
   isCompact?: boolean;
   className?: string;
 }
-
-/** In a shorter window the drawing and the margins shrink, so that the action stays in view. */
-const MIN_TALL_WINDOW_HEIGHT = 700;
 
 /** A drawing, one sentence and one action. It centres itself in the space that it is given. */
 export function EmptyState({
@@ -38,7 +36,7 @@ export function EmptyState({
     <View
       className={`grow items-center justify-center gap-4 px-4 ${isDense ? 'py-5' : 'pb-16 pt-8'} ${className}`}
     >
-      <Illustration name={illustration} size={isDense ? 104 : 164} />
+      <Illustration name={illustration} size={isCompact ? 104 : undefined} />
       <View className="w-full max-w-80 gap-1.5">
         <Text role="heading" variant={isCompact ? 'barTitle' : 'heroTitle'} className="text-center">
           {title}

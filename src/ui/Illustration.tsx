@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G } from 'react-native-svg';
 
 import { useTheme } from '@src/theme';
@@ -18,6 +18,7 @@ import { SproutDrawing } from './illustrations/SproutDrawing';
 import { StorageDrawing } from './illustrations/StorageDrawing';
 import { TreeDrawing } from './illustrations/TreeDrawing';
 import { WaitingDrawing } from './illustrations/WaitingDrawing';
+import { MIN_TALL_WINDOW_HEIGHT } from './layout';
 
 const DRAWINGS = {
   album: AlbumDrawing,
@@ -41,16 +42,19 @@ export type IllustrationName = keyof typeof DRAWINGS;
 
 interface Props {
   name: IllustrationName;
+  /** Defaults to 164, or to 120 in a short window. */
   size?: number;
 }
 
 /** A small decorative drawing in the theme's colours, on a tinted disc. */
-export function Illustration({ name, size = 164 }: Props) {
+export function Illustration({ name, size }: Props) {
+  const isWindowShort = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
+  const diameter = size ?? (isWindowShort ? 120 : 164);
   const { colors } = useTheme();
   const Drawing = DRAWINGS[name];
   return (
     <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 160 160">
+      <Svg width={diameter} height={diameter} viewBox="0 0 160 160">
         <Circle cx={80} cy={80} r={80} fill={colors.primaryTint} />
         <G fill="none" strokeLinecap="round" strokeLinejoin="round">
           <Drawing />

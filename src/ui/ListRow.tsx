@@ -47,7 +47,15 @@ export function ListRow({
     children: (
       <>
         <RowContent {...contentProps} />
-        {isChecked && <Icon name="checkmark" tone="primary" />}
+        {role === 'checkbox' ? (
+          <Icon
+            name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+            size={24}
+            tone={isChecked ? 'primary' : 'muted'}
+          />
+        ) : (
+          isChecked && <Icon name="checkmark" tone="primary" />
+        )}
         {(hasChevron ?? opensScreen) && <Icon name="chevron-forward" size={16} tone="muted" />}
       </>
     ),
@@ -67,7 +75,7 @@ export function ListRow({
         <View {...viewProps} />
       )}
       {Boolean(trailing) && (
-        <View className="min-h-11 flex-row items-center gap-2 pr-3.5">{trailing}</View>
+        <View className="min-h-[50px] flex-row items-center gap-2 py-[3px] pr-3.5">{trailing}</View>
       )}
     </View>
   );

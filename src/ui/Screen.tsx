@@ -64,7 +64,11 @@ export function Screen({
           <View className="flex-1" style={{ paddingBottom: footer ? 0 : bottomInset }}>
             <View className={`flex-1 ${contentClassName}`}>{children}</View>
           </View>
-          {Boolean(footer) && <ScreenFooter bottomInset={bottomInset}>{footer}</ScreenFooter>}
+          {Boolean(footer) && (
+            <ScreenFooter hasDivider bottomInset={bottomInset}>
+              {footer}
+            </ScreenFooter>
+          )}
         </KeyboardAvoidingView>
       )}
       {Boolean(floatingAction) && (

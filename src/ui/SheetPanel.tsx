@@ -68,6 +68,11 @@ export function SheetPanel({
     dragDistance.set(withTiming(0, { duration: TRANSITION_DURATION_MS }));
   }
 
+  const messageText = Boolean(message) && (
+    <Text variant="callout" tone="muted" className={isScrollable ? '-mt-1 px-1' : 'px-5 pb-3'}>
+      {message}
+    </Text>
+  );
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -91,7 +96,7 @@ export function SheetPanel({
             <View className="mr-3 h-1 w-9 self-center rounded-full bg-outline opacity-50" />
             <View className="flex-row items-center justify-end gap-2">
               {Boolean(title) && (
-                <Text role="heading" variant="barTitle" numberOfLines={3} className="flex-1">
+                <Text role="heading" variant="barTitle" numberOfLines={3} className="flex-1 py-1.5">
                   {title}
                 </Text>
               )}
@@ -103,11 +108,6 @@ export function SheetPanel({
                 onPress={onClose}
               />
             </View>
-            {Boolean(message) && (
-              <Text variant="callout" tone="muted" className="-mt-1 pb-2 pr-3">
-                {message}
-              </Text>
-            )}
           </View>
           {isScrollable ? (
             <ScrollView
@@ -115,12 +115,16 @@ export function SheetPanel({
               keyboardShouldPersistTaps="handled"
               contentContainerClassName="gap-3 px-4 pb-4 pt-1"
             >
+              {messageText}
               {children}
             </ScrollView>
           ) : (
-            <View className="flex-1">{children}</View>
+            <View className="flex-1">
+              {messageText}
+              {children}
+            </View>
           )}
-          {Boolean(footer) && <View className="gap-2.5 px-4 pb-3 pt-1">{footer}</View>}
+          {Boolean(footer) && <View className="gap-2.5 px-4 pb-3 pt-2">{footer}</View>}
         </View>
       </Animated.View>
     </KeyboardAvoidingView>

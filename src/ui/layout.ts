@@ -2,6 +2,8 @@ import type { ViewStyle } from 'react-native';
 
 import { spacing } from '@src/theme';
 
+/** In a shorter window, drawings and their margins shrink so that the action stays in view. */
+export const MIN_TALL_WINDOW_HEIGHT = 700;
 export const ADD_BUTTON_SIZE = 56;
 /** Without the bottom safe-area inset. */
 export const TAB_BAR_HEIGHT = 60;

@@ -22,7 +22,7 @@ export function MonthStepper({ month, onChange }: Props) {
         variant="plain"
         label={t('month.previous')}
         onPress={() => onChange(shiftMonth(month, -1))}
-        className="-mr-2"
+        className="-ml-1 -mr-3"
       />
       <Text variant="amount" aria-live="polite">
         {formatMonthYear(month, 'short')}
@@ -32,7 +32,7 @@ export function MonthStepper({ month, onChange }: Props) {
         variant="plain"
         label={t('month.next')}
         onPress={() => onChange(shiftMonth(month, 1))}
-        className="-ml-2"
+        className="-ml-3"
       />
     </View>
   );

@@ -2,6 +2,7 @@ import { use } from 'react';
 
 import { usePhotoSource } from '@src/hooks/settings/usePhotoSource';
 import { SpaceContext } from '@src/hooks/spaces/useSpace';
+import { useSpaces } from '@src/hooks/spaces/useSpaces';
 import { useDatabaseQuery } from '@src/hooks/sync/useDatabaseQuery';
 import type { User } from '@src/lib/api/generated';
 import { RecordReader } from '@src/store/recordReader';
@@ -12,9 +13,10 @@ interface Props {
   size?: number;
 }
 
-/** The signed-in user's avatar, in the colour that they have in the open space, if any. */
+/** The signed-in user's avatar, in the colour that they have in the open or first space. */
 export function UserAvatar({ user, size }: Props) {
-  const userSpace = use(SpaceContext);
+  const spaces = useSpaces();
+  const userSpace = use(SpaceContext) ?? spaces.data?.[0] ?? null;
   const { data: person } = useDatabaseQuery({
     key: ['ownPerson', userSpace?.member.personId],
     topics: ['person'],

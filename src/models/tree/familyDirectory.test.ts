@@ -1,9 +1,14 @@
+import type { Language } from '@domain/fields';
 import type { Person, Relation } from '@src/lib/api/generated';
 import { createPerson } from '@test/fakes/fakeFamily';
 
 import { createFamilyDirectory, type FamilyRecords } from './familyDirectory';
 
-function createDirectory(people: Person[], overrides: Partial<FamilyRecords> = {}) {
+function createDirectory(
+  people: Person[],
+  overrides: Partial<FamilyRecords> = {},
+  language: Language = 'en',
+) {
   const relations = people.map(({ id }): Relation => ({
     id,
     type: 'parent',
@@ -18,7 +23,7 @@ function createDirectory(people: Person[], overrides: Partial<FamilyRecords> = {
     customTerms: [],
     members: [],
   };
-  return createFamilyDirectory({ ...records, ...overrides }, 'mei', 'en');
+  return createFamilyDirectory({ ...records, ...overrides }, 'mei', language);
 }
 
 const LEO = createPerson({ id: 'leo', name: 'Leo', gender: 'm' });
@@ -34,6 +39,17 @@ describe('createFamilyDirectory', () => {
     const customTerms = [{ id: 'term', personId: 'leo', term: 'Lele' }];
 
     expect(createDirectory([LEO], { customTerms }).peopleById.get('leo')?.label).toBe('Leo · Lele');
+  });
+
+  it.each([
+    ['a son', 'parent', 'mei', 'leo', 'Leo'],
+    ['a husband', 'spouse', 'mei', 'leo', 'Leo'],
+    ['a father', 'parent', 'leo', 'mei', '爸爸'],
+  ] as const)('names %s in a Chinese sentence', (_, type, fromPersonId, toPersonId, expected) => {
+    const relations = [{ id: 'relation', type, fromPersonId, toPersonId, isFormer: false }];
+    const directory = createDirectory([LEO], { relations }, 'zh-Hans');
+
+    expect(directory.peopleById.get('leo')?.spokenName).toBe(expected);
   });
 
   it('labels an unlinked person by name alone', () => {

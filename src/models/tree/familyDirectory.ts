@@ -1,5 +1,6 @@
 import type { Language } from '@domain/fields';
 import { FamilyGraph } from '@domain/tree/family-graph';
+import type { StepType } from '@domain/tree/kin-path';
 import type { AgeOrder, CustomTerm, Member, Person, Relation } from '@src/lib/api/generated';
 import { getGenericTerm, getReducedPathTerm } from './addressTerm';
 import { findKinships, type FoundKinship } from './kinshipSearch';
@@ -44,10 +45,17 @@ export interface FamilyDirectory {
 const ENGLISH_TITLE_PATTERN = /^(Grandma|Grandpa|Uncle|Aunt)$/;
 const ENGLISH_PARENT_PATTERN = /^(Mum|Dad)$/;
 
+/** In Chinese a spouse and younger generations are called by name, and others by their term. */
+function isCalledByChineseTerm({ path }: FoundKinship): boolean {
+  const countSteps = (type: StepType) => path.filter(({ step }) => step === type).length;
+  return countSteps('spouse') < path.length && countSteps('child') <= countSteps('parent');
+}
+
 function getSpokenName(relative: Omit<Relative, 'spokenName'>, language: Language): string {
-  const { name, term, computedTerm, shortLabel, isViewer } = relative;
+  const { name, term, computedTerm, shortLabel, isViewer, kinship } = relative;
   if (isViewer) return name;
-  if (language !== 'en' || !name || term !== computedTerm) return shortLabel;
+  if (!name || term !== computedTerm) return shortLabel;
+  if (language !== 'en') return kinship && isCalledByChineseTerm(kinship) ? shortLabel : name;
   if (ENGLISH_TITLE_PATTERN.test(term)) return `${term} ${name}`;
   return ENGLISH_PARENT_PATTERN.test(term) ? shortLabel : name;
 }

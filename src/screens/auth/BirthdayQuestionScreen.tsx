@@ -32,8 +32,8 @@ export function BirthdayQuestionScreen({ route }: AuthScreenProps<'BirthdayQuest
       message={t('birthday.message')}
       footer={answerButtons}
     >
-      <View className="items-center py-6">
-        <Illustration name="calendar" size={164} />
+      <View className="items-center py-2">
+        <Illustration name="calendar" />
       </View>
       <SignUpError error={createSession.error} draft={route.params} />
     </QuestionScreen>

@@ -34,6 +34,38 @@ export function BillsScreen({ navigation, route }: ScreenProps<'LedgerBills'>) {
     onPress: () => navigation.navigate('LedgerBillEditor', { shared }),
   };
 
+  function renderBills() {
+    if (!bills) return <QueryFallback query={query} className="px-4" />;
+    if (bills.length === 0) {
+      return (
+        <EmptyState
+          illustration="calendar"
+          title={t('bills.emptyTitle')}
+          message={t('bills.emptyMessage')}
+          action={{ ...addBill, icon: 'add' }}
+        />
+      );
+    }
+    return (
+      <FlashList
+        data={bills}
+        keyExtractor={(bill) => bill.id}
+        contentContainerStyle={LIST_CONTENT_STYLE}
+        ListHeaderComponent={
+          <SectionHeader
+            title={t('bills.everyMonth')}
+            detail={formatTotals(sumSpendingBy(activePayments, 'currency'))}
+          />
+        }
+        renderItem={({ item, index }) => (
+          <CardGroupItem position={getGroupPosition(index, bills.length)}>
+            <BillRow bill={item} />
+          </CardGroupItem>
+        )}
+      />
+    );
+  }
+
   return (
     <Screen
       isScrollable={false}
@@ -46,36 +78,7 @@ export function BillsScreen({ navigation, route }: ScreenProps<'LedgerBills'>) {
       floatingAction={bills?.length ? <AddButton {...addBill} /> : undefined}
     >
       <SyncBanner />
-      {bills ? (
-        <FlashList
-          data={bills}
-          keyExtractor={(bill) => bill.id}
-          contentContainerStyle={LIST_CONTENT_STYLE}
-          ListHeaderComponent={
-            bills.length > 0 ? (
-              <SectionHeader
-                title={t('bills.everyMonth')}
-                detail={formatTotals(sumSpendingBy(activePayments, 'currency'))}
-              />
-            ) : null
-          }
-          ListEmptyComponent={
-            <EmptyState
-              illustration="calendar"
-              title={t('bills.emptyTitle')}
-              message={t('bills.emptyMessage')}
-              action={addBill}
-            />
-          }
-          renderItem={({ item, index }) => (
-            <CardGroupItem position={getGroupPosition(index, bills.length)}>
-              <BillRow bill={item} />
-            </CardGroupItem>
-          )}
-        />
-      ) : (
-        <QueryFallback query={query} className="px-4" />
-      )}
+      {renderBills()}
     </Screen>
   );
 }

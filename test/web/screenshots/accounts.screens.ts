@@ -51,6 +51,7 @@ test('space list', async ({ openApp, family, t }) => {
   });
   const page = await openApp({ user: { ...family.mei, spaceId: undefined } });
   await expect(page.getByText('Chen cousins')).toBeVisible();
+  await expect(page.getByText(t('spaces:list.unreadCount', { count: 3 }))).toBeVisible();
   await captureScreen(page, 'spaces');
 
   await page.context().setOffline(true);

@@ -40,6 +40,7 @@ test('plan', async ({ openApp, family, t }) => {
   const page = await openApp({ user: family.mei });
   await openMore(page, t('tabs.more'), t('settings:plan.title'));
   await expect(page.getByText('£5.99')).toBeVisible();
+  await expect(page.getByText(t('settings:plan.yourPlan'))).toBeVisible();
   await captureScreen(page, 'plan');
 
   await pressButton(page, '£5.99');

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { LEDGER_CATEGORIES, type LedgerCategory } from '@domain/ledger';
 import { CATEGORY_STYLES } from '@src/models/ledger/categories';
-import { useTheme } from '@src/theme';
+import { useFontScale, useTheme } from '@src/theme';
 import { Card, Icon, Text, Touchable } from '@src/ui';
 
 interface Props {
@@ -11,10 +11,14 @@ interface Props {
   onChange: (category: LedgerCategory) => void;
 }
 
+/** The window's width, at the standard text size, that fits four labels on a line. */
+const MIN_FOUR_COLUMN_WIDTH = 320;
+
 /** Every category at once, so that choosing one takes a single tap. */
 export function CategoryGrid({ value, onChange }: Props) {
   const { t } = useTranslation('ledger');
   const { accents } = useTheme();
+  const isNarrow = useWindowDimensions().width / useFontScale() < MIN_FOUR_COLUMN_WIDTH;
   return (
     <Card isPadded={false}>
       <View
@@ -33,7 +37,7 @@ export function CategoryGrid({ value, onChange }: Props) {
               aria-label={label}
               aria-checked={isSelected}
               onPress={() => onChange(category)}
-              className="w-1/4 items-center gap-1 py-1.5"
+              className={`items-center gap-1 py-1.5 ${isNarrow ? 'w-1/3' : 'w-1/4'}`}
             >
               <View
                 className="h-10 w-10 items-center justify-center rounded-tile"

@@ -19,7 +19,7 @@ export function ViewerButton({ icon, label, onPress, isLoading = false }: Props)
       aria-busy={isLoading}
       isDisabled={isLoading}
       onPress={onPress}
-      className="min-h-12 flex-1 items-center gap-1 py-1"
+      className="min-h-12 min-w-14 shrink grow items-center gap-1 py-1"
     >
       <View className="h-7 justify-center">
         {isLoading ? (
