@@ -22,6 +22,14 @@ describe('createMemoDraft', () => {
     expect(draft).toMatchObject({ title: '🥟'.repeat(100), notes: 'for Sunday' });
   });
 
+  it('moves a whole word to the notes where the limit would cut it', () => {
+    const title = 'a'.repeat(95);
+
+    const draft = createMemoDraft({ title: `${title} insurance card` }, NOW_LOCAL, ZONE);
+
+    expect(draft).toMatchObject({ title, notes: 'insurance card' });
+  });
+
   it('ignores a prefilled start that does not exist', () => {
     const draft = createMemoDraft({ startLocal: '2027-02-30T10:00' }, NOW_LOCAL, ZONE);
 

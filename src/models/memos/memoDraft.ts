@@ -33,6 +33,7 @@ export interface MemoPrefill {
 
 const DEFAULT_TIME = '09:00';
 const LAST_HOUR = 23;
+const TRAILING_WORD_PATTERN = /\s+\w{0,30}$/;
 
 /** The next full hour after `nowLocal`. */
 function getNextHour(nowLocal: string): string {
@@ -51,14 +52,17 @@ export function getDefaultKind(title: string): number {
   return (suggestKind(title) ?? getKindByKey('general')).id;
 }
 
+/** Splits `text` at the title's limit, or just before a word or number that the limit would cut. */
+function splitTitle(text: string): { title: string; overflowText: string } {
+  const head = [...text].slice(0, MAX_TITLE_LENGTH).join('');
+  const cutsWord = /^\w/.test(text.slice(head.length));
+  const title = cutsWord ? head.replace(TRAILING_WORD_PATTERN, '') : head;
+  return { title: title.replace(/\s*\n\s*/g, ' '), overflowText: text.slice(title.length).trim() };
+}
+
 /** The editor's values for a new memo. Title text past the limit moves to the notes. */
 export function createMemoDraft(prefill: MemoPrefill, nowLocal: string, zone: string): MemoInput {
-  const titleCharacters = [...(prefill.title ?? '')];
-  const title = titleCharacters
-    .slice(0, MAX_TITLE_LENGTH)
-    .join('')
-    .replace(/\s*\n\s*/g, ' ');
-  const overflowText = titleCharacters.slice(MAX_TITLE_LENGTH).join('');
+  const { title, overflowText } = splitTitle(prefill.title ?? '');
   const { startLocal = '' } = prefill;
   return {
     title,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ChatListRow } from '@src/components/chat/ChatListRow';
+import { NoGroupsPrompt } from '@src/components/chat/NoGroupsPrompt';
 import { SpaceHeader } from '@src/components/spaces/SpaceHeader';
 import { useChatSummaries } from '@src/hooks/chat/useChatSummaries';
 import { useSpaceId } from '@src/hooks/spaces/useSpaceId';
@@ -13,7 +14,6 @@ import {
   AddButton,
   Card,
   CardGroupItem,
-  EmptyState,
   ErrorState,
   getGroupPosition,
   LIST_CONTENT_STYLE,
@@ -63,15 +63,7 @@ export function ChatListScreen() {
             {groups.length > 0 && <SectionHeader title={t('list.groups')} />}
           </>
         }
-        ListEmptyComponent={
-          <EmptyState
-            isCompact
-            illustration="chat"
-            title={t('list.noGroupsTitle')}
-            message={t('list.noGroupsMessage')}
-            className="mt-10"
-          />
-        }
+        ListEmptyComponent={<NoGroupsPrompt />}
         renderItem={({ item, index }) => (
           <CardGroupItem position={getGroupPosition(index, groups.length)}>
             {renderRow(item)}

@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import type { MediaSummary } from '@src/lib/api/generated';
 import { createFakeAdapters, type FakeAdapters } from '@test/fakes/fakeAdapters';
 import { createFamilyChat, createMessage, FakeChat } from '@test/fakes/fakeChat';
-import { ANNA, MEI, SPACE_ID, WEI } from '@test/fakes/fakeFamily';
+import { ANNA, createMember, MEI, SPACE_ID, WEI } from '@test/fakes/fakeFamily';
 import { createPickedMedia } from '@test/fakes/fakeMediaPicker';
 import { dispatchEvent, pressButton, pressControl, typeText } from '@test/support/interactions';
 import { renderApp } from '@test/support/renderApp';
@@ -66,6 +66,17 @@ describe('chat list', () => {
     chat.addMessage({ body: 'Two' });
     chat.eraseMessage(chat.addMessage({ body: 'Three' }), 'recalled');
   }
+
+  it('leads the only member to invite a relative', async () => {
+    const chat = createFamilyChat();
+    for (const person of [WEI, ANNA])
+      chat.server.publishRecord(SPACE_ID, 'member', createMember(person, { status: 'removed' }));
+    await renderList(chat);
+
+    await pressButton('Invite family');
+
+    expect(await screen.findByText('Send a link')).toBeOnTheScreen();
+  });
 
   it('counts 2 unread of three messages with one recalled, and 0 after opening', async () => {
     const chat = createFamilyChat();
