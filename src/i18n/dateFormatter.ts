@@ -6,7 +6,7 @@ import { DAY_MS, getDatePart, padNumber } from '@domain/local-date';
  * A wall-clock string ('YYYY-MM-DD', 'YYYY-MM-DDTHH:mm', 'YYYY-MM' or 'HH:mm'), which is shown as
  * written, or an instant (a Date or an ISO string with an offset), shown in the device's zone.
  */
-export type DateInput = Date | string;
+type DateInput = Date | string;
 
 const INSTANT_PATTERN = /T.*(Z|[+-]\d\d:?\d\d)$/;
 /** A Sunday, so that adding a weekday index (0-6) gives a date on that weekday. */

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_NAME_LENGTH } from '@domain/accounts';
 import { groupInputSchema, userIdsSchema, type GroupInput } from '@domain/chat';
 import type { ChatMember } from '@src/hooks/chat/useChat';
+import { getTextIssueMessage } from '@src/i18n';
 import { EditorShell, FieldError, Footnote, SectionHeader, TextField } from '@src/ui';
 
 import { MemberChecklist } from './MemberChecklist';
@@ -27,11 +28,6 @@ export function GroupForm({ currentName, candidates, onSave }: Props) {
     resolver: zodResolver(schema),
     defaultValues: { name: currentName ?? '', memberIds: [] },
   });
-  const nameErrors: Record<string, string> = {
-    required: t('group.nameRequired'),
-    tooLong: t('group.nameTooLong', { limit: MAX_NAME_LENGTH }),
-    invalidCharacter: t('composer.invalidCharacter'),
-  };
 
   return (
     <EditorShell
@@ -50,7 +46,11 @@ export function GroupForm({ currentName, candidates, onSave }: Props) {
             placeholder={t('group.namePlaceholder')}
             value={field.value}
             onChangeText={field.onChange}
-            error={nameErrors[fieldState.error?.message ?? '']}
+            error={getTextIssueMessage(
+              fieldState.error?.message,
+              MAX_NAME_LENGTH,
+              t('group.nameRequired'),
+            )}
           />
         )}
       />

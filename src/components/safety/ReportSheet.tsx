@@ -10,6 +10,7 @@ import {
   REPORT_REASONS,
 } from '@domain/safety';
 import { useReportActions, type ReportTarget } from '@src/hooks/safety/useReportActions';
+import { getTextIssueMessage } from '@src/i18n';
 import {
   Button,
   Chip,
@@ -43,11 +44,6 @@ export function ReportSheet({ target, onClose }: Props) {
     ),
     defaultValues: { details: '' },
   });
-  const detailsErrors: Record<string, string> = {
-    required: t('safety.detailsRequired'),
-    tooLong: t('safety.detailsTooLong', { limit: MAX_REPORT_DETAILS_LENGTH }),
-    invalidCharacter: t('composer.invalidCharacter'),
-  };
 
   function closeSheet() {
     onClose();
@@ -110,7 +106,11 @@ export function ReportSheet({ target, onClose }: Props) {
             label={t(isProblem ? 'safety.problemDetails' : 'safety.details')}
             value={field.value}
             onChangeText={field.onChange}
-            error={detailsErrors[fieldState.error?.message ?? '']}
+            error={getTextIssueMessage(
+              fieldState.error?.message,
+              MAX_REPORT_DETAILS_LENGTH,
+              t('safety.detailsRequired'),
+            )}
           />
         )}
       />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { displayNameSchema, MAX_NAME_LENGTH } from '@domain/accounts';
+import { getTextIssueMessage } from '@src/i18n';
 
 const resolver = zodResolver(z.object({ name: displayNameSchema }));
 
@@ -12,13 +13,12 @@ export function useNameField(initialName: string) {
   const { t } = useTranslation('auth');
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { name: initialName } });
   const { field, fieldState } = useController({ control, name: 'name' });
-  const issue = fieldState.error?.message as
-    'required' | 'tooLong' | 'invalidCharacter' | undefined;
+
   return {
     inputProps: {
       value: field.value,
       onChangeText: field.onChange,
-      error: issue && t(`nameErrors.${issue}`, { max: MAX_NAME_LENGTH }),
+      error: getTextIssueMessage(fieldState.error?.message, MAX_NAME_LENGTH, t('name.required')),
     },
     isDirty: fieldState.isDirty,
     /** Calls `saveName` with the trimmed name if it is valid, and otherwise shows the error. */

@@ -51,13 +51,6 @@ export function useLedgerText() {
       return t(`amount.errors.${error}`, { example, currency });
     },
 
-    /** Words an issue of `createTextSchema`. */
-    describeTextIssue(issue: string | undefined, maxLength: number): string | null {
-      if (issue === 'required') return t('bills.nameRequired');
-      if (issue === 'tooLong') return t('editor.noteTooLong', { maxLength });
-      return issue ? t('editor.invalidCharacter') : null;
-    },
-
     getEntryTitle: ({ note, kind, category }: Pick<LedgerEntry, 'note' | 'kind' | 'category'>) =>
       note ?? (kind === 'repayment' ? t('kinds.repayment') : t(`categories.${category}`)),
 

@@ -6,9 +6,8 @@ import type { z } from 'zod';
 import { MAX_NAME_LENGTH } from '@domain/accounts';
 import { personDetailsSchema } from '@domain/tree/person';
 import { relationshipSchema } from '@domain/tree/relationship';
+import { getTextIssueMessage } from '@src/i18n';
 import { getErrorMessage } from '@src/lib/api/errorMessage';
-
-const NAME_ISSUES = ['required', 'tooLong', 'invalidCharacter'] as const;
 
 const personFormSchema = personDetailsSchema.extend({ relationship: relationshipSchema });
 
@@ -25,11 +24,10 @@ export function usePersonForm(
     defaultValues,
   });
   const { errors } = form.formState;
-  const nameIssue = NAME_ISSUES.find((issue) => issue === errors.name?.message);
 
   return {
     form,
-    nameError: nameIssue && t(`editor.nameErrors.${nameIssue}`, { max: MAX_NAME_LENGTH }),
+    nameError: getTextIssueMessage(errors.name?.message, MAX_NAME_LENGTH, t('editor.nameRequired')),
     saveError: errors.root?.message,
     submitForm: form.handleSubmit((values) =>
       savePerson(values).catch((error: unknown) =>

@@ -9,6 +9,7 @@ import { getDatePart, getTimePart } from '@domain/local-date';
 import { MediaImage } from '@src/components/media/MediaImage';
 import { showErrorSnackbar } from '@src/hooks/showErrorSnackbar';
 import { useEnqueueMutation } from '@src/hooks/sync/useOutbox';
+import { getTextIssueMessage } from '@src/i18n';
 import { buildEditItemMutation } from '@src/lib/media/albumMutations';
 import type { ScreenProps } from '@src/navigation/routes';
 import {
@@ -69,12 +70,7 @@ export function AlbumItemEditorScreen({ navigation, route }: ScreenProps<'AlbumI
               placeholder={t('editor.captionPlaceholder')}
               value={field.value}
               onChangeText={field.onChange}
-              error={
-                error &&
-                t(error.message === 'tooLong' ? 'editor.tooLong' : 'editor.invalidCharacter', {
-                  max: MAX_CAPTION_LENGTH,
-                })
-              }
+              error={getTextIssueMessage(error?.message, MAX_CAPTION_LENGTH)}
             />
           )}
         />

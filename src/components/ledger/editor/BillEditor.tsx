@@ -5,8 +5,8 @@ import { RefusalBanner } from '@src/components/sync/RefusalBanner';
 import { useBillActions } from '@src/hooks/ledger/useBillActions';
 import { useCanEdit } from '@src/hooks/ledger/useCanEdit';
 import { useLedgerForm } from '@src/hooks/ledger/useLedgerForm';
-import { useLedgerText } from '@src/hooks/ledger/useLedgerText';
 import { useSpace } from '@src/hooks/spaces/useSpace';
+import { getTextIssueMessage } from '@src/i18n';
 import {
   billFormSchema,
   createEmptyPaymentForm,
@@ -42,7 +42,6 @@ export function BillEditor({ bill, shared }: Props) {
   const { t } = useTranslation(['ledger', 'common']);
   const navigation = useAppNavigation();
   const { space, member } = useSpace();
-  const { describeTextIssue } = useLedgerText();
   const canEdit = useCanEdit(bill);
   const { saveBill, deleteBill, refusedMutations } = useBillActions(bill);
   const emptyPayment = createEmptyPaymentForm(shared, space.currency, member.personId);
@@ -95,7 +94,11 @@ export function BillEditor({ bill, shared }: Props) {
           label={t('bills.name')}
           placeholder={t('bills.namePlaceholder')}
           value={values.name}
-          error={describeTextIssue(getIssue('name'), MAX_BILL_NAME_LENGTH)}
+          error={getTextIssueMessage(
+            getIssue('name'),
+            MAX_BILL_NAME_LENGTH,
+            t('bills.nameRequired'),
+          )}
           onChangeText={(name) => updateValues({ name })}
         />
         <BillDayRow

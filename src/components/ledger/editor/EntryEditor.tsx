@@ -7,9 +7,8 @@ import { useSession } from '@src/hooks/auth/useSession';
 import { useEntryActions } from '@src/hooks/ledger/useEntryActions';
 import { useIsMonthClosed } from '@src/hooks/ledger/useIsMonthClosed';
 import { useLedgerForm } from '@src/hooks/ledger/useLedgerForm';
-import { useLedgerText } from '@src/hooks/ledger/useLedgerText';
 import { useReceiptReading } from '@src/hooks/ledger/useReceiptReading';
-import { useFormat } from '@src/i18n';
+import { getTextIssueMessage, useFormat } from '@src/i18n';
 import { entryFormSchema, type EntryForm } from '@src/models/ledger/ledgerForms';
 import { useAppNavigation } from '@src/navigation/routes';
 import type { StoredRecord } from '@src/store/records';
@@ -43,7 +42,6 @@ export function EntryEditor({ entry, defaultValues }: Props) {
   const navigation = useAppNavigation();
   const { userId } = useSession();
   const { formatMonthYear } = useFormat();
-  const { describeTextIssue } = useLedgerText();
   const { saveEntry } = useEntryActions(entry);
   const form = useLedgerForm(entryFormSchema, defaultValues);
   const { values, updateValues, getIssue } = form;
@@ -125,7 +123,7 @@ export function EntryEditor({ entry, defaultValues }: Props) {
           label={t('columns.note')}
           placeholder={t(isRepayment ? 'columns.note' : 'editor.notePlaceholder')}
           value={values.note}
-          error={describeTextIssue(getIssue('note'), MAX_NOTE_LENGTH)}
+          error={getTextIssueMessage(getIssue('note'), MAX_NOTE_LENGTH)}
           onChangeText={(note) => updateValues({ note })}
         />
         <ListRow

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { customTermSchema, MAX_CUSTOM_TERM_LENGTH } from '@domain/tree/person';
 import { useTreeActions } from '@src/hooks/tree/useTreeActions';
+import { getTextIssueMessage } from '@src/i18n';
 import { getErrorMessage } from '@src/lib/api/errorMessage';
 import type { Relative } from '@src/models/tree/familyDirectory';
 import { Button, Sheet, TextField } from '@src/ui';
@@ -18,7 +19,7 @@ export function CustomTermSheet({ isVisible, person, onClose }: Props) {
   const { t } = useTranslation(['tree', 'common']);
   const { setCustomTerm } = useTreeActions();
   const [text, setText] = useState(person.term === person.computedTerm ? '' : person.term);
-  const [error, setError] = useState<string | null>(null);
+  const [error, setError] = useState<string>();
 
   function saveTerm() {
     const result = customTermSchema.safeParse(text);
@@ -28,8 +29,7 @@ export function CustomTermSheet({ isVisible, person, onClose }: Props) {
       );
       return;
     }
-    const issue = result.error.issues[0]?.message === 'tooLong' ? 'tooLong' : 'invalidCharacter';
-    setError(t(`profile.customTermErrors.${issue}`, { max: MAX_CUSTOM_TERM_LENGTH }));
+    setError(getTextIssueMessage(result.error.issues[0]?.message, MAX_CUSTOM_TERM_LENGTH));
   }
 
   return (
@@ -48,7 +48,7 @@ export function CustomTermSheet({ isVisible, person, onClose }: Props) {
         error={error}
         onChangeText={(nextText) => {
           setText(nextText);
-          setError(null);
+          setError(undefined);
         }}
         onSubmitEditing={saveTerm}
       />
