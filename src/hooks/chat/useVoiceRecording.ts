@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { RECORDING_STOP_MS } from '@domain/media-limits';
 import { useAdapters } from '@src/adapters/AdaptersContext';
 import type { PickedMedia } from '@src/adapters/mediaPicker';
+import { showSettingsDialog } from '@src/hooks/media/showSettingsDialog';
 import { convertDecibelsToLevel, createWaveform } from '@src/models/chat/waveform';
-import { showConfirmDialog, showSnackbar } from '@src/ui';
+import { showSnackbar } from '@src/ui';
 
 const SAMPLE_INTERVAL_MS = 100;
 const MIN_DURATION_MS = 700;
@@ -18,7 +18,7 @@ export interface RecordingProgress {
 
 /** Records one voice message at a time. At 60 s it stops and calls `onRecorded` by itself. */
 export function useVoiceRecording(onRecorded: (file: PickedMedia, waveform: number[]) => unknown) {
-  const { t } = useTranslation(['chat', 'common']);
+  const { t } = useTranslation('chat');
   const { voiceRecorder } = useAdapters();
   const recorder = voiceRecorder.useRecorder();
   const [progress, setProgress] = useState<RecordingProgress | null>(null);
@@ -26,21 +26,13 @@ export function useVoiceRecording(onRecorded: (file: PickedMedia, waveform: numb
   const phaseRef = useRef<'idle' | 'busy' | 'recording'>('idle');
   const isRecording = progress !== null;
 
-  async function offerSettings(): Promise<void> {
-    const isConfirmed = await showConfirmDialog({
-      title: t('voice.deniedTitle'),
-      message: t('voice.denied'),
-      confirmLabel: t('common:actions.openSettings'),
-    });
-    if (isConfirmed) await Linking.openSettings();
-  }
-
   async function startRecording(): Promise<void> {
     if (phaseRef.current !== 'idle') return;
     phaseRef.current = 'busy';
     let hasStarted = false;
     try {
-      if (!(await voiceRecorder.requestPermission())) return void offerSettings();
+      if (!(await voiceRecorder.requestPermission()))
+        return void showSettingsDialog('microphoneDenied');
       await recorder.startRecording();
       hasStarted = true;
       setProgress({ durationMs: 0, levels: [] });
