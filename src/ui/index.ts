@@ -42,6 +42,7 @@ export { OptionSheet } from './OptionSheet';
 export { PageHeader } from './PageHeader';
 export { PermissionDeniedState } from './PermissionDeniedState';
 export { ProgressBar } from './ProgressBar';
+export { QueryFallback } from './QueryFallback';
 export { Screen } from './Screen';
 export { SearchField } from './SearchField';
 export { SectionHeader } from './SectionHeader';

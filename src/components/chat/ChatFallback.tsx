@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { useChat } from '@src/hooks/chat/useChat';
-import { BarHeader, EmptyState, ErrorState, ListSkeleton, Screen } from '@src/ui';
+import { BarHeader, EmptyState, QueryFallback, Screen } from '@src/ui';
 
 interface Props {
   /** A result of `useChat` that has no chat. */
@@ -9,12 +9,12 @@ interface Props {
 }
 
 /** Stands in for a chat's screen while it loads, after an error, or when the user is not in it. */
-export function ChatFallback({ query: { joinedChat, isError, refetch } }: Props) {
+export function ChatFallback({ query }: Props) {
   const { t } = useTranslation('chat');
 
   function renderContent() {
-    if (isError) return <ErrorState onRetry={refetch} />;
-    if (joinedChat === undefined) return <ListSkeleton rowCount={4} />;
+    if (query.isError || query.joinedChat === undefined)
+      return <QueryFallback query={query} rowCount={4} />;
     return (
       <EmptyState illustration="chat" title={t('room.goneTitle')} message={t('room.goneMessage')} />
     );

@@ -1,9 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { BarHeader, EmptyState, Screen } from '@src/ui';
-
-import { QueryFallback } from './QueryFallback';
+import { BarHeader, EmptyState, QueryFallback, Screen } from '@src/ui';
 
 interface Props {
   query: UseQueryResult<unknown>;

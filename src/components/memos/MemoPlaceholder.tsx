@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsSpaceLoaded } from '@src/hooks/sync/useSyncStatus';
 import { useAppNavigation } from '@src/navigation/routes';
-import { BarHeader, EmptyState, ErrorState, ListSkeleton, Screen } from '@src/ui';
+import { BarHeader, EmptyState, QueryFallback, Screen } from '@src/ui';
 
 interface Props {
   /** The read that has given no memo. */
@@ -17,8 +17,7 @@ export function MemoPlaceholder({ query }: Props) {
   const isSpaceLoaded = useIsSpaceLoaded('memoEvent');
 
   function renderContent() {
-    if (query.isError) return <ErrorState onRetry={() => void query.refetch()} />;
-    if (query.isFetching || !isSpaceLoaded) return <ListSkeleton />;
+    if (query.isError || query.isFetching || !isSpaceLoaded) return <QueryFallback query={query} />;
     return (
       <EmptyState
         illustration="search"

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { usePeople } from '@src/hooks/tree/usePeople';
-import { BarHeader, EmptyState, ErrorState, ListSkeleton, Screen } from '@src/ui';
+import { BarHeader, EmptyState, QueryFallback, Screen } from '@src/ui';
 
 interface Props {
   /** True while the caller is still reading the person. */
@@ -14,8 +14,8 @@ export function PersonFallback({ isLoading = false }: Props) {
   const people = usePeople();
 
   function renderContent() {
-    if (people.isError) return <ErrorState onRetry={people.refetch} />;
-    if (isLoading || people.isLoading) return <ListSkeleton rowCount={4} hasHero />;
+    if (people.isError || people.isLoading || isLoading)
+      return <QueryFallback query={people} rowCount={4} hasHero />;
     return (
       <EmptyState
         illustration="tree"

@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { RECENTLY_DELETED_DAYS } from '@domain/album';
 import { DeletedItemRow } from '@src/components/album/DeletedItemRow';
@@ -21,10 +20,9 @@ import {
   Button,
   CardGroupItem,
   EmptyState,
-  ErrorState,
   getGroupPosition,
   LIST_CONTENT_STYLE,
-  ListSkeleton,
+  QueryFallback,
   Screen,
   Sheet,
   showConfirmDialog,
@@ -38,11 +36,8 @@ export function RecentlyDeletedScreen({ navigation }: ScreenProps<'RecentlyDelet
   const { formatDate } = useFormat();
   const enqueueMutation = useEnqueueMutation();
   const { usedBytes, limitBytes } = useStorageUsage();
-  const {
-    data: items,
-    isError,
-    refetch,
-  } = useRecords('albumItem', { groupKeys: [DELETED_GROUP_KEY], order: 'desc' });
+  const query = useRecords('albumItem', { groupKeys: [DELETED_GROUP_KEY], order: 'desc' });
+  const items = query.data;
   const [openItem, setOpenItem] = useState<AlbumItem | null>(null);
   const days = RECENTLY_DELETED_DAYS;
 
@@ -69,13 +64,7 @@ export function RecentlyDeletedScreen({ navigation }: ScreenProps<'RecentlyDelet
   }
 
   function renderContent() {
-    if (isError) return <ErrorState onRetry={refetch} />;
-    if (!items)
-      return (
-        <View className="px-4">
-          <ListSkeleton />
-        </View>
-      );
+    if (query.isError || !items) return <QueryFallback query={query} className="px-4" />;
     if (items.length === 0) {
       return (
         <EmptyState

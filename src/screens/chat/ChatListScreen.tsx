@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ChatListRow } from '@src/components/chat/ChatListRow';
 import { NoGroupsPrompt } from '@src/components/chat/NoGroupsPrompt';
@@ -14,10 +13,9 @@ import {
   AddButton,
   Card,
   CardGroupItem,
-  ErrorState,
   getGroupPosition,
   LIST_CONTENT_STYLE,
-  ListSkeleton,
+  QueryFallback,
   Screen,
   SectionHeader,
 } from '@src/ui';
@@ -29,7 +27,8 @@ const POSITION_OPTIONS = { disabled: true };
 export function ChatListScreen() {
   const { t } = useTranslation(['chat', 'common']);
   const navigation = useAppNavigation();
-  const { data: summaries, isError, refetch } = useChatSummaries(useSpaceId());
+  const query = useChatSummaries(useSpaceId());
+  const summaries = query.data;
   const isSpaceLoaded = useIsSpaceLoaded('message');
   const refreshProps = useRefreshProps();
   const openNewGroup = () => navigation.navigate('NewGroup');
@@ -40,14 +39,8 @@ export function ChatListScreen() {
   }
 
   function renderContent() {
-    if (isError) return <ErrorState onRetry={refetch} />;
-    if (!summaries || !isSpaceLoaded) {
-      return (
-        <View className="px-4 pt-1">
-          <ListSkeleton rowCount={3} />
-        </View>
-      );
-    }
+    if (query.isError || !summaries || !isSpaceLoaded)
+      return <QueryFallback query={query} rowCount={3} className="px-4 pt-1" />;
     const family = summaries.find(({ chat }) => chat.memberIds === null);
     const groups = summaries.filter((summary) => summary !== family);
     return (

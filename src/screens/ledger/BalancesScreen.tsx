@@ -1,11 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
 import { PersonAmountRow } from '@src/components/ledger/PersonAmountRow';
-import { QueryFallback } from '@src/components/ledger/QueryFallback';
 import { RepaymentRow } from '@src/components/ledger/RepaymentRow';
 import { useBalances } from '@src/hooks/ledger/useBalances';
 import type { ScreenProps } from '@src/navigation/routes';
-import { BarHeader, CardGroup, EmptyState, Footnote, Screen, SectionHeader } from '@src/ui';
+import {
+  BarHeader,
+  CardGroup,
+  EmptyState,
+  Footnote,
+  QueryFallback,
+  Screen,
+  SectionHeader,
+} from '@src/ui';
 
 /** Who owes whom, and the few repayments that would clear it. */
 export function BalancesScreen({ navigation }: ScreenProps<'LedgerBalances'>) {

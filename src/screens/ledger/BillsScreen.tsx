@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 
 import { BillRow } from '@src/components/ledger/BillRow';
-import { QueryFallback } from '@src/components/ledger/QueryFallback';
 import { SyncBanner } from '@src/components/sync/SyncBanner';
 import { useBills } from '@src/hooks/ledger/useBills';
 import { useLedgerText } from '@src/hooks/ledger/useLedgerText';
@@ -15,6 +14,7 @@ import {
   EmptyState,
   getGroupPosition,
   LIST_CONTENT_STYLE,
+  QueryFallback,
   Screen,
   SectionHeader,
 } from '@src/ui';

@@ -9,7 +9,6 @@ import { LedgerMenu } from '@src/components/ledger/LedgerMenu';
 import { MonthEntryList } from '@src/components/ledger/MonthEntryList';
 import { MonthHero } from '@src/components/ledger/MonthHero';
 import { MonthStepper } from '@src/components/ledger/MonthStepper';
-import { QueryFallback } from '@src/components/ledger/QueryFallback';
 import { ScopeTabs } from '@src/components/ledger/ScopeTabs';
 import { UpcomingBills } from '@src/components/ledger/UpcomingBills';
 import { SpaceHeader } from '@src/components/spaces/SpaceHeader';
@@ -18,7 +17,7 @@ import { useIsSpaceLoaded } from '@src/hooks/sync/useSyncStatus';
 import { useToday } from '@src/hooks/useClock';
 import { useFormat } from '@src/i18n';
 import { useAppNavigation } from '@src/navigation/routes';
-import { AddButton, EmptyState, IconButton, Screen, Sheet } from '@src/ui';
+import { AddButton, EmptyState, IconButton, QueryFallback, Screen, Sheet } from '@src/ui';
 
 /** The Ledger tab: one month of the shared or the private ledger. */
 export function LedgerScreen() {

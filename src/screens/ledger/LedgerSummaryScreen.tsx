@@ -4,13 +4,12 @@ import { View } from 'react-native';
 
 import { MonthHero } from '@src/components/ledger/MonthHero';
 import { MonthStepper } from '@src/components/ledger/MonthStepper';
-import { QueryFallback } from '@src/components/ledger/QueryFallback';
 import { MonthClosing } from '@src/components/ledger/summary/MonthClosing';
 import { SpendingCharts, TREND_MONTH_COUNT } from '@src/components/ledger/summary/SpendingCharts';
 import { useLedgerMonth } from '@src/hooks/ledger/useLedgerMonth';
 import { useIsSpaceLoaded } from '@src/hooks/sync/useSyncStatus';
 import type { ScreenProps } from '@src/navigation/routes';
-import { BarHeader, Screen } from '@src/ui';
+import { BarHeader, QueryFallback, Screen } from '@src/ui';
 
 /** A month's charts, and where the month is closed or reopened. */
 export function LedgerSummaryScreen({ route: { params } }: ScreenProps<'LedgerSummary'>) {

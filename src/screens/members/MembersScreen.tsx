@@ -13,9 +13,8 @@ import {
   BarHeader,
   Button,
   CardGroup,
-  ErrorState,
   Footnote,
-  ListSkeleton,
+  QueryFallback,
   Screen,
   SectionHeader,
 } from '@src/ui';
@@ -26,12 +25,11 @@ const SECTION_CLASS_NAME = '-mb-1 mt-1';
 export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
   const { t } = useTranslation('members');
   const { members, memberLimit } = useMembers();
-  const { getPerson, isLoading, isError, refetch } = usePeople();
+  const people = usePeople();
   const { requests, unusedInvitations } = useInvitations();
 
   function renderContent() {
-    if (isError) return <ErrorState onRetry={refetch} />;
-    if (isLoading) return <ListSkeleton rowCount={4} />;
+    if (people.isError || people.isLoading) return <QueryFallback query={people} rowCount={4} />;
     return (
       <>
         {requests.length > 0 && (
@@ -47,7 +45,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
         />
         <CardGroup>
           {members.map((member) => {
-            const person = getPerson(member.personId);
+            const person = people.getPerson(member.personId);
             return person && <MemberRow key={member.id} member={member} person={person} />;
           })}
         </CardGroup>

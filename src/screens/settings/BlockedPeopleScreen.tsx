@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryFallback } from '@src/components/ledger/QueryFallback';
 import { SyncBanner } from '@src/components/sync/SyncBanner';
 import { PersonAvatar } from '@src/components/tree/PersonAvatar';
 import { useBlocks } from '@src/hooks/safety/useBlocks';
@@ -15,6 +14,7 @@ import {
   Footnote,
   ListRow,
   OptionSheet,
+  QueryFallback,
   Screen,
 } from '@src/ui';
 

@@ -2,11 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { QueryFallback } from '@src/components/ledger/QueryFallback';
 import { ReportCard } from '@src/components/settings/ReportCard';
 import { SyncBanner } from '@src/components/sync/SyncBanner';
 import { useRecords } from '@src/hooks/sync/useRecords';
-import { BarHeader, EmptyState, LIST_CONTENT_STYLE, Screen } from '@src/ui';
+import { BarHeader, EmptyState, LIST_CONTENT_STYLE, QueryFallback, Screen } from '@src/ui';
 
 /** The open reports that this admin can decide, newest first. */
 export function ReportsScreen() {

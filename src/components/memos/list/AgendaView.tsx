@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useAgenda } from '@src/hooks/memos/useAgenda';
 import { useSpaceQuery } from '@src/hooks/sync/useRecords';
 import { useIsSpaceLoaded } from '@src/hooks/sync/useSyncStatus';
 import { useClock } from '@src/hooks/useClock';
 import { useAppNavigation } from '@src/navigation/routes';
-import { AddButton, ErrorState, ListSkeleton, Screen } from '@src/ui';
+import { AddButton, QueryFallback, Screen } from '@src/ui';
 
 import { AgendaList } from './AgendaList';
 import { EmptyAgenda } from './EmptyAgenda';
@@ -32,14 +31,9 @@ export function AgendaView({ header }: Props) {
   if (hasMemos === false && isSpaceLoaded) return <EmptyAgenda header={header} clock={clock} />;
 
   function renderContent() {
-    if (query.isError) return <ErrorState onRetry={() => void query.refetch()} />;
-    if (query.data && hasMemos)
-      return <AgendaList agenda={query.data} clock={clock} {...agendaProps} />;
-    return (
-      <View className="px-4 pt-1">
-        <ListSkeleton hasHero />
-      </View>
-    );
+    if (query.isError || !query.data || !hasMemos)
+      return <QueryFallback query={query} hasHero className="px-4 pt-1" />;
+    return <AgendaList agenda={query.data} clock={clock} {...agendaProps} />;
   }
 
   return (
