@@ -8,8 +8,8 @@ import { listPendingNotifications } from './support/reminderSteps';
 /** The next `MM-DD` that is at least two days away. */
 function getUpcomingDate(monthAndDay: string): string {
   const year = new Date().getUTCFullYear();
-  const isAhead = Date.parse(`${year}-${monthAndDay}`) > Date.now() + 2 * DAY_MS;
-  return `${isAhead ? year : year + 1}-${monthAndDay}`;
+  const isInFuture = Date.parse(`${year}-${monthAndDay}`) > Date.now() + 2 * DAY_MS;
+  return `${isInFuture ? year : year + 1}-${monthAndDay}`;
 }
 
 const SEASONS = [

@@ -16,6 +16,6 @@ export async function sendDeviceReport(
 }
 
 /** The server keeps reports by sign-in, while the local database can outlive one. */
-export function forgetDeviceReport({ database }: UserSession): Promise<void> {
+export function clearDeviceReport({ database }: UserSession): Promise<void> {
   return writeSetting(database, REMINDER_SETTING_KEYS.lastDeviceReport, null);
 }

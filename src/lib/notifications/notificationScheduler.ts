@@ -127,11 +127,11 @@ export class NotificationScheduler {
       isFirstRun: !this.report,
     });
     runInBackground(this.sendReport());
-    await this.askAtFirstReminder();
+    await this.requestPermissionOnce();
   }
 
   /** Asks once. After that, the banner and the settings screen offer it. */
-  private async askAtFirstReminder(): Promise<void> {
+  private async requestPermissionOnce(): Promise<void> {
     const { database } = this.session;
     const { permission, scheduledOccurrenceIds } = notificationStateStore.getState();
     const isNeeded = permission === 'undetermined' && scheduledOccurrenceIds.size > 0;

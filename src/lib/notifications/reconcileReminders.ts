@@ -38,7 +38,7 @@ async function readSchedule(
 }
 
 /** Cancels first, so that the system's limit is never exceeded. A past alert is kept, never added. */
-async function updatePending(
+async function updatePendingNotifications(
   notifications: Notifications,
   expected: LocalNotification[],
   isFirstRun: boolean,
@@ -50,15 +50,15 @@ async function updatePending(
     else await notifications.cancel(id);
   }
   for (const notification of expected) {
-    const isAhead = (notification.fireAtMs ?? 0) > Date.now();
+    const isInFuture = (notification.fireAtMs ?? 0) > Date.now();
     // Android drops the alarms of a force-stopped app, yet still lists them as pending.
     const isSet = currentIds.has(notification.id) && !isFirstRun;
-    if (isAhead && !isSet) await notifications.schedule(notification);
+    if (isInFuture && !isSet) await notifications.schedule(notification);
   }
 }
 
 /** Takes down the reminders of occurrences that are no longer open, and a lost space's content. */
-async function dismissObsolete(
+async function dismissObsoleteNotifications(
   notifications: Notifications,
   { database }: UserSession,
   spaceIds: string[],
@@ -86,12 +86,12 @@ export async function reconcileReminders(
   const permission = await notifications.getPermission();
   const allowsNotifications = permission === 'granted';
 
-  await updatePending(
+  await updatePendingNotifications(
     notifications,
     allowsNotifications ? alerts.map((alert) => buildAlertNotification(alert, zone)) : [],
     isFirstRun,
   );
-  await dismissObsolete(notifications, session, spaceIds);
+  await dismissObsoleteNotifications(notifications, session, spaceIds);
   notificationStateStore.setState({
     permission,
     scheduledOccurrenceIds: new Set(alerts.map(({ occurrence }) => occurrence.id)),

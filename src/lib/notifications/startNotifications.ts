@@ -3,7 +3,7 @@ import type { Authenticator, AuthState } from '@src/auth/authenticator';
 import { getDeviceLanguage, setLanguage } from '@src/i18n';
 import { preferencesStore } from '@src/store/preferences';
 
-import { forgetDeviceReport } from './deviceReport';
+import { clearDeviceReport } from './deviceReport';
 import { NotificationScheduler, runInBackground } from './notificationScheduler';
 import { notificationStateStore } from './notificationState';
 
@@ -38,7 +38,7 @@ export function startNotifications(adapters: Adapters, authenticator: Authentica
 
     scheduler = new NotificationScheduler(adapters, session);
     const isNewSignIn = previous.status === 'signedOut' || previous.status === 'expired';
-    if (isNewSignIn) await forgetDeviceReport(session);
+    if (isNewSignIn) await clearDeviceReport(session);
     await loadPreferences();
     runInBackground(adapters.backgroundTask.register());
     await scheduler.startScheduler();

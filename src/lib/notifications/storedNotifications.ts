@@ -19,7 +19,10 @@ function isChatOnScreen(chatId: string): boolean {
   );
 }
 
-function isWorthShowing(notification: StoredNotification, batch: StoredNotification[]): boolean {
+function shouldShowNotification(
+  notification: StoredNotification,
+  batch: StoredNotification[],
+): boolean {
   const { chatId } = notification.data;
   if (!chatId) return true;
   const chatNotifications = batch.filter(({ data }) => data.chatId === chatId);
@@ -43,7 +46,7 @@ async function showBatch(
   }
   const liveBatch = batch.filter(({ erasedId }) => erasedId === null);
   for (const { id, title, body, data } of liveBatch.filter((entry) =>
-    isWorthShowing(entry, liveBatch),
+    shouldShowNotification(entry, liveBatch),
   )) {
     const text =
       data.chatId && hidesPreviews
