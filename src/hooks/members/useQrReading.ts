@@ -7,13 +7,13 @@ import { useAdapters } from '@src/adapters/AdaptersContext';
 /** Turns a scanned or picked QR code into a join key. `onRead` is called once. */
 export function useQrReading(onRead: (joinKey: ShareableKey) => void) {
   const { mediaPicker, qrScanner } = useAdapters();
-  const [problem, setProblem] = useState<'notFound' | 'notInvitation' | null>(null);
+  const [errorKey, setErrorKey] = useState<'notFound' | 'notInvitation' | null>(null);
   const hasReadRef = useRef(false);
 
   function readText(text: string): void {
     const joinKey = parseInviteLink(text);
     if (!joinKey) {
-      setProblem('notInvitation');
+      setErrorKey('notInvitation');
     } else if (!hasReadRef.current) {
       hasReadRef.current = true;
       onRead(joinKey);
@@ -26,14 +26,14 @@ export function useQrReading(onRead: (joinKey: ShareableKey) => void) {
       if (!photo) return;
       const text = await qrScanner.decodeImage(photo.uri);
       if (text) readText(text);
-      else setProblem('notFound');
+      else setErrorKey('notFound');
     },
-    onMutate: () => setProblem(null),
-    onError: () => setProblem('notFound'),
+    onMutate: () => setErrorKey(null),
+    onError: () => setErrorKey('notFound'),
   });
 
   return {
-    problem,
+    errorKey,
     readText,
     readPhoto: () => photoReading.mutate(),
     isReadingPhoto: photoReading.isPending,

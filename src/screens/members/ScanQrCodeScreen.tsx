@@ -22,7 +22,7 @@ export function ScanQrCodeScreen({ navigation }: ScreenProps<'ScanQrCode'>) {
   const { Viewfinder, DecoderView } = useAdapters().qrScanner;
   const isCameraAllowed = useCameraPermission();
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
-  const { problem, readText, readPhoto, isReadingPhoto } = useQrReading((joinKey) =>
+  const { errorKey, readText, readPhoto, isReadingPhoto } = useQrReading((joinKey) =>
     navigation.replace('JoinConfirm', { joinKey }),
   );
 
@@ -61,7 +61,7 @@ export function ScanQrCodeScreen({ navigation }: ScreenProps<'ScanQrCode'>) {
       header={<BarHeader title={t('scan.title')} />}
       footer={
         <>
-          {problem && <Banner variant="danger" message={t(`scan.${problem}`)} />}
+          {errorKey && <Banner variant="danger" message={t(`scan.${errorKey}`)} />}
           <Button
             variant="secondary"
             icon="images-outline"

@@ -57,7 +57,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   );
   const lacksContentChoice = hasSharedContent && contentChoice === null;
 
-  function getProblem(): string | null {
+  function getSubmitError(): string | null {
     if (deletion.isError) return getErrorMessage(deletion.error);
     if (!hasSubmitted) return null;
     if (lacksSuccessor) return t('deletion.successorRequired');
@@ -83,7 +83,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     });
   }
 
-  const problem = getProblem();
+  const problem = getSubmitError();
   const footer = (
     <>
       {problem !== null && <Banner variant="danger" message={problem} />}

@@ -38,13 +38,18 @@ export function KindSheet({ isVisible, selectedKind, recentKinds, onSelect, onCl
     })),
   ].filter(({ kinds }) => kinds.length > 0);
 
-  function close() {
+  function closeSheet() {
     setQuery('');
     onClose();
   }
 
   return (
-    <Sheet isVisible={isVisible} title={t('kindPicker.title')} isScrollable={false} onClose={close}>
+    <Sheet
+      isVisible={isVisible}
+      title={t('kindPicker.title')}
+      isScrollable={false}
+      onClose={closeSheet}
+    >
       <SearchField
         label={t('kindPicker.search')}
         value={query}
@@ -64,7 +69,7 @@ export function KindSheet({ isVisible, selectedKind, recentKinds, onSelect, onCl
                   aria-label={t(`kinds.${key}`)}
                   onPress={() => {
                     onSelect(id);
-                    close();
+                    closeSheet();
                   }}
                   className={`${columnClassName} items-center gap-1.5 rounded-tile border-2 py-2 ${
                     id === selectedKind ? 'border-primary' : 'border-transparent'

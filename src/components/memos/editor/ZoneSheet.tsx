@@ -33,7 +33,7 @@ export function ZoneSheet({ isVisible, selectedZone, onSelect, onClose }: Props)
   const [query, setQuery] = useState('');
   const zones = isVisible ? searchZones(query, [selectedZone, deviceZone, ...familyZones]) : [];
 
-  function close() {
+  function closeSheet() {
     setQuery('');
     onClose();
   }
@@ -58,7 +58,7 @@ export function ZoneSheet({ isVisible, selectedZone, onSelect, onClose }: Props)
           isDisabled={!isSupported}
           onPress={() => {
             onSelect(zone);
-            close();
+            closeSheet();
           }}
         />
       </CardGroupItem>
@@ -66,7 +66,7 @@ export function ZoneSheet({ isVisible, selectedZone, onSelect, onClose }: Props)
   }
 
   return (
-    <Sheet isVisible={isVisible} title={t('editor.zone')} isScrollable={false} onClose={close}>
+    <Sheet isVisible={isVisible} title={t('editor.zone')} isScrollable={false} onClose={closeSheet}>
       <SearchField
         label={t('zonePicker.search')}
         value={query}
