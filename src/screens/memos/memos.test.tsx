@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { addDays } from '@domain/local-date';
 import type { Memo } from '@domain/memos/memo-records';
@@ -8,6 +8,13 @@ import { confirmPickerValue } from '@test/fakes/fakeDatePicker';
 import { createFamilyServer, createPerson, LEO, MEI, SPACE_ID, WEI } from '@test/fakes/fakeFamily';
 import { createDoneState, createMemo } from '@test/fakes/fakeMemos';
 import { Refusal, type FakeServer } from '@test/fakes/fakeServer';
+import {
+  dispatchEvent,
+  pressButton,
+  pressControl,
+  typeText,
+  waitForRequest,
+} from '@test/support/interactions';
 import { renderApp } from '@test/support/renderApp';
 
 const TOMORROW = addDays(getLocalDate(Date.now(), 'UTC'), 1);
@@ -38,27 +45,11 @@ function renderDetail(memo: Memo, server = createServer([memo])) {
   return renderApp({ server, destination: { name: 'MemoDetail', params: { memoId: memo.id } } });
 }
 
-async function press(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
-async function typeText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-async function waitForRequest<Name extends Parameters<FakeServer['listRequests']>[0]>(
-  server: FakeServer,
-  operation: Name,
-) {
-  await waitFor(() => expect(server.listRequests(operation)).not.toHaveLength(0));
-  return server.listRequests(operation)[0];
-}
-
 describe('memo list', () => {
   it('starts the first memo from a common kind', async () => {
     await renderApp();
 
-    await press('button', 'Medicine');
+    await pressButton('Medicine');
 
     expect(await screen.findByRole('button', { name: 'Kind, Medicine' })).toBeOnTheScreen();
   });
@@ -78,9 +69,9 @@ describe('memo list', () => {
   it('marks a memo done with one tap, and undoes it', async () => {
     await renderMemos([DENTIST, PRESENT]);
 
-    await press('checkbox', 'Mark Order a present done');
+    await pressControl('checkbox', 'Mark Order a present done');
     expect(await screen.findByText('Done by you')).toBeOnTheScreen();
-    await press('button', 'Undo');
+    await pressButton('Undo');
 
     expect(
       await screen.findByRole('checkbox', { name: /Order a present/, checked: false }),
@@ -90,7 +81,7 @@ describe('memo list', () => {
   it('says when a filter matches nothing', async () => {
     await renderMemos([DENTIST]);
 
-    await press('radio', 'Private');
+    await pressControl('radio', 'Private');
 
     expect(await screen.findByRole('heading', { name: 'No private memos' })).toBeOnTheScreen();
   });
@@ -101,10 +92,10 @@ describe('calendar', () => {
     await renderMemos([
       createMemo({ title: 'Pay the rent', startLocal: '2020-01-15T09:00', repeat: 'monthly' }),
     ]);
-    await press('button', 'Show the calendar');
-    await press('button', 'Previous month');
+    await pressButton('Show the calendar');
+    await pressButton('Previous month');
 
-    await press('button', /15.*, 1 plan$/);
+    await pressButton(/15.*, 1 plan$/);
 
     expect(await screen.findByText('Pay the rent')).toBeOnTheScreen();
     expect(screen.getByText('Missed')).toBeOnTheScreen();
@@ -115,7 +106,7 @@ describe('search', () => {
   it('finds a memo by its notes', async () => {
     await renderMemos([DENTIST, PRESENT], { name: 'MemoSearch' });
 
-    fireEvent.changeText(await screen.findByRole('searchbox'), 'RED book');
+    await dispatchEvent(await screen.findByRole('searchbox'), 'changeText', 'RED book');
 
     expect(await screen.findByText('Dentist with Leo')).toBeOnTheScreen();
     expect(screen.queryByText('Order a present')).toBeNull();
@@ -128,24 +119,24 @@ describe('memo editor', () => {
   it('saves time, zone, place, assignee, notes and repeat from one view', async () => {
     const { server } = await renderMemos([], NEW_MEMO);
     await typeText('Title', ' Piano lesson ');
-    await press('button', /^Date, /);
+    await pressButton(/^Date, /);
     confirmPickerValue('2030-03-04');
-    await press('button', /^Time, /);
+    await pressButton(/^Time, /);
     confirmPickerValue('17:00');
-    await press('button', /^Time zone, /);
+    await pressButton(/^Time zone, /);
     await typeText('City or country', 'beijing');
-    await press('radio', /Shanghai/);
+    await pressControl('radio', /Shanghai/);
     await typeText('Place', 'Music room');
-    await press('radio', /Leo/);
+    await pressControl('radio', /Leo/);
     await typeText('Notes', 'Grade 2 book');
-    await press('button', /Repeat/);
-    await press('radio', 'Weekly');
-    await press('button', 'Done');
+    await pressButton(/Repeat/);
+    await pressControl('radio', 'Weekly');
+    await pressButton('Done');
     expect(await screen.findByText(/9:00.* for you/)).toBeOnTheScreen();
 
-    await press('button', 'Save');
+    await pressButton('Save');
 
-    expect((await waitForRequest(server, 'createMemo'))?.body).toMatchObject({
+    expect((await waitForRequest(server, 'createMemo')).body).toMatchObject({
       title: 'Piano lesson',
       kind: 22,
       startLocal: '2030-03-04T17:00',
@@ -161,7 +152,7 @@ describe('memo editor', () => {
     await renderMemos([], { name: 'MemoEditor', params: { title: 'Dentist 4 March 2030 3:25pm' } });
     expect(await screen.findByRole('button', { name: /^Time, .*:00/ })).toBeOnTheScreen();
 
-    await press('button', /^Set to/);
+    await pressButton(/^Set to/);
 
     expect(await screen.findByRole('button', { name: /^Time, .*:25/ })).toBeOnTheScreen();
   });
@@ -170,24 +161,24 @@ describe('memo editor', () => {
     const { server } = await renderMemos([], NEW_MEMO);
     const longTitle = `${'a'.repeat(98)}yiyuan`;
     await typeText('Title', longTitle);
-    await press('button', 'Save');
+    await pressButton('Save');
     expect(await screen.findByText(/Keep the title to 100 characters/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Title')).toHaveDisplayValue(longTitle);
 
     await typeText('Title', `${'a'.repeat(98)}医院`);
-    await press('button', 'Save');
+    await pressButton('Save');
 
-    expect((await waitForRequest(server, 'createMemo'))?.body.title).toHaveLength(100);
+    expect((await waitForRequest(server, 'createMemo')).body.title).toHaveLength(100);
   });
 
   it('drops another assignee when the memo becomes private', async () => {
     const { server } = await renderMemos([], { name: 'MemoEditor', params: { title: 'Surprise' } });
-    await press('radio', /Wei/);
+    await pressControl('radio', /Wei/);
 
-    await press('switch', 'Only me');
-    await press('button', 'Save');
+    await pressControl('switch', 'Only me');
+    await pressButton('Save');
 
-    expect((await waitForRequest(server, 'createMemo'))?.body).toMatchObject({
+    expect((await waitForRequest(server, 'createMemo')).body).toMatchObject({
       private: true,
       assigneePersonId: null,
     });
@@ -198,14 +189,14 @@ describe('memo editor', () => {
       name: 'MemoEditor',
       params: { title: 'Form' },
     });
-    await press('button', 'Add a photo');
-    await press('button', 'Choose from library');
+    await pressButton('Add a photo');
+    await pressButton('Choose from library');
     await screen.findByRole('button', { name: /Remove/ });
 
-    await press('button', 'Save');
+    await pressButton('Save');
 
-    const body = (await waitForRequest(server, 'createMemo'))?.body;
-    expect(adapters.files.uploadedMediaIds).toEqual([body?.photoId]);
+    const body = (await waitForRequest(server, 'createMemo')).body;
+    expect(adapters.files.uploadedMediaIds).toEqual([body.photoId]);
   });
 
   it('says why a photo waits while the server’s disk is full, until it is sent', async () => {
@@ -215,10 +206,10 @@ describe('memo editor', () => {
     });
     const acceptUpload = adapters.files.handleUpload;
     adapters.files.handleUpload = async () => ({ status: 507, body: '{"code":"DISK_FULL"}' });
-    await press('button', 'Add a photo');
-    await press('button', 'Choose from library');
+    await pressButton('Add a photo');
+    await pressButton('Choose from library');
     await screen.findByRole('button', { name: /Remove/ });
-    await press('button', 'Save');
+    await pressButton('Save');
     expect(await screen.findByText(/The server has run out of room/)).toBeOnTheScreen();
 
     adapters.files.handleUpload = acceptUpload;
@@ -236,12 +227,12 @@ describe('memo editor', () => {
     });
 
     await typeText('Place', '');
-    await press('button', 'Save');
-    await press('button', 'This and following');
+    await pressButton('Save');
+    await pressButton('This and following');
 
-    const body = (await waitForRequest(server, 'editMemo'))?.body;
+    const body = (await waitForRequest(server, 'editMemo')).body;
     expect(body).toMatchObject({ scope: 'following', occurrenceDate });
-    expect(body?.changes).toEqual({ place: null });
+    expect(body.changes).toEqual({ place: null });
   });
 
   it('offers to save a refused edit of a deleted memo as a new memo', async () => {
@@ -250,15 +241,15 @@ describe('memo editor', () => {
       server.deleteRecord(SPACE_ID, 'memo', DENTIST.id);
       throw new Refusal('RECORD_DELETED');
     });
-    await press('button', 'Edit');
+    await pressButton('Edit');
     await typeText('Notes', 'Ask about braces');
-    await press('button', 'Save');
+    await pressButton('Save');
 
-    await press('button', 'Save as a new memo');
+    await pressButton('Save as a new memo');
 
-    const body = (await waitForRequest(server, 'createMemo'))?.body;
+    const body = (await waitForRequest(server, 'createMemo')).body;
     expect(body).toMatchObject({ title: 'Dentist with Leo', notes: 'Ask about braces' });
-    expect(body?.id).not.toBe(DENTIST.id);
+    expect(body.id).not.toBe(DENTIST.id);
   });
 });
 
@@ -266,7 +257,7 @@ describe('memo detail', () => {
   it('offers no Confirm to the member who completed the memo', async () => {
     await renderDetail(DENTIST);
 
-    await press('button', 'Mark done');
+    await pressButton('Mark done');
 
     expect(await screen.findByText('Someone else in the family can confirm it.')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Confirm it’s done' })).toBeNull();
@@ -277,7 +268,7 @@ describe('memo detail', () => {
     server.publishRecord(SPACE_ID, 'occurrenceState', createDoneState(DENTIST, WEI.userId));
     await renderDetail(DENTIST, server);
 
-    await press('button', 'Confirm it’s done');
+    await pressButton('Confirm it’s done');
 
     expect(await screen.findByText('Confirmed by you')).toBeOnTheScreen();
     expect(screen.getByText('Done by Wei')).toBeOnTheScreen();
@@ -287,7 +278,7 @@ describe('memo detail', () => {
   it('lets the viewer take an unassigned memo', async () => {
     await renderDetail({ ...DENTIST, assigneePersonId: null });
 
-    await press('button', 'I’ll do it');
+    await pressButton('I’ll do it');
 
     expect(await screen.findByText(/^Mei/)).toBeOnTheScreen();
   });
@@ -295,9 +286,9 @@ describe('memo detail', () => {
   it('deletes a memo, and brings it back on Undo', async () => {
     await renderDetail(DENTIST);
 
-    await press('button', 'Delete memo');
+    await pressButton('Delete memo');
     await screen.findByText('Nothing planned yet');
-    await press('button', 'Undo');
+    await pressButton('Undo');
 
     expect(await screen.findByText('Dentist with Leo')).toBeOnTheScreen();
   });
@@ -335,7 +326,7 @@ describe('memo detail', () => {
     });
     await renderDetail(DENTIST, server);
 
-    await press('button', 'See all');
+    await pressButton('See all');
 
     expect(await screen.findByText('Place: “High Street” → “Riverside Clinic”')).toBeOnTheScreen();
   });
