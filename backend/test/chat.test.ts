@@ -244,16 +244,23 @@ describe('sub-groups', () => {
     expect((await creator.readRecords(spaceId, 'chat')).at(-1)?.memberIds).toEqual([creator.id]);
   });
 
-  it('renames a group, but not the family chat', async () => {
+  it('renames a group', async () => {
     const { spaceId, member, chatUrl } = await createGroupWithPhoto();
 
     await member.sendRequest('PATCH', chatUrl, { name: 'Trip' });
-    await member.sendRequest('PATCH', `/spaces/${spaceId}/chats/${spaceId}`, { name: 'Mine' });
 
     expect(await member.readRecords(spaceId, 'chat')).toMatchObject([
       { name: null },
       { name: 'Trip' },
     ]);
+  });
+
+  it('does not rename the family chat', async () => {
+    const { spaceId, member } = await server.createFamily();
+
+    await member.sendRequest('PATCH', `/spaces/${spaceId}/chats/${spaceId}`, { name: 'Mine' });
+
+    expect(await member.readRecords(spaceId, 'chat')).toMatchObject([{ name: null }]);
   });
 });
 

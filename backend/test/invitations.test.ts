@@ -122,11 +122,17 @@ describe('links', () => {
     expect(results.filter(({ code }) => code === 'ALREADY_USED')).toHaveLength(19);
   });
 
-  it('expires after 7 days, and leaves the list when the job runs', async () => {
-    const { spaceId, creator, invitee, token } = await createLinkFamily();
+  it('expires after 7 days', async () => {
+    const { invitee, token } = await createLinkFamily();
 
     vi.setSystemTime(Date.now() + 7 * DAY_MS);
     expect((await confirmJoin(invitee, { token })).code).toBe('EXPIRED');
+  });
+
+  it('leaves the list once expired, and still says why it fails', async () => {
+    const { spaceId, creator, invitee, token } = await createLinkFamily();
+    vi.setSystemTime(Date.now() + 7 * DAY_MS);
+
     await server.jobs.runCronJob('expire_invitations');
 
     expect((await previewJoin(invitee, { token })).code).toBe('EXPIRED');
@@ -382,12 +388,17 @@ describe('account IDs', () => {
     expect(await member.readRecords(spaceId, 'invitation')).toEqual([]);
   });
 
-  it('names an unknown ID and an existing member', async () => {
-    const { spaceId, creator, member } = await server.createFamily();
+  it('names an unknown ID', async () => {
+    const { spaceId, creator } = await server.createSpace();
 
     expect((await inviteAccount(creator, spaceId, '222222222')).json().code).toBe(
       'ACCOUNT_NOT_FOUND',
     );
+  });
+
+  it('names an existing member', async () => {
+    const { spaceId, creator, member } = await server.createFamily();
+
     expect((await inviteAccount(creator, spaceId, member.row.accountId)).json().code).toBe(
       'ALREADY_MEMBER',
     );
