@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useFontScale } from '@src/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -19,6 +21,9 @@ interface Props {
   actions?: ReactNode;
 }
 
+/** The window's width, at the standard text size, that fits a two-word title beside two actions. */
+const MIN_PAGE_TITLE_WIDTH = 280;
+
 /** The large header of a tab or another top-level screen. */
 export function PageHeader({
   title,
@@ -28,6 +33,7 @@ export function PageHeader({
   leading,
   actions,
 }: Props) {
+  const isNarrow = useWindowDimensions().width / useFontScale() < MIN_PAGE_TITLE_WIDTH;
   const eyebrowText = (
     <Text variant="label" tone="muted" numberOfLines={1} className="shrink">
       {eyebrow}
@@ -49,7 +55,7 @@ export function PageHeader({
         ) : (
           Boolean(eyebrow) && eyebrowText
         )}
-        <Text role="heading" variant="pageTitle" className="max-w-full">
+        <Text role="heading" variant={isNarrow ? 'title' : 'pageTitle'} className="max-w-full">
           {title}
         </Text>
       </View>
