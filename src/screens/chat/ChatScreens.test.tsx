@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import type { MediaSummary } from '@src/lib/api/generated';
+import type { MediaSummary, SnapshotPage } from '@src/lib/api/generated';
 import { createFakeAdapters, type FakeAdapters } from '@test/fakes/fakeAdapters';
 import { createFamilyChat, createMessage, FakeChat } from '@test/fakes/fakeChat';
 import { ANNA, createMember, MEI, SPACE_ID, WEI } from '@test/fakes/fakeFamily';
@@ -91,6 +91,22 @@ describe('chat list', () => {
 
     expect(await screen.findByLabelText(/^Whole family, Message recalled/)).toBeOnTheScreen();
     expect(screen.queryByLabelText(/^Chat, \d/)).toBeNull();
+  });
+
+  it('opens a chat while the rest of a first load is outstanding', async () => {
+    const chat = createFamilyChat();
+    chat.addMessage({ body: 'Dinner is ready' });
+    const feed = await chat.server.handleRequest('listChanges', { path: { spaceId: SPACE_ID } });
+    chat.server.handleOperation('listSnapshot', ({ query }) =>
+      query?.type
+        ? new Promise<never>(() => undefined)
+        : { ...(feed as SnapshotPage), next: { type: 'memo', beforeVersion: 1 } },
+    );
+    await renderList(chat);
+
+    await pressButton(/^Whole family/);
+
+    expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
   });
 
   it('counts and previews nothing from a blocked person', async () => {
