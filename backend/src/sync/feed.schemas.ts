@@ -13,7 +13,7 @@ export const changesPageSchema = z
   .object({ changes: z.array(changeSchema), cursor: cursorSchema, hasMore: z.boolean() })
   .meta({ id: 'ChangesPage' });
 
-export const recordTypeSchema = z.enum(RECORD_TYPES).meta({ id: 'RecordType' });
+const recordTypeSchema = z.enum(RECORD_TYPES).meta({ id: 'RecordType' });
 
 export const snapshotQuerySchema = z.object({
   type: recordTypeSchema.optional(),

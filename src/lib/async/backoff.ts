@@ -2,7 +2,7 @@ const FIRST_DELAY_MS = 500;
 const MAX_DELAY_MS = 30_000;
 
 /** Doubles with each attempt. The jitter keeps devices from returning to a server all at once. */
-export function getBackoffDelayMs(attemptIndex: number): number {
+function getBackoffDelayMs(attemptIndex: number): number {
   return Math.min(FIRST_DELAY_MS * 2 ** attemptIndex, MAX_DELAY_MS) * (0.5 + Math.random() / 2);
 }
 
