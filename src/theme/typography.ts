@@ -21,7 +21,8 @@ export type FontFamily =
   | 'NotoSerifTC_700Bold';
 
 type FontRole = 'heading' | 'body' | 'strong' | 'label' | 'figure';
-export type FontSet = Record<FontRole, FontFamily>;
+/** A role without a family uses the system font. */
+export type FontSet = Partial<Record<FontRole, FontFamily>>;
 
 const SERIF_HEADING_FONTS: Record<Language, FontFamily> = {
   en: 'SourceSerif4_600SemiBold',
@@ -39,6 +40,8 @@ export function getFontSet(themeName: ThemeName, language: Language): FontSet {
   } as const;
   switch (themeName) {
     case 'modern':
+      // A Chinese fallback from Rubik has the regular weight, so headings use the system font.
+      if (language !== 'en') return { ...rubik, label: 'Rubik_500Medium' };
       return { ...rubik, heading: 'Rubik_600SemiBold', label: 'Rubik_500Medium' };
     case 'heritage':
       return { ...rubik, heading: serifHeading, label: serifHeading };
@@ -93,6 +96,7 @@ export function createTypography(fontSet: FontSet | null, textScale: number): Ty
     variant,
     {
       fontFamily: fontSet?.[definition.role],
+      ...(definition.role === 'heading' && !fontSet?.heading && { fontWeight: '600' }),
       fontSize: Math.round(definition.size * textScale),
       lineHeight: Math.round(definition.lineHeight * textScale),
       ...definition.style,

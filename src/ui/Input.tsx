@@ -16,7 +16,7 @@ export interface InputProps extends Omit<TextInputProps, 'maxLength'> {
 /** A text input in the theme's font, without a frame. */
 export function Input({ label, variant = 'body', style, ...inputProps }: InputProps) {
   const { colors, typography } = useTheme();
-  const { fontFamily, fontSize } = typography[variant];
+  const { fontFamily, fontWeight, fontSize } = typography[variant];
   return (
     <TextInput
       aria-label={label}
@@ -24,7 +24,7 @@ export function Input({ label, variant = 'body', style, ...inputProps }: InputPr
       cursorColor={colors.primary}
       textAlignVertical={inputProps.multiline ? 'top' : 'center'}
       style={[
-        { fontFamily, fontSize, color: colors.text, minWidth: 0 },
+        { fontFamily, fontWeight, fontSize, color: colors.text, minWidth: 0 },
         // The enclosing field draws the focus state.
         NO_OUTLINE_STYLE,
         style,

@@ -49,7 +49,7 @@ export async function writeContactSheets(sinceMs: number): Promise<void> {
   const page = await browser.newPage({ viewport: { width: 2400, height: 1900 } });
   for (const { directory, screenshotPaths } of features) {
     for (const entryPath of entryPaths) {
-      if (entryPath.startsWith(`${directory}.`)) rmSync(entryPath);
+      if (entryPath.startsWith(`${directory}.`)) rmSync(entryPath, { force: true });
     }
     for (let offset = 0; offset < screenshotPaths.length; offset += SCREENS_PER_SHEET) {
       const sheetPath = `${directory}.${offset / SCREENS_PER_SHEET + 1}.png`;
