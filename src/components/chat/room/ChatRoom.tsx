@@ -98,6 +98,7 @@ export function ChatRoom({ joinedChat }: Props) {
       <MessageList
         rows={room.rows}
         header={header}
+        isLoadingHistory={historyStatus === 'pending'}
         highlightedId={highlightedId}
         onHighlightEnd={() => setHighlightedId(null)}
         onStartReached={loadOlderPage}

@@ -9,7 +9,12 @@ import { IconButton } from '@src/ui';
 
 import { RoomRowView, type StoredRoomRow } from './RoomRowView';
 
-const POSITION_OPTIONS = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+const FOLLOWING_OPTIONS = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+/**
+ * Near the end, FlashList scrolls there after any change of rows, older ones included, which would
+ * undo a jump to a quoted message. A scroll that it has already planned must end before the jump.
+ */
+const JUMPING_OPTIONS = { startRenderingFromBottom: true, animateAutoScrollToBottom: false };
 const CONTENT_STYLE = { paddingBottom: spacing.md };
 /** In points from the end, past which the jump button shows. */
 const JUMP_DISTANCE = 300;
@@ -20,6 +25,7 @@ const HIGHLIGHT_DURATION_MS = 2000;
 interface Props {
   rows: StoredRoomRow[];
   header: ReactElement;
+  isLoadingHistory: boolean;
   /** The message to scroll to and mark, as soon as it is among `rows`. */
   highlightedId: string | null;
   onHighlightEnd: () => void;
@@ -34,6 +40,7 @@ function getRowType(row: StoredRoomRow): string {
 export function MessageList({
   rows,
   header,
+  isLoadingHistory,
   highlightedId,
   onHighlightEnd,
   onStartReached,
@@ -81,7 +88,7 @@ export function MessageList({
         )}
         ListHeaderComponent={header}
         contentContainerStyle={CONTENT_STYLE}
-        maintainVisibleContentPosition={POSITION_OPTIONS}
+        maintainVisibleContentPosition={isLoadingHistory || highlightedIndex >= 0 ? JUMPING_OPTIONS : FOLLOWING_OPTIONS}
         initialScrollIndex={markerIndex < 0 ? undefined : markerIndex}
         onStartReached={onStartReached}
         onStartReachedThreshold={1}
