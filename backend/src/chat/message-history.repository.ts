@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, lt } from 'drizzle-orm';
 
 import type { Executor } from '../db/database.ts';
 import { messages } from '../db/schema/chat.ts';
@@ -24,27 +24,25 @@ export function isMessageChange(spaceId: string) {
 /** Lists the messages of a range that the user can read, newest first. */
 export async function listMessageChanges(
   db: Executor,
-  { spaceId, userId }: ChatReader,
+  reader: ChatReader,
   { chatId, firstSequence, beforeSequence }: SequenceRange,
 ): Promise<Change[]> {
-  const rows = await db
-    .select({ change: recordChanges })
+  // Two statements by key: a join on the ID cast to text took longer as the chat grew.
+  const messageRows = await db
+    .select({ id: messages.id })
     .from(messages)
-    .innerJoin(
-      recordChanges,
-      and(isMessageChange(spaceId), eq(recordChanges.recordId, sql`${messages.id}::text`)),
-    )
     .where(
       and(
-        eq(messages.spaceId, spaceId),
+        eq(messages.spaceId, reader.spaceId),
         eq(messages.chatId, chatId),
         gte(messages.sequence, firstSequence),
         lt(messages.sequence, beforeSequence),
-        isVisibleTo(userId),
       ),
     )
     .orderBy(desc(messages.sequence));
-  return rows.map(({ change }) => toChange(change, userId));
+  const changes = await findMessageChanges(db, reader, messageRows.map(({ id }) => id));
+  const changesById = new Map(changes.map((change) => [change.id, change]));
+  return messageRows.flatMap(({ id }) => changesById.get(id) ?? []);
 }
 
 /** Lists what a first load needs for each chat's preview, first screen and unread count. */
@@ -63,17 +61,17 @@ export async function listLatestMessageChanges(
   return changes;
 }
 
-/** Returns one message as a change, or an empty list unless the user can read it. */
+/** Returns, in any order, those of the messages that the user can read. */
 export async function findMessageChanges(
   db: Executor,
   { spaceId, userId }: ChatReader,
-  messageId: string,
+  messageIds: string[],
 ): Promise<Change[]> {
   const rows = await db
     .select()
     .from(recordChanges)
     .where(
-      and(isMessageChange(spaceId), eq(recordChanges.recordId, messageId), isVisibleTo(userId)),
+      and(isMessageChange(spaceId), inArray(recordChanges.recordId, messageIds), isVisibleTo(userId)),
     );
   return rows.map((row) => toChange(row, userId));
 }

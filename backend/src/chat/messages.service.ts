@@ -86,7 +86,7 @@ export class MessagesService {
   }
 
   async getMessage(reader: ChatReader, messageId: string) {
-    const [change] = await findMessageChanges(this.database.db, reader, messageId);
+    const [change] = await findMessageChanges(this.database.db, reader, [messageId]);
     return { changes: [requireFound(change, `messageId ${messageId}`)] };
   }
 }
