@@ -40,7 +40,11 @@ export async function listMessageChanges(
       ),
     )
     .orderBy(desc(messages.sequence));
-  const changes = await findMessageChanges(db, reader, messageRows.map(({ id }) => id));
+  const changes = await findMessageChanges(
+    db,
+    reader,
+    messageRows.map(({ id }) => id),
+  );
   const changesById = new Map(changes.map((change) => [change.id, change]));
   return messageRows.flatMap(({ id }) => changesById.get(id) ?? []);
 }
@@ -71,7 +75,11 @@ export async function findMessageChanges(
     .select()
     .from(recordChanges)
     .where(
-      and(isMessageChange(spaceId), inArray(recordChanges.recordId, messageIds), isVisibleTo(userId)),
+      and(
+        isMessageChange(spaceId),
+        inArray(recordChanges.recordId, messageIds),
+        isVisibleTo(userId),
+      ),
     );
   return rows.map((row) => toChange(row, userId));
 }

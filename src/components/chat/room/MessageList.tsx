@@ -88,7 +88,9 @@ export function MessageList({
         )}
         ListHeaderComponent={header}
         contentContainerStyle={CONTENT_STYLE}
-        maintainVisibleContentPosition={isLoadingHistory || highlightedIndex >= 0 ? JUMPING_OPTIONS : FOLLOWING_OPTIONS}
+        maintainVisibleContentPosition={
+          isLoadingHistory || highlightedIndex >= 0 ? JUMPING_OPTIONS : FOLLOWING_OPTIONS
+        }
         initialScrollIndex={markerIndex < 0 ? undefined : markerIndex}
         onStartReached={onStartReached}
         onStartReachedThreshold={1}
