@@ -112,7 +112,7 @@ export class Outbox {
   }
 
   /** Commits a transaction that deletes mutations, then frees the files that no other one needs. */
-  private async removeMutations(
+  async removeMutations(
     runStatements: (transaction: Transaction) => Promise<Mutation[]>,
   ): Promise<void> {
     const removed = await this.database.runTransaction(runStatements);

@@ -92,6 +92,19 @@ it('erases a space that the user has left', async () => {
   expect(await session.database.runStatement('select id from record')).toEqual([]);
 });
 
+it('erases a write that was queued after its space was erased', async () => {
+  const { server, sync, listQueue } = await openTestDevice();
+  server.removeSpace(SPACE_ID);
+  await sync.syncNow();
+  await sync.outbox.enqueueMutations(SPACE_ID, [
+    { operation: 'addRelative', body: {}, label: 'Jun', effects: [] },
+  ]);
+
+  await sync.syncNow();
+
+  expect(await listQueue()).toEqual([]);
+});
+
 it("offers to send again the user's message that a restored server lost", async () => {
   const { server, sync, listQueue } = await openTestDevice();
   const message = {

@@ -4,7 +4,7 @@ import { hasErrorCode } from '@src/lib/api/apiError';
 import type { Change } from '@src/lib/api/generated';
 import { createSingleFlight } from '@src/lib/async/singleFlight';
 import type { LocalDatabase } from '@src/store/localDatabase';
-import { listMutations, updateMutation } from '@src/store/outboxTable';
+import { deleteMutations, listMutations, updateMutation } from '@src/store/outboxTable';
 import { RecordReader } from '@src/store/recordReader';
 import { applyChanges, deleteSpaceRecords } from '@src/store/recordWriter';
 import {
@@ -55,12 +55,12 @@ export class SpaceSync {
   /** Erases the space from this device, queued writes included. */
   async eraseSpace(): Promise<void> {
     this.isErased = true;
-    await this.outbox.discardMutations(
-      await listMutations(this.database, 'space_id = ?', this.spaceId),
-    );
-    await this.database.runTransaction(async (transaction) => {
+    await this.outbox.removeMutations(async (transaction) => {
+      const mutations = await listMutations(transaction, 'space_id = ?', this.spaceId);
+      await deleteMutations(transaction, mutations);
       await deleteSpaceState(transaction, this.spaceId);
       await deleteSpaceRecords(transaction, this.spaceId);
+      return mutations;
     });
   }
 

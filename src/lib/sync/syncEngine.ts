@@ -132,10 +132,11 @@ export class SyncEngine {
       await writeSetting(database, USER_SETTING_KEY, account.user);
       await writeSetting(database, INVITATIONS_SETTING_KEY, account.invitations);
       const states = await listSpaceStates(database);
-      const knownSpaceIds = new Set([
-        ...states.map((state) => state.spaceId),
-        ...this.spaces.keys(),
-      ]);
+      // A write can be queued just after its space was erased, so the outbox is consulted too.
+      const storedSpaceIds = [...states, ...(await listMutations(database))].map(
+        (row) => row.spaceId,
+      );
+      const knownSpaceIds = new Set([...storedSpaceIds, ...this.spaces.keys()]);
       for (const spaceId of knownSpaceIds) {
         if (account.spaces.some((space) => space.id === spaceId)) continue;
         const space = await new RecordReader(database, spaceId).findRecord('space', spaceId);
