@@ -83,6 +83,16 @@ export async function replayEffects(
       primaryKey,
     );
 
+    transaction.markChanged(spaceId, type);
+    // The server never sent this record and no write is queued for it, so nothing is left to keep.
+    if (!stored?.version && effectRows.length === 0) {
+      await transaction.runStatement(
+        'delete from record where space_id = ? and type = ? and id = ?',
+        primaryKey,
+      );
+      continue;
+    }
+
     const confirmedData = stored?.confirmedData ?? null;
     let record = JSON.parse(confirmedData ?? 'null') as object | null;
     let syncState: SyncState = effectRows.length > 0 ? 'pending' : 'confirmed';
@@ -102,7 +112,6 @@ export async function replayEffects(
         ...getRecordColumns(type, record),
       ],
     );
-    transaction.markChanged(spaceId, type);
   }
 }
 

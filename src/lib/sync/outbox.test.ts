@@ -126,6 +126,18 @@ describe('refusal', () => {
     });
   });
 
+  it('keeps no row for a discarded record that the server never had', async () => {
+    const device = await openDevice();
+    device.adapters.network.setOnline(false);
+    await device.enqueueMutations(addPerson());
+
+    await device.sync.outbox.discardMutations(await device.listQueue());
+
+    expect(
+      await device.session.database.runStatement('select id from record where id = ?', [JUN.id]),
+    ).toEqual([]);
+  });
+
   it.each([
     ['INTERNAL', 500, 'failed'],
     ['UNAVAILABLE', 503, 'pending'],
